@@ -1,0 +1,37 @@
+import {createInstance} from 'i18next';
+import {initReactI18next} from 'react-i18next';
+import {alarms} from './en/alarms';
+import {common} from './en/common';
+import {duas} from './en/duas';
+import {place} from './en/place';
+import {qibla} from './en/qibla';
+import {quran} from './en/quran';
+import {settings} from './en/settings';
+import {times} from './en/times';
+
+const translation = {
+  common,
+  quran,
+  times,
+  place,
+  settings,
+  alarms,
+  duas,
+  qibla,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof translation};
+  }
+}
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: {en: {translation}},
+  initAsync: false,
+  // Nothing here is rendered as HTML.
+  interpolation: {escapeValue: false},
+});

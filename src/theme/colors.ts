@@ -1,0 +1,63 @@
+export const lightColors = {
+  background: '#F6FAF4',
+  surface: '#FFFFFF',
+  /** The reader's paper. */
+  page: '#FEFEFA',
+  text: '#242424',
+  heading: '#29476F',
+  muted: '#636A77',
+  /** Green for text and buttons. */
+  primary: '#2E7D32',
+  onPrimary: '#FFFFFF',
+  /** Green for artwork and rings: too light for text. */
+  artwork: '#2C9B28',
+  deep: '#135719',
+  onDeep: '#FFFFFF',
+  onDeepMuted: '#CDEBC4',
+  onDeepTrack: 'rgba(255, 255, 255, 0.18)',
+  lime: '#A3E635',
+  night: '#1C2321',
+  tint: '#E1FFD1',
+  soft: '#E8F8E8',
+  softBorder: '#B8E6B8',
+  divider: '#E2EADF',
+  outline: '#7C877E',
+  pressed: 'rgba(46, 125, 50, 0.10)',
+  danger: '#C62828',
+  onDanger: '#FFFFFF',
+  warning: '#7A4B00',
+  warningSoft: '#FFF3D1',
+  scrim: 'rgba(8, 18, 10, 0.5)',
+};
+
+export type Colors = typeof lightColors;
+export type ColorName = keyof Colors;
+
+export const darkColors: Colors = {
+  background: '#0E1410',
+  surface: '#18211B',
+  page: '#111713',
+  text: '#E8EFE8',
+  heading: '#CFE0F5',
+  muted: '#A3AFA7',
+  primary: '#82D47F',
+  onPrimary: '#07240B',
+  artwork: '#4DB748',
+  deep: '#14471A',
+  onDeep: '#FFFFFF',
+  onDeepMuted: '#CDEBC4',
+  onDeepTrack: 'rgba(255, 255, 255, 0.18)',
+  lime: '#A3E635',
+  night: '#1C2321',
+  tint: '#1C3320',
+  soft: '#16271A',
+  softBorder: '#2C5231',
+  divider: '#263129',
+  outline: '#7E8B82',
+  pressed: 'rgba(130, 212, 127, 0.12)',
+  danger: '#FF9B94',
+  onDanger: '#3D0705',
+  warning: '#FFD98A',
+  warningSoft: '#3A2E10',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+};

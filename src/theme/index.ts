@@ -1,0 +1,4 @@
+export type {ColorName, Colors} from './colors';
+export {column, radius, shadow, space, TOUCH_TARGET} from './metrics';
+export {CAPPED_FONT_SCALE, createTheme, type Theme} from './theme';
+export {fonts, type TextVariant} from './type';

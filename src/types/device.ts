@@ -1,0 +1,61 @@
+import type {AppSchema, DatabaseAdapter} from '@nozbe/watermelondb';
+import type {SchemaMigrations} from '@nozbe/watermelondb/Schema/migrations';
+import type {ComponentType, Ref} from 'react';
+import type {ScrollView, ScrollViewProps, TextProps} from 'react-native';
+import type {AlarmsDevice} from './alarmsDevice';
+import type {PlaceDevice} from './placeDevice';
+import type {QiblaDevice} from './qiblaDevice';
+import type {Unsubscribe} from './store';
+
+export interface Clock {
+  /** Epoch milliseconds. */
+  now(): number;
+  /** IANA name. Hermes' `Date` keeps a stale offset after travel, so pass this on explicitly. */
+  timeZone(): string;
+  uses24Hour(): boolean;
+}
+
+export interface KeyValueStorage {
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setItem(key: string, value: string): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
+
+export interface DatabaseSetup {
+  dbName: string;
+  schema: AppSchema;
+  migrations?: SchemaMigrations;
+  onSetUpError(error: Error): void;
+}
+
+export interface Lifecycle {
+  onForeground(listener: () => void): Unsubscribe;
+  onBackground(listener: () => void): Unsubscribe;
+  /** Takes over the system's back button while subscribed. */
+  onBack(listener: () => void): Unsubscribe;
+}
+
+/** Everything the app needs from the phone it runs on. */
+export interface Device extends PlaceDevice, AlarmsDevice, QiblaDevice {
+  appVersion: string;
+  clock: Clock;
+  lifecycle: Lifecycle;
+  keyValue: KeyValueStorage;
+  openDatabase(setup: DatabaseSetup): DatabaseAdapter;
+  copy(text: string): Promise<void>;
+  share(text: string): Promise<void>;
+  /** Rejects when no installed app takes the link. */
+  openUrl(url: string): Promise<void>;
+  /** Opens this app's page in the system settings. */
+  openSettings(): Promise<void>;
+  vibrate(): void;
+  /** Keeps the screen on until the returned function is called. */
+  keepAwake(): Unsubscribe;
+  /** The system text size; 1 is the default. */
+  useFontScale(): number;
+  /** A ScrollView that honours `maintainVisibleContentPosition`. */
+  SteadyScrollView: ComponentType<ScrollViewProps & {ref?: Ref<ScrollView>}>;
+  /** A Text that reports its lines, and long presses even when nested. */
+  MeasuredText: ComponentType<TextProps>;
+}

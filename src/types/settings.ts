@@ -1,0 +1,35 @@
+import {z} from 'zod';
+import {METHOD_IDS} from './prayer';
+import {ARABIC_SIZE, TRANSLATION_IDS, TRANSLATION_SIZE} from './quran';
+
+export const SUHOOR_MARGIN = {min: 0, max: 20};
+export const HIJRI_ADJUST = {min: -2, max: 2};
+
+const within = ({min, max}: {min: number; max: number}): z.ZodInt =>
+  z.int().min(min).max(max);
+
+/** Each field falls back on its own, so that one damaged value costs no other. */
+export const settingsSchema = z.object({
+  onboarded: z.boolean().catch(false),
+  lat: z.number().min(-90).max(90).nullable().catch(null),
+  lng: z.number().min(-180).max(180).nullable().catch(null),
+  placeName: z.string().catch(''),
+  /** IANA zone and ISO country code of the place's city, when one is near. */
+  placeZone: z.string().nullable().catch(null),
+  placeCountry: z.string().nullable().catch(null),
+  locationSource: z.enum(['gps', 'manual']).catch('manual'),
+  method: z.enum(METHOD_IDS).catch('MuslimWorldLeague'),
+  asrSchool: z.enum(['shafi', 'hanafi']).catch('shafi'),
+  suhoorMarginMin: within(SUHOOR_MARGIN).catch(10),
+  hijriAdjust: within(HIJRI_ADJUST).catch(0),
+  appearance: z.enum(['system', 'light', 'dark']).catch('system'),
+  showTranslation: z.boolean().catch(true),
+  translation: z.enum(TRANSLATION_IDS).catch('itani'),
+  /** Applies only while the translation is off. */
+  readerView: z.enum(['verses', 'recitation']).catch('verses'),
+  arabicSize: within(ARABIC_SIZE).catch(28),
+  translationSize: within(TRANSLATION_SIZE).catch(16),
+  bookmarkOrder: z.enum(['quran', 'newest']).catch('quran'),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
