@@ -1,0 +1,99 @@
+import type {VerseId} from '../../../types/quran';
+import {buildCorpus, nextMatch, versesWith} from './corpus';
+import {
+  foldArabic,
+  foldArabicLetters,
+  foldEnglish,
+  withoutAccents,
+} from './fold';
+
+export interface VerseMatches {
+  language: 'arabic' | 'translation';
+  verses: VerseId[];
+  /** Which of a verse's space-separated words match. Marking whole words leaves Arabic joining intact. */
+  wordsIn(verse: VerseId): Set<number>;
+}
+
+export type VerseFinder = (query: string) => VerseMatches;
+
+function matchingWords(
+  text: string,
+  needles: string[],
+  fold: (text: string) => string,
+  atWordStart: boolean,
+): Set<number> {
+  const owners: number[] = [];
+  let folded = '';
+  text.split(' ').forEach((word, index) => {
+    const letters = fold(word).trim();
+    folded += letters && `${letters} `;
+    while (owners.length < folded.length) {
+      owners.push(index);
+    }
+  });
+  const words = new Set<number>();
+  for (const needle of needles) {
+    let at = nextMatch(folded, needle, 0, atWordStart);
+    while (at >= 0) {
+      owners.slice(at, at + needle.length).forEach(word => words.add(word));
+      at = nextMatch(folded, needle, at + needle.length, atWordStart);
+    }
+  }
+  return words;
+}
+
+/** Searches the plain-spelling text. It matches inside words, since Arabic attaches its prefixes. */
+export function arabicFinder(plain: readonly string[]): VerseFinder {
+  const corpus = buildCorpus(plain, foldArabic);
+  return query => {
+    const loose = foldArabic(query).trim();
+    const strict = foldArabicLetters(query).trim();
+    const found = versesWith(corpus, loose, false);
+    // A typed hamza tells السماء from السماوات. Where the text spells it otherwise, it is overlooked.
+    const exact =
+      strict === loose
+        ? []
+        : found.filter(
+            verse =>
+              plain[verse - 1].includes('ء') &&
+              foldArabicLetters(plain[verse - 1]).includes(strict),
+          );
+    const [verses, needle, fold] =
+      exact.length > 0
+        ? [exact, strict, foldArabicLetters]
+        : [found, loose, foldArabic];
+    return {
+      language: 'arabic',
+      verses,
+      wordsIn: verse => matchingWords(plain[verse - 1], [needle], fold, false),
+    };
+  };
+}
+
+/** Finds the phrase, or failing that the verses with all of its words. A word matches from its start. */
+export function translationFinder(translation: readonly string[]): VerseFinder {
+  const corpus = buildCorpus(translation, foldEnglish);
+  const {text, ends} = corpus;
+  const withAll = ([longest, ...rest]: string[]): VerseId[] =>
+    versesWith(corpus, longest, true).filter(verse => {
+      const own = text.slice(ends[verse - 2], ends[verse - 1]);
+      return rest.every(word => nextMatch(own, word, 0, true) >= 0);
+    });
+  return query => {
+    const phrase = foldEnglish(withoutAccents(query)).trim();
+    const words = phrase.split(' ').sort((a, b) => b.length - a.length);
+    const found = versesWith(corpus, phrase, true);
+    const apart = found.length === 0 && words.length > 1;
+    return {
+      language: 'translation',
+      verses: apart ? withAll(words) : found,
+      wordsIn: verse =>
+        matchingWords(
+          translation[verse - 1],
+          apart ? words : [phrase],
+          foldEnglish,
+          true,
+        ),
+    };
+  };
+}
