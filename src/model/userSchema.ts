@@ -1,0 +1,65 @@
+import {appSchema, tableSchema} from '@nozbe/watermelondb';
+import {schemaMigrations} from '@nozbe/watermelondb/Schema/migrations';
+import {Bookmark} from './Bookmark';
+import {FastLog} from './FastLog';
+import {FavouriteDua} from './FavouriteDua';
+import {ReminderRecord} from './ReminderRecord';
+import {ZikrCount} from './ZikrCount';
+
+/** WatermelonDB empties a database whose version it has no migration for: raise both together. */
+export const userSchema = appSchema({
+  version: 1,
+  tables: [
+    tableSchema({
+      name: Bookmark.table,
+      columns: [
+        {name: 'surah', type: 'number'},
+        {name: 'ayah', type: 'number'},
+        {name: 'created_at', type: 'number'},
+      ],
+    }),
+    tableSchema({
+      name: ReminderRecord.table,
+      columns: [
+        {name: 'title', type: 'string'},
+        {name: 'anchor', type: 'string'},
+        {name: 'fixed_time', type: 'string', isOptional: true},
+        {name: 'offset_min', type: 'number'},
+        {name: 'repeat', type: 'string'},
+        {name: 'date', type: 'string', isOptional: true},
+        {name: 'enabled', type: 'boolean'},
+        {name: 'created_at', type: 'number'},
+      ],
+    }),
+    tableSchema({
+      name: FastLog.table,
+      columns: [
+        {name: 'hijri_year', type: 'number'},
+        {name: 'day', type: 'number'},
+        {name: 'fasted', type: 'boolean'},
+      ],
+    }),
+    tableSchema({
+      name: ZikrCount.table,
+      columns: [
+        {name: 'zikr_id', type: 'string'},
+        {name: 'count', type: 'number'},
+        {name: 'target', type: 'number'},
+      ],
+    }),
+    tableSchema({
+      name: FavouriteDua.table,
+      columns: [{name: 'dua_id', type: 'string'}],
+    }),
+  ],
+});
+
+export const userMigrations = schemaMigrations({migrations: []});
+
+export const userModels = [
+  Bookmark,
+  ReminderRecord,
+  FastLog,
+  ZikrCount,
+  FavouriteDua,
+];

@@ -1,0 +1,7 @@
+import type {Core} from '../core';
+
+export interface AlarmsServices {}
+
+export function openAlarmsServices(_core: Core): AlarmsServices {
+  return {};
+}

@@ -1,0 +1,55 @@
+import {
+  Q,
+  type Collection,
+  type Database,
+  type DirtyRaw,
+  type Model,
+} from '@nozbe/watermelondb';
+import {SeededPack} from '../../model/SeededPack';
+
+/** The bundled rows of one content table. */
+export interface ContentPack {
+  table: string;
+  /** Changes whenever the rows do. */
+  version: string;
+  /** Called only when seeding, so that a later launch never evaluates the bundled text. */
+  rows(): DirtyRaw[];
+}
+
+const ROWS_BETWEEN_PAUSES = 250;
+
+const pause = (): Promise<void> =>
+  new Promise(resolve => setTimeout(resolve, 0));
+
+/** Brings a table to its pack's version. Rows and version are one transaction, so a kill leaves either. */
+export async function seed<Row extends Model>(
+  database: Database,
+  {table, version, rows}: ContentPack,
+): Promise<Collection<Row>> {
+  const collection = database.get<Row>(table);
+  const packs = database.get<SeededPack>(SeededPack.table);
+  const seeded = await packs.query(Q.where('pack', table)).fetch();
+  if (seeded[0]?.version === version) {
+    return collection;
+  }
+
+  const fresh: Model[] = [];
+  for (const [index, row] of rows().entries()) {
+    if (index % ROWS_BETWEEN_PAUSES === ROWS_BETWEEN_PAUSES - 1) {
+      await pause();
+    }
+    fresh.push(
+      collection.prepareCreateFromDirtyRaw({...row, id: `${version}.${index}`}),
+    );
+  }
+
+  await database.write(async () => {
+    const stale = [...seeded, ...(await collection.query().fetch())];
+    await database.batch([
+      ...stale.map(row => row.prepareDestroyPermanently()),
+      ...fresh,
+      packs.prepareCreateFromDirtyRaw({pack: table, version}),
+    ]);
+  });
+  return collection;
+}
