@@ -1,0 +1,31 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+import type {ReactElement} from 'react';
+import {useTheme} from '../contexts/ThemeContext';
+import type {ColorName} from '../theme';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+export function Icon({
+  name,
+  size = 24,
+  color = 'primary',
+}: Props): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+    />
+  );
+}

@@ -1,0 +1,109 @@
+import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import {useEffect, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {Portal} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useServices} from '../contexts/ServicesContext';
+import {themedStyles} from '../hooks/themedStyles';
+import {column, radius, space} from '../theme';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  /** Rendered outside the navigator: hand navigation in as callbacks. */
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open for as long as it is mounted. */
+export function Sheet({title, onClose, children}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {lifecycle} = useServices().device;
+  const {top, bottom} = useSafeAreaInsets();
+  const styles = useStyles();
+  useEffect(() => lifecycle.onBack(onClose), [lifecycle, onClose]);
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={styles.overlay}
+      >
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={styles.scrim}
+          onPress={onClose}
+        />
+        <BottomSheet
+          enablePanDownToClose
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          topInset={top + space.l}
+          keyboardBlurBehavior="restore"
+          handleComponent={null}
+          backgroundComponent={null}
+          style={styles.sheet}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, {paddingBottom: bottom + space.l}]}>
+              <View style={styles.handle} />
+              <View style={styles.header}>
+                <AppText
+                  capped
+                  role="heading"
+                  variant="heading"
+                  color="heading"
+                  style={styles.title}
+                >
+                  {title}
+                </AppText>
+                <IconButton
+                  icon="close"
+                  label={t('common.close')}
+                  onPress={onClose}
+                />
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </Portal>
+  );
+}
+
+const useStyles = themedStyles(({colors}) =>
+  StyleSheet.create({
+    overlay: {flex: 1},
+    scrim: {flex: 1, backgroundColor: colors.scrim},
+    sheet: {
+      backgroundColor: colors.surface,
+      borderTopLeftRadius: radius.xl,
+      borderTopRightRadius: radius.xl,
+    },
+    content: {...column, gap: space.m, paddingHorizontal: space.m},
+    handle: {
+      alignSelf: 'center',
+      width: space.xxl,
+      height: space.xs,
+      marginTop: space.s,
+      borderRadius: radius.pill,
+      backgroundColor: colors.softBorder,
+    },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      marginTop: -space.m,
+      marginBottom: -space.s,
+      marginRight: -space.s,
+    },
+    title: {flex: 1},
+  }),
+);

@@ -1,0 +1,35 @@
+import type {ReactElement} from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {TOUCH_TARGET} from '../theme';
+
+export interface TappableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A button of any shape: thumb-sized, and dimmed while pressed. */
+export function Tappable({style, ...rest}: TappableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      style={({pressed}) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET},
+  pressed: {opacity: 0.6},
+  disabled: {opacity: 0.4},
+});
