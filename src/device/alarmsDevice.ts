@@ -1,0 +1,5 @@
+import type {AlarmsDevice} from '../types/alarmsDevice';
+
+export function createAlarmsDevice(): AlarmsDevice {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type {PlaceDevice} from '../types/placeDevice';
+
+export function createPlaceDevice(): PlaceDevice {
+  return {};
+}

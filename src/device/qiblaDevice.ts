@@ -1,0 +1,5 @@
+import type {QiblaDevice} from '../types/qiblaDevice';
+
+export function createQiblaDevice(): QiblaDevice {
+  return {};
+}
