@@ -1,0 +1,63 @@
+import {
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  type ComponentProps,
+  type ReactElement,
+} from 'react';
+import {ScrollView} from 'react-native';
+import type {Device} from '../../src/types/device';
+
+/**
+ * Does what `maintainVisibleContentPosition` does on phones, with the browser's
+ * own scroll anchoring off: the first child that was in view before a change
+ * keeps its place on screen.
+ */
+function holdSteady(scroller: HTMLElement, minIndex: number): () => void {
+  const content = scroller.firstElementChild as HTMLElement;
+  let frames: {child: Element; top: number; bottom: number}[] = [];
+
+  const adjust = (): void => {
+    if (scroller.offsetParent === null) {
+      return;
+    }
+    const origin = content.getBoundingClientRect().top;
+    const anchor =
+      frames.find(({bottom}) => bottom > scroller.scrollTop) ?? frames.at(-1);
+    frames = [...content.children].slice(minIndex).map(child => {
+      const {top, bottom} = child.getBoundingClientRect();
+      return {child, top: top - origin, bottom: bottom - origin};
+    });
+    const moved = frames.find(({child}) => child === anchor?.child);
+    if (anchor && moved && moved.top !== anchor.top) {
+      scroller.scrollTop += moved.top - anchor.top;
+    }
+  };
+
+  scroller.style.overflowAnchor = 'none';
+  const mutations = new MutationObserver(adjust);
+  const resizes = new ResizeObserver(adjust);
+  mutations.observe(content, {childList: true, subtree: true});
+  resizes.observe(content);
+  return () => {
+    mutations.disconnect();
+    resizes.disconnect();
+  };
+}
+
+export function SteadyScrollView({
+  ref,
+  ...props
+}: ComponentProps<Device['SteadyScrollView']>): ReactElement {
+  const view = useRef<ScrollView>(null);
+  const minIndex = props.maintainVisibleContentPosition?.minIndexForVisible;
+  useImperativeHandle(ref, () => view.current as ScrollView, []);
+  useLayoutEffect(
+    () =>
+      minIndex === undefined
+        ? undefined
+        : holdSteady(view.current?.getScrollableNode(), minIndex),
+    [minIndex],
+  );
+  return <ScrollView ref={view} {...props} />;
+}

@@ -1,0 +1,4 @@
+import {createBrowserDevice} from './browserDevice';
+import {startPreview} from './start';
+
+startPreview(createBrowserDevice());

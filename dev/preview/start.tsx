@@ -1,0 +1,58 @@
+import type {NavigationContainerRef} from '@react-navigation/native';
+import {createRoot} from 'react-dom/client';
+import {App} from '../../App';
+import {verseAt} from '../../src/domain/quran/structure';
+import {runtimeOf} from '../../src/services/runtime';
+import type {StackRoutes} from '../../src/types/routes';
+import {pendingNotifications} from './browserAlarms';
+import type {BrowserDevice} from './browserDevice';
+import {loadFonts} from './fonts';
+import {onboardAtPlace} from './onboard';
+import {Panel} from './panel/Panel';
+
+/** How tests and benchmarks drive the preview. */
+export interface PreviewHandle {
+  openVerse(surah: number, ayah: number): void;
+  pending(): Promise<{title: string; body: string; at: number}[]>;
+  vibrations(): number;
+  device: BrowserDevice;
+  navigation: NavigationContainerRef<StackRoutes>;
+}
+
+declare global {
+  interface Window {
+    preview: PreviewHandle;
+  }
+}
+
+const rootAt = (id: string): ReturnType<typeof createRoot> =>
+  createRoot(document.getElementById(id) as HTMLElement);
+
+export async function startPreview(device: BrowserDevice): Promise<void> {
+  const [services] = await Promise.all([
+    runtimeOf(device).start(),
+    loadFonts(),
+  ]);
+  if (services) {
+    await onboardAtPlace(device, services);
+  }
+
+  const expose = (navigation: PreviewHandle['navigation']): void => {
+    window.preview = {
+      openVerse(surah, ayah) {
+        const verse = verseAt({surah, ayah});
+        if (!verse) {
+          throw new RangeError(`There is no verse ${surah}:${ayah}`);
+        }
+        navigation.navigate('Reader', {verse}, {pop: true});
+      },
+      pending: () => pendingNotifications(device),
+      vibrations: () =>
+        device.effects.get().filter(({kind}) => kind === 'vibrate').length,
+      device,
+      navigation,
+    };
+  };
+  rootAt('phone').render(<App device={device} onReady={expose} />);
+  rootAt('panel').render(<Panel standIns={device} />);
+}

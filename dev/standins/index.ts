@@ -1,0 +1,63 @@
+import {version} from '../../package.json';
+import {useStorePart} from '../../src/hooks/useStore';
+import {createStore} from '../../src/services/store';
+import type {Device} from '../../src/types/device';
+import type {Store} from '../../src/types/store';
+import {createAlarmsStandIns, type AlarmsStandIns} from './alarmsStandIns';
+import {createClock} from './clock';
+import {createLifecycle} from './lifecycle';
+import {createPlaceStandIns, type PlaceStandIns} from './placeStandIns';
+import {createQiblaStandIns, type QiblaStandIns} from './qiblaStandIns';
+import type {Switches} from './switches';
+import type {World} from './world';
+
+/** Something the app asked the phone to do. */
+export interface Effect {
+  kind: 'copy' | 'share' | 'openUrl' | 'openSettings' | 'vibrate';
+  text?: string;
+}
+
+/** Storage and rendering differ between a browser and Jest, so each brings its own. */
+type HostParts =
+  'keyValue' | 'openDatabase' | 'SteadyScrollView' | 'MeasuredText';
+
+export type StandIns = World &
+  PlaceStandIns &
+  AlarmsStandIns &
+  QiblaStandIns &
+  Omit<Device, HostParts> & {effects: Store<Effect[]>; isKeptAwake(): boolean};
+
+/** A stateful pretend phone, shared by the preview and the tests. */
+export function createStandIns(initial: Switches): StandIns {
+  const world = {
+    switches: createStore(initial),
+    clock: createClock(),
+    lifecycle: createLifecycle(),
+  };
+  const effects = createStore<Effect[]>([]);
+  const record = async (effect: Effect): Promise<void> =>
+    effects.set([...effects.get(), effect]);
+  let keptAwake = false;
+  return {
+    ...world,
+    ...createPlaceStandIns(world),
+    ...createAlarmsStandIns(world),
+    ...createQiblaStandIns(world),
+    effects,
+    appVersion: version,
+    copy: text => record({kind: 'copy', text}),
+    share: text => record({kind: 'share', text}),
+    openUrl: text => record({kind: 'openUrl', text}),
+    openSettings: () => record({kind: 'openSettings'}),
+    vibrate: () => record({kind: 'vibrate'}),
+    isKeptAwake: () => keptAwake,
+    keepAwake() {
+      keptAwake = true;
+      return () => {
+        keptAwake = false;
+      };
+    },
+    useFontScale: () =>
+      useStorePart(world.switches, ({fontScale}) => Number(fontScale) || 1),
+  };
+}

@@ -1,0 +1,37 @@
+const preset = require('@react-native/jest-preset');
+
+/** Packages that are published as ES modules or as uncompiled source. */
+const COMPILED = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@gorhom',
+  '@notifee',
+  '@sayem314',
+  '@shopify',
+  'adhan',
+  'magvar',
+  'react-error-boundary',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/test'],
+  testMatch: ['**/*.test.ts?(x)'],
+  testTimeout: 60000,
+  resolver: '<rootDir>/test/support/resolver.js',
+  moduleNameMapper: {
+    // Metro reads this package from its source too.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  },
+  transform: {
+    ...preset.transform,
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [`node_modules/(?!${COMPILED.join('|')})`],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+};
