@@ -26,3 +26,40 @@ export const METHOD_IDS = [
   'MoonsightingCommittee',
 ] as const;
 export type MethodId = (typeof METHOD_IDS)[number];
+
+/** A Gregorian day as YYYY-MM-DD, in no zone. Such dates sort as text. */
+export type CivilDate = string;
+
+export interface HijriDate {
+  year: number;
+  /** From 1; Ramadan is 9. */
+  month: number;
+  day: number;
+}
+
+export interface Ramadan {
+  /** The Hijri year. */
+  year: number;
+  /** The days of the first and the last fast. */
+  first: CivilDate;
+  last: CivilDate;
+  days: number;
+}
+
+/** All that a day's times depend on. The fields are those of the settings, plus the device's zone. */
+export interface TimesConfig {
+  lat: number;
+  lng: number;
+  zone: string;
+  method: MethodId;
+  asrSchool: 'shafi' | 'hanafi';
+  suhoorMarginMin: number;
+  hijriAdjust: number;
+}
+
+/** Epoch milliseconds, on whole minutes. */
+export interface DayTimes extends Record<Prayer | 'suhoor' | 'iftar', number> {
+  date: CivilDate;
+  /** The times that a rule supplies, because the sun gives no sign for them on this day. */
+  estimated: Prayer[];
+}

@@ -1,7 +1,11 @@
+import type {Store} from '../../types/store';
 import type {Core} from '../core';
+import {createWallClock, type WallClock} from './wallClock';
 
-export interface TimesServices {}
+export interface TimesServices {
+  wallClock: Store<WallClock>;
+}
 
-export function openTimesServices(_core: Core): TimesServices {
-  return {};
+export function openTimesServices(core: Core): TimesServices {
+  return {wallClock: createWallClock(core.device)};
 }
