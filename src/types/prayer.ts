@@ -57,8 +57,11 @@ export interface TimesConfig {
   hijriAdjust: number;
 }
 
+/** The start and the end of a fast. */
+export type FastBoundary = 'suhoor' | 'iftar';
+
 /** Epoch milliseconds, on whole minutes. */
-export interface DayTimes extends Record<Prayer | 'suhoor' | 'iftar', number> {
+export interface DayTimes extends Record<Prayer | FastBoundary, number> {
   date: CivilDate;
   /** The times that a rule supplies, because the sun gives no sign for them on this day. */
   estimated: Prayer[];

@@ -30,4 +30,42 @@ export const times = {
     11: 'Dhu al-Qa’dah',
     12: 'Dhu al-Hijjah',
   },
+  duration: {
+    minutes: '{{minutes}} min',
+    hours: '{{hours}} h',
+    hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  },
+  relativeDay: {yesterday: 'Yesterday', today: 'Today', tomorrow: 'Tomorrow'},
+  estimated: 'Estimated',
+  estimatedNote:
+    'Here the sun gives no clear sign for the times marked as estimated. Your mosque may follow another rule.',
+  zone: {
+    ahead:
+      'Times are in your phone’s time zone, which is {{duration}} ahead of {{place}}.',
+    behind:
+      'Times are in your phone’s time zone, which is {{duration}} behind {{place}}.',
+  },
+  today: {
+    changeLocation: '{{place}}. Change location',
+    settings: 'Settings',
+    alarmSettingsHint: 'Opens alarm settings',
+    nextPrayer: '{{prayer}} in',
+    more: 'More',
+    shortcuts: {
+      Qibla: {title: 'Qibla', detail: 'Face the Kaaba'},
+      Mosques: {title: 'Nearby Mosques', detail: 'Within 5 km'},
+      Names: {title: '99 Names', detail: 'The Names of Allah'},
+      Reminders: {title: 'Reminders', detail: 'Set your own'},
+    },
+  },
+  fast: {
+    title: '{{relativeDay}} · Ramadan {{dayNumber}}',
+    suhoor: 'Suhoor ends',
+    iftar: 'Iftar',
+    untilSuhoorEnds: '{{duration}} left to eat',
+    untilIftar: '{{duration}} until Iftar',
+    completed: 'Today’s fast ended at {{time}}',
+    ramadanCompleted: 'The last fast ended at {{time}}. Eid Mubarak!',
+    wakeMe: 'Wake me',
+  },
 } as const;

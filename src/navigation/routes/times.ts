@@ -1,3 +1,4 @@
+import {TodayScreen} from '../../screens/Today/TodayScreen';
 import type {Screens} from './screens';
 
-export const timesScreens: Screens = {};
+export const timesScreens: Screens = {Today: () => TodayScreen};

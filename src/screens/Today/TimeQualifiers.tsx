@@ -1,0 +1,37 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/AppText';
+import {formatRelativeDay} from '../../components/times/labels';
+import {dateAt} from '../../domain/calendar/zones';
+import {useClock} from '../../hooks/useClock';
+import type {ColorName} from '../../theme';
+import type {CivilDate} from '../../types/prayer';
+
+interface Props {
+  instant: number;
+  /** The date under which `instant` is displayed. */
+  date: CivilDate;
+  isEstimated: boolean;
+  color: ColorName;
+}
+
+/** Labels a time that is estimated, or that falls outside `date` in the device's zone. */
+export function TimeQualifiers({
+  instant,
+  date,
+  isEstimated,
+  color,
+}: Props): ReactElement | null {
+  const {t} = useTranslation();
+  const today = useClock('today');
+  const actualDate = dateAt(instant, useClock('zone'));
+  const labels = [
+    actualDate !== date && formatRelativeDay(t, actualDate, today),
+    isEstimated && t('times.estimated'),
+  ].filter(Boolean);
+  return labels.length === 0 ? null : (
+    <AppText variant="caption" color={color}>
+      {labels.join(' · ')}
+    </AppText>
+  );
+}
