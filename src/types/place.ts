@@ -7,17 +7,18 @@ export interface Coordinates {
 }
 
 export interface City extends Coordinates {
-  /** Its position in the bundled list, which runs from the largest city down. Never stored. */
+  /** Index in the bundled list, which is sorted by descending population. Not stable across releases. */
   id: number;
   name: string;
-  /** Empty where the list names none. */
+  /** Empty if the source data has no region for the city. */
   region: string;
-  /** ISO code. */
+  /** ISO 3166-1 alpha-2 code. */
   country: string;
   countryName: string;
+  /** IANA time zone name. */
   zone: string;
 }
 
-/** The settings that say where times are worked out for. */
-export type Place = Coordinates &
+/** The settings that define the location for which prayer times are calculated. */
+export type SavedLocation = Coordinates &
   Pick<Settings, 'placeName' | 'placeZone' | 'placeCountry' | 'locationSource'>;

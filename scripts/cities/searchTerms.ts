@@ -1,0 +1,76 @@
+import {createSearchKey, tokenizeName} from '../../src/domain/cities/searchKey';
+import type {GeoName} from './geonames';
+
+/** Abbreviations such as "NYC" are indexed only for cities of this size; most others are airport codes. */
+const MIN_POPULATION_FOR_ABBREVIATION = 1_000_000;
+
+/** Name prefixes that users abbreviate, expand or omit. */
+const PREFIX_VARIANTS: [pattern: RegExp, replacement: string][] = [
+  [/^sainte? /, 'st '],
+  [/^st /, 'saint '],
+  [/^fort /, 'ft '],
+  [/^mount /, 'mt '],
+  [/^ال/, ''],
+];
+
+const COUNTRY_ALIASES: Record<string, string> = {
+  AE: 'UAE',
+  CD: 'DRC',
+  CI: 'Ivory Coast',
+  CZ: 'Czech Republic',
+  GB: 'UK Great Britain',
+  NL: 'Holland',
+  PS: 'Palestine',
+  SA: 'KSA',
+  TR: 'Turkey',
+  US: 'USA of America',
+};
+
+function shouldIndexName(alternateName: string, population: number): boolean {
+  // In GeoNames, lower-case names are machine transliterations such as "lndn".
+  const isTransliteration = /^[a-z]/.test(alternateName);
+  const isAbbreviation = /^[A-Z]{2,4}$/.test(alternateName);
+  return (
+    !isTransliteration &&
+    (!isAbbreviation || population >= MIN_POPULATION_FOR_ABBREVIATION)
+  );
+}
+
+/** Returns the search keys of `city`, except the key of its primary name. */
+export function getAlternateKeys(city: GeoName): string[] {
+  const spellings = [
+    city.name,
+    ...city.alternateNames.filter(name =>
+      shouldIndexName(name, city.population),
+    ),
+  ].map(name => tokenizeName(name).join(' '));
+  const variants = spellings.flatMap(spelling =>
+    PREFIX_VARIANTS.map(([pattern, replacement]) =>
+      spelling.replace(pattern, replacement),
+    ),
+  );
+  const wordSuffixes = tokenizeName(city.name).map((_, index, words) =>
+    words.slice(index).join(' '),
+  );
+  const keys = new Set(
+    [...spellings, ...variants, ...wordSuffixes].map(text =>
+      text.replaceAll(' ', ''),
+    ),
+  );
+  keys.delete(createSearchKey(city.name));
+  return [...keys].filter(key => key.length > 1);
+}
+
+/** Returns the value of `Area.searchTerms`. */
+export function getAreaSearchTerms(
+  {region, regionCode, country}: GeoName,
+  countryName: string,
+): string {
+  const stateCode = country === 'US' ? regionCode : '';
+  const aliases = COUNTRY_ALIASES[country] ?? '';
+  return tokenizeName(
+    [region, stateCode, countryName, country, aliases].join(' '),
+  )
+    .map(word => ` ${word}`)
+    .join('');
+}

@@ -1,0 +1,119 @@
+import Fuse from 'fuse.js';
+import type {City} from '../../types/place';
+import {getCity, type CityTable} from './cityTable';
+import {getBucket, scanBucket, type KeyMatch} from './keyIndex';
+import {MAX_CITY_QUERY_LENGTH} from './prefixSearch';
+import {createSearchKey} from './searchKey';
+
+/** Shorter keys match almost everything, and Fuse splits longer ones. */
+const KEY_LENGTH = {min: 4, max: 32};
+const MAX_LENGTH_DIFFERENCE = 2;
+const MAX_RESULTS = 8;
+/** Results that cost this much more than the best one are dropped. */
+const MAX_COST_DIFFERENCE = 1.5;
+/** Number of candidates scored between two yields. */
+const BATCH_SIZE = 150;
+/** Alternate names are candidates only for this many of the largest cities. */
+const MAJOR_CITY_COUNT = 1000;
+
+interface ScoredCity {
+  cityId: number;
+  cost: number;
+}
+
+/**
+ * Prefilters `bucket` for Fuse. After one edit, a key still starts with the same
+ * two letters, has letters 2 and 3 transposed, or contains letters 3 to 5 of `queryKey`.
+ */
+function findCandidates(
+  bucket: string,
+  queryKey: string,
+  maxCityId = Infinity,
+): KeyMatch[] {
+  const candidates: KeyMatch[] = [];
+  const patterns = [
+    `|${queryKey.slice(0, 2)}`,
+    `|${queryKey[0]}${queryKey[2]}${queryKey[1]}`,
+    queryKey.slice(2, 5),
+  ];
+  for (const pattern of patterns) {
+    scanBucket(bucket, pattern, match => {
+      if (match.cityId > maxCityId) {
+        return false;
+      }
+      if (
+        Math.abs(match.key.length - queryKey.length) <= MAX_LENGTH_DIFFERENCE
+      ) {
+        candidates.push(match);
+      }
+      return true;
+    });
+  }
+  return candidates;
+}
+
+/** The cost is the approximate edit count plus penalties; lower is better. */
+function scoreCandidates(
+  candidates: KeyMatch[],
+  queryKey: string,
+): ScoredCity[] {
+  const fuse = new Fuse(
+    candidates.map(({key}) => key),
+    {threshold: 0.4, distance: 10, includeScore: true},
+  );
+  return fuse.search(queryKey).map(({refIndex, score = 0}) => {
+    const {cityId, key} = candidates[refIndex];
+    const editCount = score * queryKey.length;
+    const firstLetterPenalty = key[0] === queryKey[0] ? 0 : 1;
+    // Fuse matches substrings, so its score ignores unmatched letters of the key.
+    const lengthPenalty = Math.abs(key.length - queryKey.length) / 3;
+    const populationRankPenalty = Math.log10(cityId + 10) / 2;
+    return {
+      cityId,
+      cost:
+        editCount + firstLetterPenalty + lengthPenalty + populationRankPenalty,
+    };
+  });
+}
+
+/**
+ * Returns the cities with a name similar to `query`, best match first. Yields
+ * between batches, so that the caller can process input events.
+ */
+export function* searchCitiesFuzzily(
+  table: CityTable,
+  query: string,
+): Generator<void, City[]> {
+  if (query.length > MAX_CITY_QUERY_LENGTH) {
+    return [];
+  }
+  const queryKey = createSearchKey(query.split(/[,،]/)[0]);
+  if (queryKey.length < KEY_LENGTH.min || queryKey.length > KEY_LENGTH.max) {
+    return [];
+  }
+
+  const candidates = findCandidates(
+    getBucket(table.alternateKeys, queryKey),
+    queryKey,
+    MAJOR_CITY_COUNT,
+  );
+  yield;
+  for (const bucket of Object.values(table.primaryKeys)) {
+    candidates.push(...findCandidates(bucket, queryKey));
+  }
+
+  const scoredCities: ScoredCity[] = [];
+  for (let start = 0; start < candidates.length; start += BATCH_SIZE) {
+    yield;
+    const batch = candidates.slice(start, start + BATCH_SIZE);
+    scoredCities.push(...scoreCandidates(batch, queryKey));
+  }
+
+  scoredCities.sort((a, b) => a.cost - b.cost);
+  const cityIds = scoredCities
+    .filter(({cost}) => cost < scoredCities[0].cost + MAX_COST_DIFFERENCE)
+    .map(({cityId}) => cityId);
+  return [...new Set(cityIds)]
+    .slice(0, MAX_RESULTS)
+    .map(id => getCity(table, id));
+}

@@ -1,0 +1,57 @@
+import type {City, Coordinates} from '../../types/place';
+import {distanceM} from '../geo';
+import {COORDINATE_SCALE, getCity, type CityTable} from './cityTable';
+
+/** Lower bound for the length of one degree of latitude. */
+const METERS_PER_DEGREE = 110_000;
+
+/**
+ * GeoNames lists some districts as cities, such as Eminönü in Istanbul. An entry
+ * counts as a district of a city in the same area if the location is within
+ * `maxDistanceM` of that city and their population ranks differ by `minRankRatio`.
+ */
+const DISTRICT = {maxDistanceM: 12_000, minRankRatio: 30};
+
+interface Candidate {
+  id: number;
+  distance: number;
+}
+
+function findCitiesInRadius(
+  table: CityTable,
+  center: Coordinates,
+  radiusM: number,
+): Candidate[] {
+  const {lats} = table;
+  const minLat = (center.lat - radiusM / METERS_PER_DEGREE) * COORDINATE_SCALE;
+  const maxLat = (center.lat + radiusM / METERS_PER_DEGREE) * COORDINATE_SCALE;
+  const candidates: Candidate[] = [];
+  for (let id = 0; id < lats.length; id++) {
+    if (lats[id] >= minLat && lats[id] <= maxLat) {
+      candidates.push({id, distance: distanceM(center, getCity(table, id))});
+    }
+  }
+  return candidates.filter(({distance}) => distance < radiusM);
+}
+
+/** Returns the nearest city within `radiusM`, or its parent city if it is a district. */
+export function findNearestCity(
+  table: CityTable,
+  coordinates: Coordinates,
+  radiusM: number,
+): City | undefined {
+  const candidates = findCitiesInRadius(table, coordinates, radiusM);
+  if (candidates.length === 0) {
+    return undefined;
+  }
+  const nearest = candidates.reduce((a, b) =>
+    b.distance < a.distance ? b : a,
+  );
+  const parent = candidates.find(
+    ({id, distance}) =>
+      distance < DISTRICT.maxDistanceM &&
+      table.areaIds[id] === table.areaIds[nearest.id] &&
+      (id + 1) * DISTRICT.minRankRatio < nearest.id,
+  );
+  return getCity(table, (parent ?? nearest).id);
+}
