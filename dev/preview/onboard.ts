@@ -1,8 +1,17 @@
 import type {Services} from '../../src/services/services';
 import type {StandIns} from '../standins';
+import {parseLocationSwitch} from '../standins/placeStandIns';
 
-/** With a `place` switch and no stored profile, onboards with the defaults. */
+/** Completes onboarding with the default settings if the `place` switch is set and no profile is stored. */
 export async function onboardAtPlace(
-  _standIns: StandIns,
-  _services: Services,
-): Promise<void> {}
+  {switches}: StandIns,
+  {settings, geocoder}: Services,
+): Promise<void> {
+  const coordinates = parseLocationSwitch(switches.get().place ?? '');
+  if (coordinates && !settings.get().onboarded) {
+    await settings.update({
+      ...geocoder.resolveLocation(coordinates, 'gps'),
+      onboarded: true,
+    });
+  }
+}

@@ -1,38 +1,54 @@
-import type {Fix, Locator, PlaceDevice} from '../../src/types/placeDevice';
+import {parseCoordinates} from '../../src/domain/location/parseCoordinates';
+import type {Coordinates} from '../../src/types/place';
+import type {
+  LocationProvider,
+  LocationResult,
+  PlaceDevice,
+} from '../../src/types/placeDevice';
 import type {World} from './world';
 
 export interface PlaceStandIns extends PlaceDevice {
-  location: Locator & {
-    /** How often the app has done something that may prompt the user. */
-    timesAsked(): number;
+  location: LocationProvider & {
+    /** Number of `requestLocation` calls, each of which may prompt the user. */
+    getRequestCount(): number;
   };
 }
 
-/** Where the phone is without a `place` switch. */
-const LONDON = '51.5074,-0.1278';
+/** London: the device location if the `place` switch is unset. */
+const DEFAULT_LOCATION = '51.5074,-0.1278';
 
-/** Permission comes with a `place` switch, or once the app asks, unless the `location` switch denies it. */
+/** Parses the `LAT,LNG` value of the `place` switch; undefined if it is invalid. */
+export function parseLocationSwitch(value: string): Coordinates | undefined {
+  const [lat, lng = ''] = value.split(',');
+  return parseCoordinates({lat, lng}).coordinates;
+}
+
+/**
+ * The permission is granted by the `place` switch or by the first request,
+ * unless the `location` switch is `denied`.
+ */
 export function createPlaceStandIns({switches}: World): PlaceStandIns {
-  let asked = 0;
-  const glance = async (): Promise<Fix> => {
+  let requestCount = 0;
+
+  async function getLocation(): Promise<LocationResult> {
     const {place, location} = switches.get();
-    if (location === 'denied' || (!place && asked === 0)) {
+    if (location === 'denied' || (!place && requestCount === 0)) {
       return 'denied';
     }
     if (location === 'off' || location === 'timeout') {
       return location;
     }
-    const [lat, lng] = (place || LONDON).split(',').map(Number);
-    return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? {lat, lng} : 'timeout';
-  };
+    return parseLocationSwitch(place || DEFAULT_LOCATION) ?? 'timeout';
+  }
+
   return {
     location: {
-      glance,
-      ask() {
-        asked += 1;
-        return glance();
+      getLocationWithoutPrompt: getLocation,
+      requestLocation() {
+        requestCount += 1;
+        return getLocation();
       },
-      timesAsked: () => asked,
+      getRequestCount: () => requestCount,
     },
   };
 }

@@ -6,12 +6,16 @@ import {
   requestMultiple,
   RESULTS,
 } from 'react-native-permissions';
-import type {Fix, NoFix, PlaceDevice} from '../types/placeDevice';
+import type {
+  LocationError,
+  LocationResult,
+  PlaceDevice,
+} from '../types/placeDevice';
 
-type Options = Parameters<typeof Geolocation.getCurrentPosition>[2];
+type GeolocationOptions = Parameters<typeof Geolocation.getCurrentPosition>[2];
 
-/** Android lets the user grant the approximate one alone, which is close enough. */
-const EITHER_OF =
+/** Any one is sufficient: Android users may grant only the approximate location. */
+const LOCATION_PERMISSIONS =
   Platform.OS === 'ios'
     ? [PERMISSIONS.IOS.LOCATION_WHEN_IN_USE]
     : [
@@ -19,26 +23,27 @@ const EITHER_OF =
         PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
       ];
 
-const CAUSES: Partial<Record<PositionError, NoFix>> = {
+const ERRORS_BY_CODE: Partial<Record<PositionError, LocationError>> = {
   [PositionError.PERMISSION_DENIED]: 'denied',
-  [PositionError.POSITION_UNAVAILABLE]: 'off',
-  [PositionError.SETTINGS_NOT_SATISFIED]: 'off',
+  [PositionError.TIMEOUT]: 'timeout',
 };
 
-async function locate(
-  permit: typeof checkMultiple,
-  options: Options,
-): Promise<Fix> {
-  // A request rejects on Android when the app has just left the screen.
-  const statuses = await permit(EITHER_OF).catch(() => ({}));
+async function getLocation(
+  getPermissionStatuses: typeof checkMultiple,
+  options: GeolocationOptions,
+): Promise<LocationResult> {
+  // On Android, a permission request rejects if no Activity is attached.
+  const statuses = await getPermissionStatuses(LOCATION_PERMISSIONS).catch(
+    () => ({}),
+  );
   if (!Object.values(statuses).includes(RESULTS.GRANTED)) {
     return 'denied';
   }
   return new Promise(resolve =>
     Geolocation.getCurrentPosition(
       ({coords}) => resolve({lat: coords.latitude, lng: coords.longitude}),
-      ({code}) => resolve(CAUSES[code] ?? 'timeout'),
-      // Unforced, Android gives up when Google's Location Accuracy is off, though GPS is on.
+      ({code}) => resolve(ERRORS_BY_CODE[code] ?? 'off'),
+      // Without this flag, Android fails when Google Location Accuracy is disabled, even with GPS enabled.
       {...options, forceRequestLocation: true},
     ),
   );
@@ -47,15 +52,15 @@ async function locate(
 export function createPlaceDevice(): PlaceDevice {
   return {
     location: {
-      ask: () =>
-        locate(requestMultiple, {
-          // Only `high` uses the satellites, which is all that an offline phone has.
+      requestLocation: () =>
+        getLocation(requestMultiple, {
+          // Only `high` uses GPS, the only source available offline.
           accuracy: {android: 'high', ios: 'hundredMeters'},
           timeout: 20_000,
           maximumAge: 60_000,
         }),
-      glance: () =>
-        locate(checkMultiple, {
+      getLocationWithoutPrompt: () =>
+        getLocation(checkMultiple, {
           accuracy: {android: 'balanced', ios: 'hundredMeters'},
           timeout: 10_000,
           maximumAge: 5 * 60_000,

@@ -1,18 +1,17 @@
 import type {Coordinates} from './place';
 
-/** Why the phone gave no position. */
-export type NoFix = 'denied' | 'off' | 'timeout';
+export type LocationError = 'denied' | 'off' | 'timeout';
 
-export type Fix = Coordinates | NoFix;
+export type LocationResult = Coordinates | LocationError;
 
-/** Neither call rejects. */
-export interface Locator {
-  /** For when the user asks: may prompt for permission, or to switch location on. */
-  ask(): Promise<Fix>;
-  /** Never prompts, spares the battery, and may be some minutes old. */
-  glance(): Promise<Fix>;
+/** Failures resolve to a `LocationError`; neither method rejects. */
+export interface LocationProvider {
+  /** May prompt for the permission, or to enable location services. */
+  requestLocation(): Promise<LocationResult>;
+  /** Uses low-power sources, and may return a cached location. */
+  getLocationWithoutPrompt(): Promise<LocationResult>;
 }
 
 export interface PlaceDevice {
-  location: Locator;
+  location: LocationProvider;
 }

@@ -14,8 +14,9 @@ export const settingsSchema = z.object({
   lat: z.number().min(-90).max(90).nullable().catch(null),
   lng: z.number().min(-180).max(180).nullable().catch(null),
   placeName: z.string().catch(''),
-  /** IANA zone and ISO country code of the place's city, when one is near. */
+  /** IANA time zone of the location; null if no bundled city is near. */
   placeZone: z.string().nullable().catch(null),
+  /** ISO country code of the nearest bundled city; null for remote locations. */
   placeCountry: z.string().nullable().catch(null),
   locationSource: z.enum(['gps', 'manual']).catch('manual'),
   method: z.enum(METHOD_IDS).catch('MuslimWorldLeague'),
