@@ -1,12 +1,14 @@
-/** Letters that people type for one another, on Arabic, Persian and Urdu keyboards. */
+/** Letters and spellings that people type for one another, on Arabic, Persian and Urdu keyboards. */
 const SAME_LETTERS: [RegExp, string][] = [
-  [/[ؤئ]و/g, 'و'],
+  [/[ؤئ]و/g, 'ءو'],
+  [/شئ(?= |$)/g, 'شيء'],
   [/[أإآٱٲٳ]/g, 'ا'],
   [/[ىئیےېۓ]/g, 'ي'],
   [/[ةہھۃۂۀە]/g, 'ه'],
   [/[کڪ]/g, 'ك'],
   [/ؤ/g, 'و'],
   [/ں/g, 'ن'],
+  [/ياايه/g, 'يا ايه'],
 ];
 
 /** Vowels, pause marks, tatweel and joiners. */

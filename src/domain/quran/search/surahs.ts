@@ -29,6 +29,7 @@ interface Entry {
   surah: Surah;
   spellings: string[];
   sounds: string[];
+  soundsWithoutArticle: string[];
   meaning: string;
 }
 
@@ -45,6 +46,9 @@ const ENTRIES: Entry[] = SURAHS.map(surah => {
     surah,
     spellings: [...names, ...formsOf(meaning)],
     sounds: names.map(soundOf),
+    soundsWithoutArticle: names
+      .filter(name => !ARTICLE.test(name))
+      .map(soundOf),
     meaning: ` ${meaning}`,
   };
 });
@@ -77,11 +81,13 @@ export function findSurahs(query: string): SurahMatches {
     ),
   ]);
   const partial = ENTRIES.filter(
-    ({sounds, meaning}) =>
-      prefixes.some(prefix => sounds.some(sound => sound.startsWith(prefix))) ||
-      (forms[0].length > MIN_PREFIX &&
-        text !== 'the' &&
-        meaning.includes(` ${forms[0]}`)),
+    ({spellings, soundsWithoutArticle, meaning}) =>
+      prefixes.some(prefix =>
+        soundsWithoutArticle.some(sound => sound.startsWith(prefix)),
+      ) ||
+      (text.length > MIN_PREFIX &&
+        spellings.some(name => name.startsWith(text))) ||
+      (forms[0].length > MIN_PREFIX && meaning.includes(` ${forms[0]}`)),
   );
   const found = [...new Set([...exact, ...partial])].map(({surah}) => surah);
 

@@ -1,11 +1,6 @@
 import type {VerseId} from '../../../types/quran';
 import {buildCorpus, nextMatch, versesWith} from './corpus';
-import {
-  foldArabic,
-  foldArabicLetters,
-  foldEnglish,
-  withoutAccents,
-} from './fold';
+import {foldEnglish, withoutAccents} from './fold';
 
 export interface VerseMatches {
   language: 'arabic' | 'translation';
@@ -42,30 +37,30 @@ function matchingWords(
   return words;
 }
 
-/** Searches the plain-spelling text. It matches inside words, since Arabic attaches its prefixes. */
-export function arabicFinder(plain: readonly string[]): VerseFinder {
-  const corpus = buildCorpus(plain, foldArabic);
+/** Moves two spaces (20:94, 72:16) so that word indexes in `plainText` equal those in the displayed text. */
+const alignWordIndexes = (plainText: string): string =>
+  plainText
+    .replace('ابن أم لا\u00a0', 'ابن\u00a0أم لا ')
+    .replace('وأن لو\u00a0', 'وأن\u00a0لو ');
+
+/** Matches substrings of `verseTexts` after `fold`, because Arabic attaches prefixes to words. */
+export function createArabicFinder(
+  verseTexts: readonly string[],
+  fold: (text: string) => string,
+): VerseFinder {
+  const corpus = buildCorpus(verseTexts, fold);
   return query => {
-    const loose = foldArabic(query).trim();
-    const strict = foldArabicLetters(query).trim();
-    const found = versesWith(corpus, loose, false);
-    // A typed hamza tells السماء from السماوات. Where the text spells it otherwise, it is overlooked.
-    const exact =
-      strict === loose
-        ? []
-        : found.filter(
-            verse =>
-              plain[verse - 1].includes('ء') &&
-              foldArabicLetters(plain[verse - 1]).includes(strict),
-          );
-    const [verses, needle, fold] =
-      exact.length > 0
-        ? [exact, strict, foldArabicLetters]
-        : [found, loose, foldArabic];
+    const foldedQuery = fold(query).trim();
     return {
       language: 'arabic',
-      verses,
-      wordsIn: verse => matchingWords(plain[verse - 1], [needle], fold, false),
+      verses: versesWith(corpus, foldedQuery, false),
+      wordsIn: verse =>
+        matchingWords(
+          alignWordIndexes(verseTexts[verse - 1]),
+          [foldedQuery],
+          fold,
+          false,
+        ),
     };
   };
 }
