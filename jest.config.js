@@ -12,6 +12,13 @@ const COMPILED = [
   'adhan',
   'magvar',
   'react-error-boundary',
+  // fontkit and its dependencies
+  'fontkit',
+  'brotli',
+  'dfa',
+  'fflate',
+  'restructure',
+  'unicode-',
 ];
 
 module.exports = {

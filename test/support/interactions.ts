@@ -1,0 +1,13 @@
+import {act, fireEvent} from '@testing-library/react-native';
+
+/** Presses `element` (or the element that it resolves to) and flushes pending effects. */
+export async function pressElement(element) {
+  const resolvedElement = await element;
+  await act(async () => fireEvent.press(resolvedElement));
+}
+
+export const enterText = (element, text: string) =>
+  act(async () => fireEvent.changeText(element, text));
+
+export const waitForTimeout = (timeoutMs: number) =>
+  act(() => new Promise(resolve => setTimeout(resolve, timeoutMs)));
