@@ -3,6 +3,7 @@ import {createRoot} from 'react-dom/client';
 import {App} from '../../App';
 import {verseAt} from '../../src/domain/quran/structure';
 import {runtimeOf} from '../../src/services/runtime';
+import type {Services} from '../../src/services/services';
 import type {StackRoutes} from '../../src/types/routes';
 import {pendingNotifications} from './browserAlarms';
 import type {BrowserDevice} from './browserDevice';
@@ -16,6 +17,7 @@ export interface PreviewHandle {
   pending(): Promise<{title: string; body: string; at: number}[]>;
   vibrations(): number;
   device: BrowserDevice;
+  services: Services;
   navigation: NavigationContainerRef<StackRoutes>;
 }
 
@@ -37,7 +39,9 @@ export async function startPreview(device: BrowserDevice): Promise<void> {
     await onboardAtPlace(device, services);
   }
 
-  const expose = (navigation: PreviewHandle['navigation']): void => {
+  const exposePreviewHandle = async (
+    navigation: PreviewHandle['navigation'],
+  ): Promise<void> => {
     window.preview = {
       openVerse(surah, ayah) {
         const verse = verseAt({surah, ayah});
@@ -50,9 +54,10 @@ export async function startPreview(device: BrowserDevice): Promise<void> {
       vibrations: () =>
         device.effects.get().filter(({kind}) => kind === 'vibrate').length,
       device,
+      services: (await runtimeOf(device).start()) as Services,
       navigation,
     };
   };
-  rootAt('phone').render(<App device={device} onReady={expose} />);
+  rootAt('phone').render(<App device={device} onReady={exposePreviewHandle} />);
   rootAt('panel').render(<Panel standIns={device} />);
 }
