@@ -2,8 +2,20 @@ import type {CivilDate} from '../../types/prayer';
 import {DAY, MINUTE, utcDate} from './dates';
 import {remember} from './remember';
 
-const offsetReader = remember((timeZone: string) => {
-  const formatter = new Intl.DateTimeFormat('en-US', {
+/** Parses "02/08/2027, 19:00" as UTC. iOS can ignore `hour12` and return "02/08/2027, 7:00 PM". */
+function parseAsUtc(text: string): number {
+  const [month, day, year, hour, minute] = text.split(/\D+/).map(Number);
+  // Some engines format the hour after midnight as 24.
+  const hourCycle = /[AP]M/i.test(text) ? 12 : 24;
+  const hourOfDay = (hour % hourCycle) + (/PM/i.test(text) ? 12 : 0);
+  return Date.UTC(year, month - 1, day, hourOfDay, minute);
+}
+
+function createZoneFormatter(timeZone: string): Intl.DateTimeFormat {
+  // Hermes on iOS rejects names missing from NSTimeZone.knownTimeZoneNames, such as Asia/Kolkata.
+  // Creating a formatter without `timeZone` adds the device's zone to the accepted names.
+  Intl.DateTimeFormat('en-US');
+  return new Intl.DateTimeFormat('en-US', {
     timeZone,
     hour12: false,
     year: 'numeric',
@@ -12,34 +24,37 @@ const offsetReader = remember((timeZone: string) => {
     hour: '2-digit',
     minute: '2-digit',
   });
-  const ask = (instant: number): number => {
-    const whole = Math.floor(instant / MINUTE) * MINUTE;
-    const [month, day, year, hour, minute] = formatter
-      .format(whole)
-      .split(/\D+/)
-      .map(Number);
-    // Some engines call the hour after midnight 24.
-    return Date.UTC(year, month - 1, day, hour % 24, minute) - whole;
-  };
-  const atStartOf = remember((day: number) => ask(day * DAY));
+}
 
-  // Intl is a slow native call on a phone, so it is asked once a day, and again only on a day when clocks change.
+const getOffsetReader = remember((zone: string) => {
+  const formatter = createZoneFormatter(zone);
+  const queryOffset = (instant: number): number => {
+    const minuteStart = Math.floor(instant / MINUTE) * MINUTE;
+    return parseAsUtc(formatter.format(minuteStart)) - minuteStart;
+  };
+  const getDayStartOffset = remember((epochDay: number) =>
+    queryOffset(epochDay * DAY),
+  );
+
+  // Intl is a slow native call on Hermes, so offsets are cached per UTC day, except on days with a transition.
   return (instant: number): number => {
-    const day = Math.floor(instant / DAY);
-    const offset = atStartOf(day);
-    return offset === atStartOf(day + 1) ? offset : ask(instant);
+    const epochDay = Math.floor(instant / DAY);
+    const offset = getDayStartOffset(epochDay);
+    return offset === getDayStartOffset(epochDay + 1)
+      ? offset
+      : queryOffset(instant);
   };
 });
 
 /** How far the zone's clocks are ahead of UTC, in milliseconds. */
 export function offsetAt(instant: number, zone: string): number {
-  return offsetReader(zone)(instant);
+  return getOffsetReader(zone)(instant);
 }
 
 /** An older phone lacks the newer names, such as Europe/Kyiv. */
 export function isKnownZone(zone: string): boolean {
   try {
-    offsetReader(zone);
+    getOffsetReader(zone);
     return true;
   } catch {
     return false;
