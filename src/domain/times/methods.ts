@@ -37,7 +37,8 @@ export const METHODS: Record<MethodId, Method> = {
   UmmAlQura: {
     fajrAngle: 18.5,
     isha: {minutes: 90, ramadanMinutes: 120},
-    margins: {},
+    // The published tables round sunrise down and Dhuhr up.
+    margins: {sunrise: -0.5, dhuhr: 0.5},
     countries: ['SA'],
   },
   Karachi: {
