@@ -1,5 +1,6 @@
 import type {TFunction} from 'i18next';
-import {MINUTE} from '../../domain/calendar/dates';
+import {daysBetween, MINUTE} from '../../domain/calendar/dates';
+import {formatDate} from '../../domain/calendar/format';
 import type {CivilDate} from '../../types/prayer';
 
 /** Returns "45 min", "7 h" or "3 h 20 min". */
@@ -15,16 +16,20 @@ export function formatDuration(t: TFunction, milliseconds: number): string {
     : t('times.duration.hoursAndMinutes', {hours, minutes});
 }
 
-/** `date` must be within one day of `today`. */
+/** Returns "Yesterday", "Today" or "Tomorrow", and the short form of any other `date`. */
 export function formatRelativeDay(
   t: TFunction,
   date: CivilDate,
   today: CivilDate,
 ): string {
-  if (date === today) {
-    return t('times.relativeDay.today');
+  switch (daysBetween(today, date)) {
+    case -1:
+      return t('times.relativeDay.yesterday');
+    case 0:
+      return t('times.relativeDay.today');
+    case 1:
+      return t('times.relativeDay.tomorrow');
+    default:
+      return formatDate(date, 'short');
   }
-  return date < today
-    ? t('times.relativeDay.yesterday')
-    : t('times.relativeDay.tomorrow');
 }

@@ -59,7 +59,7 @@ export const times = {
     },
   },
   fast: {
-    title: '{{relativeDay}} · Ramadan {{dayNumber}}',
+    title: '{{relativeDay}}’s fast · Day {{dayNumber}}',
     suhoor: 'Suhoor ends',
     iftar: 'Iftar',
     untilSuhoorEnds: '{{duration}} left to eat',
@@ -67,5 +67,33 @@ export const times = {
     completed: 'Today’s fast ended at {{time}}',
     ramadanCompleted: 'The last fast ended at {{time}}. Eid Mubarak!',
     wakeMe: 'Wake me',
+  },
+  calendar: {
+    title: 'Ramadan {{year}}',
+    previousYear: 'Previous Ramadan',
+    nextYear: 'Next Ramadan',
+    dateRange: '{{first}} – {{last}}',
+    startsIn: 'Ramadan starts in',
+    dayCount_one: '{{count}} day',
+    dayCount_other: '{{count}} days',
+    lastRamadan: 'Last Ramadan',
+    lastRamadanDetail: 'Count any missed fasts',
+    fastedCount: '{{fastedCount}} of {{dayCount}} days fasted',
+    missedCount_zero: 'None missed',
+    missedCount_one: '{{count}} missed or not ticked',
+    missedCount_other: '{{count}} missed or not ticked',
+    columns: {day: 'Day', suhoor: 'Suhoor', iftar: 'Iftar', fasted: 'Fasted'},
+    day: 'Day {{dayNumber}}',
+    todayLabel: 'Today, day {{dayNumber}}',
+    boundaryTime: '{{boundary}} {{time}}',
+    fastedLabel: 'Fasted on day {{dayNumber}}',
+    marginNote_zero: 'Suhoor ends at Fajr. Iftar is at Maghrib.',
+    marginNote_one:
+      'Suhoor ends {{count}} minute before Fajr. Iftar is at Maghrib.',
+    marginNote_other:
+      'Suhoor ends {{count}} minutes before Fajr. Iftar is at Maghrib.',
+    datesNote:
+      'Dates follow the Umm al-Qura calendar. If your community starts on another day, change the Hijri adjustment in Settings.',
+    openSettings: 'Open Settings',
   },
 } as const;

@@ -2,12 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import Svg, {Path} from 'react-native-svg';
-import {LANTERN_LAYERS, LANTERN_SIZE} from '../../assets/lantern';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {formatDuration, formatRelativeDay} from '../../components/times/labels';
+import {Lantern} from '../../components/times/Lantern';
+import {TimeQualifiers} from '../../components/times/TimeQualifiers';
 import {useTheme} from '../../contexts/ThemeContext';
 import {
   isBoundaryEstimated,
@@ -17,7 +17,6 @@ import {themedStyles} from '../../hooks/themedStyles';
 import {useClock, useFormatTime} from '../../hooks/useClock';
 import {radius, shadow, space} from '../../theme';
 import type {DayTimes, FastBoundary} from '../../types/prayer';
-import {TimeQualifiers} from './TimeQualifiers';
 
 interface BoundaryTimeProps {
   times: DayTimes;
@@ -85,16 +84,8 @@ export function FastCard({
   return (
     <View testID="fast-card" style={styles.card}>
       {!largeText && (
-        <View aria-hidden style={styles.lantern}>
-          <Svg
-            width={39}
-            height={65}
-            viewBox={`0 0 ${LANTERN_SIZE.width} ${LANTERN_SIZE.height}`}
-          >
-            {LANTERN_LAYERS.map(layer => (
-              <Path key={layer.d} {...layer} />
-            ))}
-          </Svg>
+        <View style={styles.lantern}>
+          <Lantern height={64} />
         </View>
       )}
       <AppText role="heading" variant="smallStrong" color="lime">

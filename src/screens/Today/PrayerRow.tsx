@@ -5,11 +5,11 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon, type IconName} from '../../components/Icon';
 import {Tappable} from '../../components/Tappable';
+import {TimeQualifiers} from '../../components/times/TimeQualifiers';
 import {useFormatTime} from '../../hooks/useClock';
 import {themedStyles} from '../../hooks/themedStyles';
 import {radius, space} from '../../theme';
 import type {DayTimes, Prayer} from '../../types/prayer';
-import {TimeQualifiers} from './TimeQualifiers';
 
 const PRAYER_ICONS: Record<Prayer, IconName> = {
   fajr: 'theme-light-dark',

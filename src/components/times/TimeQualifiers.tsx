@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
-import {formatRelativeDay} from '../../components/times/labels';
 import {dateAt} from '../../domain/calendar/zones';
 import {useClock} from '../../hooks/useClock';
 import type {ColorName} from '../../theme';
 import type {CivilDate} from '../../types/prayer';
+import {AppText} from '../AppText';
+import {formatRelativeDay} from './labels';
 
 interface Props {
   instant: number;

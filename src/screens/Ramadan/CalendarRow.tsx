@@ -1,0 +1,141 @@
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Icon} from '../../components/Icon';
+import {Tappable} from '../../components/Tappable';
+import {TimeQualifiers} from '../../components/times/TimeQualifiers';
+import {useServices} from '../../contexts/ServicesContext';
+import {useTheme} from '../../contexts/ThemeContext';
+import {formatDate} from '../../domain/calendar/format';
+import {isBoundaryEstimated} from '../../domain/times/fastStatus';
+import {themedStyles} from '../../hooks/themedStyles';
+import {useFormatTime} from '../../hooks/useClock';
+import {radius, space} from '../../theme';
+import type {CivilDate, DayTimes, FastBoundary} from '../../types/prayer';
+import {tableStyles} from './ColumnHeaders';
+
+interface TimeCellProps {
+  times: DayTimes;
+  boundary: FastBoundary;
+}
+
+function TimeCell({times, boundary}: TimeCellProps): ReactElement {
+  const {t} = useTranslation();
+  const {largeText} = useTheme();
+  const formatTime = useFormatTime();
+  const time = formatTime(times[boundary]);
+  const labelledTime = t('times.calendar.boundaryTime', {
+    boundary: t(`times.calendar.columns.${boundary}`),
+    time,
+  });
+  return (
+    <View style={!largeText && tableStyles[boundary]}>
+      <AppText
+        testID={`calendar-${boundary}`}
+        role="group"
+        aria-label={labelledTime}
+        variant="smallStrong"
+        color="heading"
+      >
+        {largeText ? labelledTime : time}
+      </AppText>
+      <TimeQualifiers
+        instant={times[boundary]}
+        date={times.date}
+        isEstimated={isBoundaryEstimated(times, boundary)}
+        color="muted"
+      />
+    </View>
+  );
+}
+
+interface Props {
+  hijriYear: number;
+  dayNumber: number;
+  times: DayTimes;
+  today: CivilDate;
+  isFasted: boolean;
+  onLayout?(event: LayoutChangeEvent): void;
+}
+
+export const CalendarRow = memo(function CalendarRowView({
+  hijriYear,
+  dayNumber,
+  times,
+  today,
+  isFasted,
+  onLayout,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {fastLog} = useServices();
+  const {largeText} = useTheme();
+  const styles = useStyles();
+  const isToday = times.date === today;
+  // A new Hijri adjustment can move a logged day into the future; it can still be cleared.
+  const isDisabled = times.date > today && !isFasted;
+  return (
+    <View
+      testID={`calendar-day-${dayNumber}`}
+      style={[tableStyles.row, styles.row, isToday && styles.todayRow]}
+      onLayout={onLayout}
+    >
+      <View
+        testID={isToday ? 'calendar-today' : undefined}
+        style={styles.cells}
+      >
+        <View style={!largeText && tableStyles.day}>
+          <AppText
+            role="heading"
+            aria-label={
+              isToday ? t('times.calendar.todayLabel', {dayNumber}) : undefined
+            }
+            variant="smallStrong"
+            color={isToday ? 'primary' : 'heading'}
+          >
+            {t('times.calendar.day', {dayNumber})}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {formatDate(times.date, 'short')}
+          </AppText>
+        </View>
+        <TimeCell times={times} boundary="suhoor" />
+        <TimeCell times={times} boundary="iftar" />
+      </View>
+      <Tappable
+        role="checkbox"
+        aria-checked={isFasted}
+        aria-label={t('times.calendar.fastedLabel', {dayNumber})}
+        disabled={isDisabled}
+        style={[tableStyles.fasted, styles.checkbox]}
+        onPress={() =>
+          fastLog.setFasted({hijriYear, day: dayNumber}, !isFasted)
+        }
+      >
+        <Icon
+          name={isFasted ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          size={26}
+          color={isFasted ? 'primary' : 'outline'}
+        />
+      </Tappable>
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({colors, largeText}) =>
+  StyleSheet.create({
+    row: {
+      marginBottom: space.xs,
+      borderRadius: radius.m,
+      backgroundColor: colors.surface,
+    },
+    todayRow: {borderColor: colors.artwork, backgroundColor: colors.tint},
+    cells: {
+      flex: 1,
+      flexDirection: largeText ? 'column' : 'row',
+      alignItems: largeText ? 'stretch' : 'center',
+      paddingVertical: space.xs,
+    },
+    checkbox: {alignItems: 'center', justifyContent: 'center'},
+  }),
+);

@@ -1,0 +1,55 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {themedStyles} from '../../hooks/themedStyles';
+import {space} from '../../theme';
+
+const COLUMNS = ['day', 'suhoor', 'iftar', 'fasted'] as const;
+
+/** Hidden from screen readers and at large text sizes, where each cell carries its own label. */
+export function ColumnHeaders(): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[tableStyles.row, styles.headers]}>
+      {COLUMNS.map(name => (
+        <AppText
+          key={name}
+          capped
+          variant="captionStrong"
+          color="primary"
+          align={name === 'fasted' ? 'center' : undefined}
+          style={tableStyles[name]}
+        >
+          {t(`times.calendar.columns.${name}`)}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+/** The geometry that aligns the rows with their headers. */
+export const tableStyles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.s,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  day: {flex: 6},
+  suhoor: {flex: 5},
+  iftar: {flex: 5},
+  fasted: {width: 54},
+});
+
+const useStyles = themedStyles(({colors, largeText}) =>
+  StyleSheet.create({
+    headers: {
+      display: largeText ? 'none' : 'flex',
+      paddingVertical: space.s,
+      backgroundColor: colors.background,
+    },
+  }),
+);
