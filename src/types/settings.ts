@@ -2,6 +2,9 @@ import {z} from 'zod';
 import {METHOD_IDS} from './prayer';
 import {ARABIC_SIZE, TRANSLATION_IDS, TRANSLATION_SIZE} from './quran';
 
+export const DEFAULT_METHOD = 'MuslimWorldLeague';
+export const ASR_SCHOOLS = ['shafi', 'hanafi'] as const;
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export const SUHOOR_MARGIN = {min: 0, max: 20};
 export const HIJRI_ADJUST = {min: -2, max: 2};
 
@@ -19,11 +22,11 @@ export const settingsSchema = z.object({
   /** ISO country code of the nearest bundled city; null for remote locations. */
   placeCountry: z.string().nullable().catch(null),
   locationSource: z.enum(['gps', 'manual']).catch('manual'),
-  method: z.enum(METHOD_IDS).catch('MuslimWorldLeague'),
-  asrSchool: z.enum(['shafi', 'hanafi']).catch('shafi'),
+  method: z.enum(METHOD_IDS).catch(DEFAULT_METHOD),
+  asrSchool: z.enum(ASR_SCHOOLS).catch('shafi'),
   suhoorMarginMin: within(SUHOOR_MARGIN).catch(10),
   hijriAdjust: within(HIJRI_ADJUST).catch(0),
-  appearance: z.enum(['system', 'light', 'dark']).catch('system'),
+  appearance: z.enum(APPEARANCES).catch('system'),
   showTranslation: z.boolean().catch(true),
   translation: z.enum(TRANSLATION_IDS).catch('itani'),
   /** Applies only while the translation is off. */

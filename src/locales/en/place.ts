@@ -1,6 +1,9 @@
 export const place = {
   title: 'Location',
-  source: {gps: 'From your phone’s location', manual: 'Entered by you'},
+  source: {
+    gps: 'In use, found by your phone',
+    manual: 'In use, entered by you',
+  },
   detect: 'Use my location',
   detecting: 'Finding your location',
   saved: 'Times are now for {{name}}.',
@@ -67,7 +70,8 @@ export const place = {
   },
   method: {
     title: 'Calculation method',
-    hint: 'Methods differ mostly over Fajr and Isha. Choose the one that your mosque follows.',
+    hint: 'Choose the calculation method that your mosque follows. Each shows today’s times, in your phone’s time zone.',
+    preview: 'Fajr {{fajr}} · Isha {{isha}}',
     recommended: 'Usual in this country',
     showAll: 'Show all methods',
     ishaAngle: 'Fajr {{fajrAngle}}°, Isha {{angle}}°',
@@ -83,7 +87,7 @@ export const place = {
     title: 'Asr school',
     shafi: 'Shafi',
     hanafi: 'Hanafi',
-    hint: 'Hanafi Asr is later. Maliki and Hanbali Asr is the same as Shafi.',
+    hint: 'Asr is at {{time}} today. Hanafi is the later one; Maliki and Hanbali are the same as Shafi.',
   },
   onboarding: {
     start: 'Get started',

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {methodOfCountry, METHODS} from '../../domain/times/methods';
 import {METHOD_IDS, type MethodId} from '../../types/prayer';
+import {DEFAULT_METHOD} from '../../types/settings';
 import type {Store} from '../../types/store';
 import type {Core} from '../core';
 
@@ -27,7 +28,7 @@ function getRecommendedMethod(
   const isNationalMethod = METHODS[currentMethod].countries.length > 0;
   return (
     methodOfCountry(country) ??
-    (isNationalMethod ? 'MuslimWorldLeague' : currentMethod)
+    (isNationalMethod ? DEFAULT_METHOD : currentMethod)
   );
 }
 

@@ -1,0 +1,119 @@
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {useServices} from '../../contexts/ServicesContext';
+import {convertCityToLocation} from '../../domain/location/resolveLocation';
+import type {SavedLocation} from '../../types/place';
+import type {LocationError} from '../../types/placeDevice';
+import {AppText} from '../AppText';
+import {Banner} from '../Banner';
+import {SearchBox} from '../SearchBox';
+import {Segments} from '../Segments';
+import {CityResults} from './CityResults';
+import {CoordinateForm} from './CoordinateForm';
+import {DetectLocationButton} from './DetectLocationButton';
+
+interface Props {
+  /** The failure of a detection that ran before the picker opened. */
+  initialError?: LocationError;
+  onSelect(location: SavedLocation): void;
+  /** Rendered below the search box while it is empty. */
+  children?: ReactNode;
+}
+
+const ENTRY_MODES = ['city', 'coordinates'] as const;
+
+function LocationErrorBanner({error}: {error: LocationError}): ReactElement {
+  const {t} = useTranslation();
+  const {device} = useServices();
+  const openSettings = {
+    label: t('place.openSettings'),
+    onPress: () => device.openSettings(),
+  };
+  return (
+    <Banner
+      testID="location-error"
+      icon="map-marker-off"
+      tone="warning"
+      text={t(`place.errors.${error}`)}
+      actions={error === 'denied' ? [openSettings] : undefined}
+    />
+  );
+}
+
+/** Selects a location by city search, coordinates or GPS. It does not save the selection. */
+export function LocationPicker({
+  initialError,
+  onSelect,
+  children,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const {geocoder} = useServices();
+  const [entryMode, setEntryMode] =
+    useState<(typeof ENTRY_MODES)[number]>('city');
+  const [query, setQuery] = useState('');
+  const [coordinateFields, setCoordinateFields] = useState({lat: '', lng: ''});
+  const [error, setError] = useState(initialError);
+
+  function selectLocation(location: SavedLocation): void {
+    Keyboard.dismiss();
+    setError(undefined);
+    onSelect(location);
+  }
+
+  const emptySearch = (
+    <>
+      <AppText variant="small" color="muted">
+        {t('place.search.hint')}
+      </AppText>
+      {error && <LocationErrorBanner error={error} />}
+      <DetectLocationButton
+        kind="tonal"
+        onDetect={selectLocation}
+        onError={setError}
+      />
+      {children}
+    </>
+  );
+
+  return (
+    <>
+      <Segments
+        tabs
+        label={t('place.entryMode.label')}
+        options={ENTRY_MODES.map(value => ({
+          value,
+          label: t(`place.entryMode.${value}`),
+        }))}
+        value={entryMode}
+        onChange={setEntryMode}
+      />
+      {entryMode === 'city' ? (
+        <>
+          <SearchBox
+            testID="city-search"
+            label={t('place.search.label')}
+            value={query}
+            onChangeText={setQuery}
+          />
+          {query.trim() === '' ? (
+            emptySearch
+          ) : (
+            <CityResults
+              query={query}
+              onSelect={city => selectLocation(convertCityToLocation(city))}
+            />
+          )}
+        </>
+      ) : (
+        <CoordinateForm
+          fields={coordinateFields}
+          onChange={setCoordinateFields}
+          onSubmit={coordinates =>
+            selectLocation(geocoder.resolveLocation(coordinates, 'manual'))
+          }
+        />
+      )}
+    </>
+  );
+}

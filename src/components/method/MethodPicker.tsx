@@ -1,0 +1,67 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {methodOfCountry} from '../../domain/times/methods';
+import {space} from '../../theme';
+import {METHOD_IDS, type MethodId, type TimesConfig} from '../../types/prayer';
+import {DEFAULT_METHOD} from '../../types/settings';
+import {AppText} from '../AppText';
+import {Button} from '../Button';
+import {MethodOption} from './MethodOption';
+
+interface Props {
+  config: TimesConfig;
+  /** ISO code of the location's country, whose method is listed after the default. */
+  country: string | null;
+  /** Initially lists only the default, the country's and the selected method. */
+  collapsed?: boolean;
+  onSelect(method: MethodId): void;
+}
+
+export function MethodPicker({
+  config,
+  country,
+  collapsed = false,
+  onSelect,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const [isCollapsed, setIsCollapsed] = useState(collapsed);
+  const countryMethod = methodOfCountry(country);
+  const methods = new Set<MethodId>([
+    DEFAULT_METHOD,
+    countryMethod ?? DEFAULT_METHOD,
+    ...(isCollapsed ? [config.method] : METHOD_IDS),
+  ]);
+  return (
+    <View style={styles.list}>
+      <AppText variant="small" color="muted">
+        {t('place.method.hint')}
+      </AppText>
+      <View
+        role="radiogroup"
+        aria-label={t('place.method.title')}
+        style={styles.list}
+      >
+        {[...methods].map(method => (
+          <MethodOption
+            key={method}
+            method={method}
+            config={config}
+            isRecommended={method === countryMethod}
+            onSelect={onSelect}
+          />
+        ))}
+      </View>
+      {isCollapsed && (
+        <Button
+          kind="text"
+          icon="chevron-down"
+          label={t('place.method.showAll')}
+          onPress={() => setIsCollapsed(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({list: {gap: space.s}});
