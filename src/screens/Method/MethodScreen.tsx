@@ -1,0 +1,25 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {MethodPicker} from '../../components/method/MethodPicker';
+import {Screen} from '../../components/Screen';
+import {useServices} from '../../contexts/ServicesContext';
+import {useSetting} from '../../hooks/useSetting';
+import {useTimesConfig} from '../../hooks/useTimesConfig';
+
+export function MethodScreen(): ReactElement {
+  const {t} = useTranslation();
+  const {methodSelection} = useServices();
+  const config = useTimesConfig();
+  const country = useSetting('placeCountry');
+  return (
+    <Screen title={t('place.method.title')}>
+      {config && (
+        <MethodPicker
+          config={config}
+          country={country}
+          onSelect={methodSelection.selectMethod}
+        />
+      )}
+    </Screen>
+  );
+}

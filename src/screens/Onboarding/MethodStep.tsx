@@ -1,0 +1,44 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {AsrSchoolPicker} from '../../components/method/AsrSchoolPicker';
+import {MethodPicker} from '../../components/method/MethodPicker';
+import {useServices} from '../../contexts/ServicesContext';
+import {useClock} from '../../hooks/useClock';
+import {useStore} from '../../hooks/useStore';
+import type {StepProps} from './routes';
+import {StepScreen} from './StepScreen';
+
+export function MethodStep({
+  navigation,
+  route,
+}: StepProps<'MethodStep'>): ReactElement {
+  const {t} = useTranslation();
+  const {location} = route.params;
+  const settings = useStore(useServices().settings);
+  const [method, setMethod] = useState(settings.method);
+  const [asrSchool, setAsrSchool] = useState(settings.asrSchool);
+  const selections = {...location, method, asrSchool};
+  const config = {...settings, ...selections, zone: useClock('zone')};
+  const footer = (
+    <Button
+      label={t('place.onboarding.next')}
+      onPress={() => navigation.navigate('NotificationsStep', {selections})}
+    />
+  );
+  return (
+    <StepScreen stepNumber={2} footer={footer}>
+      <AppText capped role="heading" variant="title" color="heading">
+        {t('place.onboarding.method.title', {name: location.placeName})}
+      </AppText>
+      <MethodPicker
+        collapsed
+        config={config}
+        country={location.placeCountry}
+        onSelect={setMethod}
+      />
+      <AsrSchoolPicker config={config} onSelect={setAsrSchool} />
+    </StepScreen>
+  );
+}
