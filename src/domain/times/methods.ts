@@ -7,7 +7,7 @@ export interface Method {
   maghribAngle?: number;
   /** An angle, or minutes after Maghrib. */
   isha: {angle: number} | {minutes: number; ramadanMinutes: number};
-  /** Minutes that the authority's tables add to the sun's own times. */
+  /** Minutes added before rounding. Maghrib's covers the authority's latest value, not its mean. */
   margins: Partial<Record<Prayer, number>>;
   /** The authority rounds every time up, not only Maghrib. */
   roundsUp?: boolean;
@@ -68,7 +68,7 @@ export const METHODS: Record<MethodId, Method> = {
   Singapore: {
     fajrAngle: 20,
     isha: {angle: 18},
-    margins: {dhuhr: 1, maghrib: 1},
+    margins: {dhuhr: 1, maghrib: 1.5},
     roundsUp: true,
     countries: ['SG'],
   },

@@ -48,6 +48,8 @@ export const times = {
   today: {
     changeLocation: '{{place}}. Change location',
     settings: 'Settings',
+    prayerTimes: 'Prayer times',
+    alarm: 'Alarm',
     alarmSettingsHint: 'Opens alarm settings',
     nextPrayer: '{{prayer}} in',
     more: 'More',

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {Footnote} from '../../components/times/Footnote';
 import {ZoneNote} from '../../components/times/ZoneNote';
@@ -18,6 +19,14 @@ export function PrayerCard({times, nextPrayer}: Props): ReactElement {
   const {t} = useTranslation();
   return (
     <Card tone="tint" flush style={styles.card}>
+      <View style={styles.headers}>
+        <AppText capped role="heading" variant="captionStrong" color="primary">
+          {t('times.today.prayerTimes')}
+        </AppText>
+        <AppText capped aria-hidden variant="captionStrong" color="primary">
+          {t('times.today.alarm')}
+        </AppText>
+      </View>
       {PRAYERS.map(prayer => (
         <PrayerRow
           key={prayer}
@@ -34,4 +43,12 @@ export function PrayerCard({times, nextPrayer}: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({card: {padding: space.s}});
+const styles = StyleSheet.create({
+  card: {padding: space.s},
+  headers: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingTop: space.xs,
+    paddingHorizontal: space.s + space.xs,
+  },
+});

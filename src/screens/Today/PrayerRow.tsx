@@ -2,20 +2,21 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {AlarmToggle} from '../../components/alarms/AlarmToggle';
 import {AppText} from '../../components/AppText';
 import {Icon, type IconName} from '../../components/Icon';
 import {Tappable} from '../../components/Tappable';
 import {TimeQualifiers} from '../../components/times/TimeQualifiers';
-import {useFormatTime} from '../../hooks/useClock';
 import {themedStyles} from '../../hooks/themedStyles';
+import {useFormatTime} from '../../hooks/useClock';
 import {radius, space} from '../../theme';
 import type {DayTimes, Prayer} from '../../types/prayer';
 
 const PRAYER_ICONS: Record<Prayer, IconName> = {
-  fajr: 'theme-light-dark',
+  fajr: 'weather-sunset',
   sunrise: 'weather-sunset-up',
   dhuhr: 'white-balance-sunny',
-  asr: 'sun-angle-outline',
+  asr: 'weather-partly-cloudy',
   maghrib: 'weather-sunset-down',
   isha: 'weather-night',
 };
@@ -61,6 +62,7 @@ export function PrayerRow({prayer, times, isNext}: Props): ReactElement {
           </AppText>
         </View>
       </Tappable>
+      <AlarmToggle prayer={prayer} />
     </View>
   );
 }
@@ -70,6 +72,8 @@ const useStyles = themedStyles(({colors, largeText}) =>
     row: {
       flexDirection: 'row',
       alignItems: 'center',
+      gap: space.s,
+      paddingRight: space.s,
       borderRadius: radius.l,
       borderWidth: 2,
       borderColor: 'transparent',

@@ -1,4 +1,5 @@
 import {useMemo, type ReactElement} from 'react';
+import {AlarmBanner} from '../../components/alarms/AlarmBanner';
 import {getFastStatus} from '../../domain/times/fastStatus';
 import {prayerTimes} from '../../domain/times/prayerTimes';
 import {findNextPrayer, getAdjacentDays} from '../../domain/times/schedule';
@@ -19,6 +20,7 @@ export function Timetable({config}: {config: TimesConfig}): ReactElement {
     <>
       <PrayerCard times={times} nextPrayer={nextPrayer} />
       <CountdownCard {...nextPrayer} />
+      <AlarmBanner />
       <FastCard {...getFastStatus(days, now, config)} />
     </>
   );

@@ -3,6 +3,7 @@ import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {LocationChangeBanner} from '../../components/location/LocationChangeBanner';
 import {SectionTitle} from '../../components/SectionTitle';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useTimesConfig} from '../../hooks/useTimesConfig';
@@ -36,6 +37,7 @@ export function TodayScreen(): ReactElement {
       <ScrollView ref={scrollRef} bounces={false}>
         <TodayHeader />
         <View style={styles.content}>
+          <LocationChangeBanner />
           {config && <Timetable config={config} />}
           <SectionTitle>{t('times.today.more')}</SectionTitle>
           <Shortcuts />
