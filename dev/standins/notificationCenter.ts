@@ -93,12 +93,11 @@ export function createNotificationCenter({
       lifecycle.foreground();
     },
     listPending: async () =>
-      pending
-        .get()
-        .map(trigger => ({
-          id: trigger.id,
-          fingerprint: getFingerprint(trigger),
-        })),
+      pending.get().map(trigger => ({
+        id: trigger.id,
+        at: trigger.at,
+        fingerprint: getFingerprint(trigger),
+      })),
     async schedule(notification, isExact) {
       const others = pending.get().filter(({id}) => id !== notification.id);
       if (notification.at <= clock.now()) {

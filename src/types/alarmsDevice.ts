@@ -11,8 +11,10 @@ export interface NotificationPermissions {
   hasBlockedChannel: boolean;
 }
 
-export interface PendingNotification {
-  id: string;
+export interface PendingNotification extends Pick<
+  PlannedNotification,
+  'id' | 'at'
+> {
   /** The `getFingerprint` value of the notification when it was scheduled. */
   fingerprint: string;
 }

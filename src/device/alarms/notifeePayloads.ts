@@ -10,11 +10,18 @@ import {
 } from '@notifee/react-native';
 import {Platform} from 'react-native';
 import {getFingerprint} from '../../domain/alarms/fingerprint';
+import {HOUR} from '../../domain/calendar/dates';
 import {i18n} from '../../locales';
 import type {AlarmSound, PlannedNotification} from '../../types/alarms';
 
 /** Android never updates the sound of an existing channel: increment this when a sound's file name changes. */
 const CHANNEL_VERSION = 1;
+
+/** Alternating pause and vibration durations, in milliseconds. */
+const VIBRATION_PATTERN = [300, 500, 300, 500, 300, 500];
+
+/** Android drops an app's new notifications while too many of its old ones remain displayed. */
+const DISPLAY_TIMEOUT = 12 * HOUR;
 
 const getChannelId = (sound: AlarmSound): string =>
   `${sound}-v${CHANNEL_VERSION}`;
@@ -31,6 +38,7 @@ export function buildChannel(sound: AlarmSound): AndroidChannel {
     id: getChannelId(sound),
     name: i18n.t(`alarms.channels.${sound}`),
     importance: AndroidImportance.HIGH,
+    vibrationPattern: VIBRATION_PATTERN,
     ...(sound !== 'silent' && {sound}),
   };
 }
@@ -50,10 +58,12 @@ export function buildNotification(planned: PlannedNotification): Notification {
       pressAction: {id: 'default'},
       timestamp: at,
       showTimestamp: true,
-      // Android 7 has no channels and reads the next three fields instead.
+      timeoutAfter: DISPLAY_TIMEOUT,
+      // Android 7 has no channels and reads the remaining fields instead.
       importance: AndroidImportance.HIGH,
-      // Notifee's default, `ALL`, would override `sound` with the system tone.
-      defaults: [AndroidDefaults.VIBRATE],
+      vibrationPattern: VIBRATION_PATTERN,
+      // Notifee's default, `ALL`, would play the system tone for a silent alarm.
+      defaults: [AndroidDefaults.LIGHTS],
       ...(isAudible && {sound}),
     },
     ios: {

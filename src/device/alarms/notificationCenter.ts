@@ -68,6 +68,7 @@ export function createNotificationCenter(): NotificationCenter {
       const triggers = await notifee.getTriggerNotifications();
       return triggers.map(({notification}) => ({
         id: String(notification.id),
+        at: Number(notification.data?.at),
         fingerprint: String(notification.data?.fingerprint),
       }));
     },

@@ -27,4 +27,22 @@ export const alarms = {
     beep: 'Beep alarms and reminders',
     silent: 'Silent alarms',
   },
+  anchors: {suhoor: 'Suhoor', iftar: 'Iftar', fixed: 'Fixed time'},
+  notification: {
+    before_one: '{{anchor}} in 1 minute',
+    before_other: '{{anchor}} in {{count}} minutes',
+    after_one: '{{anchor}} was 1 minute ago',
+    after_other: '{{anchor}} was {{count}} minutes ago',
+    start: {
+      present: '{{anchor}} is at {{time}} · {{place}}',
+      past: '{{anchor}} was at {{time}} · {{place}}',
+    },
+    end: {
+      present: '{{anchor}} ends at {{time}} · {{place}}',
+      past: '{{anchor}} ended at {{time}} · {{place}}',
+    },
+    fixed: 'Your reminder for {{time}}',
+    refillTitle: 'Open Fanous to keep your alarms coming',
+    refillBody: 'No more alarms or reminders will ring until you do.',
+  },
 } as const;

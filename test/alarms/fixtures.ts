@@ -1,0 +1,64 @@
+import type {PlanInput} from '../../src/domain/alarms/plan';
+import {i18n} from '../../src/locales';
+import {
+  alarmSettingsSchema,
+  type Reminder,
+  type ReminderFields,
+} from '../../src/types/alarms';
+import {PRAYERS, type TimesConfig} from '../../src/types/prayer';
+
+export const REFILL_TITLE = 'Open Fanous to keep your alarms coming';
+
+export const LONDON: TimesConfig = {
+  lat: 51.5074,
+  lng: -0.1278,
+  zone: 'Europe/London',
+  method: 'MuslimWorldLeague',
+  asrSchool: 'shafi',
+  suhoorMarginMin: 10,
+  hijriAdjust: 0,
+};
+
+export const TARAWEEH: ReminderFields = {
+  title: 'Taraweeh',
+  anchor: 'isha',
+  fixedTime: null,
+  offsetMin: 30,
+  repeat: 'daily',
+  date: null,
+  enabled: true,
+};
+
+/** Omitted prayers and fields take their defaults. */
+export const buildAlarms = (overrides: object = {}) =>
+  alarmSettingsSchema.parse(overrides);
+
+export const DISABLED_ALARMS = buildAlarms(
+  Object.fromEntries(PRAYERS.map(prayer => [prayer, {enabled: false}])),
+);
+
+export const buildReminder = (overrides: Partial<Reminder> = {}): Reminder => ({
+  ...TARAWEEH,
+  id: 'taraweeh',
+  createdAt: 0,
+  ...overrides,
+});
+
+export const buildPlanInput = (
+  overrides: Partial<PlanInput> = {},
+): PlanInput => ({
+  now: Date.parse('2027-01-07T12:00:00Z'),
+  capacity: 60,
+  config: LONDON,
+  alarms: buildAlarms(),
+  reminders: [],
+  placeName: 'London',
+  uses24Hour: true,
+  t: i18n.t,
+  ...overrides,
+});
+
+export const filterByTitle = <T extends {title: string}>(
+  notifications: T[],
+  title: string,
+) => notifications.filter(notification => notification.title === title);
