@@ -5,11 +5,18 @@ import {useStore} from '../../hooks/useStore';
 import type {NotificationPermissions} from '../../types/alarmsDevice';
 import {Banner} from '../Banner';
 
-type Problem = 'denied' | 'undetermined' | 'channelBlocked' | 'inexact';
+type Problem =
+  'denied' | 'undetermined' | 'channelBlocked' | 'inexact' | 'failed';
 
-function findProblem(permissions: NotificationPermissions): Problem | null {
+function findProblem(
+  permissions: NotificationPermissions,
+  hasFailed: boolean,
+): Problem | null {
   if (permissions.status !== 'granted') {
     return permissions.status;
+  }
+  if (hasFailed) {
+    return 'failed';
   }
   if (!permissions.canScheduleExact) {
     return 'inexact';
@@ -20,15 +27,23 @@ function findProblem(permissions: NotificationPermissions): Problem | null {
 /** Shows the most severe condition that blocks or delays alarms, with its fix. */
 export function AlarmBanner(): ReactElement | null {
   const {t} = useTranslation();
-  const {device, notificationPermissions, requestNotificationPermission} =
-    useServices();
-  const problem = findProblem(useStore(notificationPermissions));
+  const {
+    device,
+    alarmScheduler,
+    notificationPermissions,
+    requestNotificationPermission,
+  } = useServices();
+  const problem = findProblem(
+    useStore(notificationPermissions),
+    useStore(alarmScheduler.hasFailed),
+  );
   if (!problem) {
     return null;
   }
   const fixes: Record<Problem, () => Promise<unknown>> = {
     denied: device.openSettings,
     undetermined: requestNotificationPermission,
+    failed: alarmScheduler.rebuild,
     channelBlocked: device.openSettings,
     inexact: device.notifications.openExactAlarmSettings,
   };

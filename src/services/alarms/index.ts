@@ -3,26 +3,37 @@ import type {NotificationPermissions} from '../../types/alarmsDevice';
 import type {Store, StoredRecord} from '../../types/store';
 import type {Core} from '../core';
 import {createPermissionsStore} from './permissions';
+import {openReminderStore, type ReminderStore} from './reminders';
+import {startAlarmScheduler, type AlarmScheduler} from './scheduler';
 
 export interface AlarmsServices {
   alarmSettings: StoredRecord<AlarmSettings>;
+  reminders: ReminderStore;
+  alarmScheduler: AlarmScheduler;
   notificationPermissions: Store<NotificationPermissions>;
   /** Shows the system prompt and resolves to whether notifications are allowed. Never rejects. */
   requestNotificationPermission(): Promise<boolean>;
 }
 
 export function openAlarmsServices(core: Core): AlarmsServices {
-  const {notifications, lifecycle} = core.device;
+  const {notifications} = core.device;
+  const alarmSettings = core.openRecord('alarms', alarmSettingsSchema);
+  const reminders = openReminderStore(core);
   const permissions = createPermissionsStore(notifications);
-  core.onClose(lifecycle.onForeground(permissions.refresh));
-  permissions.refresh();
+  const alarmScheduler = startAlarmScheduler(core, {
+    alarmSettings,
+    reminders,
+    permissions,
+  });
   return {
-    alarmSettings: core.openRecord('alarms', alarmSettingsSchema),
+    alarmSettings,
+    reminders,
+    alarmScheduler,
     notificationPermissions: permissions,
     async requestNotificationPermission() {
-      await Promise.allSettled([
-        notifications.requestPermission().then(permissions.refresh),
-      ]);
+      // The request rejects on Android if the app has just left the foreground.
+      await Promise.allSettled([notifications.requestPermission()]);
+      await alarmScheduler.rebuild();
       return permissions.get().status === 'granted';
     },
   };
