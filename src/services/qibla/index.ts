@@ -1,7 +1,10 @@
 import type {Core} from '../core';
+import {createMosqueService, type MosqueService} from './mosques';
 
-export interface QiblaServices {}
+export interface QiblaServices {
+  mosques: MosqueService;
+}
 
-export function openQiblaServices(_core: Core): QiblaServices {
-  return {};
+export function openQiblaServices(core: Core): QiblaServices {
+  return {mosques: createMosqueService(core)};
 }
