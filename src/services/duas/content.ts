@@ -1,0 +1,42 @@
+import {Q} from '@nozbe/watermelondb';
+import type {DuaRecord} from '../../model/DuaRecord';
+import type {NameRecord} from '../../model/NameRecord';
+import type {DivineName, Dua} from '../../types/duas';
+import type {Core} from '../core';
+import {createCachedList, type CachedList} from './cachedList';
+import {duasPack, namesPack} from './contentPacks';
+
+function convertToDua(record: DuaRecord): Dua {
+  const {ar, en, firstVerse, lastVerse} = record;
+  return {
+    id: record.duaId,
+    category: record.category,
+    heading: record.heading,
+    title: record.title,
+    text:
+      firstVerse && lastVerse
+        ? {kind: 'quran', firstVerse, lastVerse}
+        : {kind: 'hadith', ar, en},
+    translit: record.translit,
+    source: record.source,
+    repeatCount: record.repeatCount,
+    note: record.note,
+  };
+}
+
+export function openDuas({content}: Core): CachedList<Dua> {
+  const openTable = content<DuaRecord>(duasPack);
+  return createCachedList(async () => {
+    const table = await openTable();
+    const records = await table.query(Q.sortBy('position')).fetch();
+    return records.map(convertToDua);
+  });
+}
+
+export function openDivineNames({content}: Core): CachedList<DivineName> {
+  const openTable = content<NameRecord>(namesPack);
+  return createCachedList(async () => {
+    const table = await openTable();
+    return table.query(Q.sortBy('number')).fetch();
+  });
+}
