@@ -1,0 +1,67 @@
+import {FlashList} from '@shopify/flash-list';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Loading} from '../../components/Loading';
+import {Screen} from '../../components/Screen';
+import {useServices} from '../../contexts/ServicesContext';
+import {useCached} from '../../hooks/useCached';
+import {useViewSize} from '../../hooks/useViewSize';
+import {space} from '../../theme';
+import type {DivineName} from '../../types/duas';
+import {NameSheet} from './NameSheet';
+import {NameTile} from './NameTile';
+
+/** Fits "Al-Mutakabbir" on one line at font scale 1. */
+const MIN_COLUMN_WIDTH = 118;
+
+export function NamesScreen(): ReactElement {
+  const {t} = useTranslation();
+  const {divineNames, device} = useServices();
+  const names = useCached(divineNames.get(), divineNames.load);
+  const [selectedName, setSelectedName] = useState<DivineName>();
+  const [{width}, measureProps] = useViewSize();
+  const minColumnWidth = MIN_COLUMN_WIDTH * device.useFontScale();
+  const columnCount = Math.max(1, Math.floor(width / minColumnWidth));
+  return (
+    <Screen title={t('duas.names.title')} scroll={false}>
+      <View {...measureProps} style={styles.fill}>
+        {names ? (
+          <FlashList
+            data={names}
+            numColumns={columnCount}
+            contentContainerStyle={styles.grid}
+            renderItem={({item}) => (
+              <NameTile name={item} onSelect={setSelectedName} />
+            )}
+            ListFooterComponent={
+              <AppText
+                variant="caption"
+                color="muted"
+                align="center"
+                style={styles.source}
+              >
+                {t('duas.names.source')}
+              </AppText>
+            }
+          />
+        ) : (
+          <Loading />
+        )}
+      </View>
+      {selectedName && (
+        <NameSheet
+          name={selectedName}
+          onClose={() => setSelectedName(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  grid: {paddingHorizontal: space.m - space.xs},
+  source: {padding: space.l},
+});

@@ -1,0 +1,66 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {ArabicText} from '../../components/ArabicText';
+import {useViewSize} from '../../hooks/useViewSize';
+import {space} from '../../theme';
+import {CounterControls, type CounterControlsProps} from './CounterControls';
+import {TapArea} from './TapArea';
+
+/** Reserves space for the notice bar, which would intercept touches if it overlapped the tap area. */
+const FOOTER_HEIGHT = 64;
+
+/** Lays out the phrase and controls above the tap area, or beside it in landscape. */
+export function CounterView(props: CounterControlsProps): ReactElement {
+  const {t} = useTranslation();
+  const [{width, height}, measureProps] = useViewSize();
+  const {id, ar, translit, en, source} = props.counter.zikr;
+  const isLandscape = width > height;
+  return (
+    <View {...measureProps} style={styles.fill}>
+      <View style={[styles.body, isLandscape && styles.row]}>
+        <View style={[styles.phrasePanel, isLandscape && styles.fill]}>
+          <ScrollView
+            key={id}
+            tabIndex={0}
+            contentContainerStyle={styles.phrase}
+          >
+            <ArabicText size={34} align="center">
+              {ar}
+            </ArabicText>
+            <AppText variant="strong" color="primary" align="center">
+              {translit}
+            </AppText>
+            <AppText variant="small" color="heading" align="center">
+              {en}
+            </AppText>
+            <AppText variant="caption" color="muted" align="center">
+              {source}
+            </AppText>
+          </ScrollView>
+          <CounterControls {...props} />
+        </View>
+        <TapArea counter={props.counter} />
+      </View>
+      <View style={styles.footer}>
+        <AppText capped variant="caption" color="muted" align="center">
+          {t('duas.zikr.persistenceHint')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  body: {flex: 1, gap: space.m, paddingHorizontal: space.m},
+  row: {flexDirection: 'row'},
+  phrasePanel: {flexShrink: 1, gap: space.s},
+  phrase: {gap: space.xs, paddingVertical: space.s},
+  footer: {
+    height: FOOTER_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: space.m,
+  },
+});
