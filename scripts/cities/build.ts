@@ -10,12 +10,9 @@ import {createSearchKey} from '../../src/domain/cities/searchKey';
 import {readGeoNames, type GeoName} from './geonames';
 import {getAlternateKeys, getAreaSearchTerms} from './searchTerms';
 
-const countryNames = new Intl.DisplayNames('en', {type: 'region'});
-
 function createArea(city: GeoName): Area {
-  const {region, country, zone} = city;
-  const countryName = countryNames.of(country) ?? country;
-  const searchTerms = getAreaSearchTerms(city, countryName);
+  const {region, country, countryName, zone} = city;
+  const searchTerms = getAreaSearchTerms(city);
   return {region, country, countryName, zone, searchTerms};
 }
 

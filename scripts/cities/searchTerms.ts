@@ -13,18 +13,25 @@ const PREFIX_VARIANTS: [pattern: RegExp, replacement: string][] = [
   [/^ال/, ''],
 ];
 
-const COUNTRY_ALIASES: Record<string, string> = {
-  AE: 'UAE',
-  CD: 'DRC',
-  CI: 'Ivory Coast',
-  CZ: 'Czech Republic',
-  GB: 'UK Great Britain',
-  NL: 'Holland',
-  PS: 'Palestine',
-  SA: 'KSA',
-  TR: 'Turkey',
-  US: 'USA of America',
+/** A query for a country returns this many of its largest cities. */
+const CITIES_PER_COUNTRY = 10;
+
+const COUNTRY_ALIASES: Record<string, string[]> = {
+  AE: ['UAE'],
+  CD: ['DRC'],
+  CI: ['Ivory Coast'],
+  CZ: ['Czech Republic'],
+  GB: ['UK', 'Great Britain'],
+  NL: ['Holland'],
+  PS: ['Palestine'],
+  SA: ['KSA'],
+  TR: ['Turkey'],
+  US: ['USA', 'United States of America'],
 };
+
+function getCountryNames({country, countryName}: GeoName): string[] {
+  return [countryName, ...(COUNTRY_ALIASES[country] ?? [])];
+}
 
 function shouldIndexName(alternateName: string, population: number): boolean {
   // In GeoNames, lower-case names are machine transliterations such as "lndn".
@@ -40,6 +47,7 @@ function shouldIndexName(alternateName: string, population: number): boolean {
 export function getAlternateKeys(city: GeoName): string[] {
   const spellings = [
     city.name,
+    ...(city.rankInCountry <= CITIES_PER_COUNTRY ? getCountryNames(city) : []),
     ...city.alternateNames.filter(name =>
       shouldIndexName(name, city.population),
     ),
@@ -62,15 +70,10 @@ export function getAlternateKeys(city: GeoName): string[] {
 }
 
 /** Returns the value of `Area.searchTerms`. */
-export function getAreaSearchTerms(
-  {region, regionCode, country}: GeoName,
-  countryName: string,
-): string {
-  const stateCode = country === 'US' ? regionCode : '';
-  const aliases = COUNTRY_ALIASES[country] ?? '';
-  return tokenizeName(
-    [region, stateCode, countryName, country, aliases].join(' '),
-  )
-    .map(word => ` ${word}`)
-    .join('');
+export function getAreaSearchTerms(city: GeoName): string {
+  const stateCode = city.country === 'US' ? city.regionCode : '';
+  const words = tokenizeName(
+    [city.region, stateCode, city.country, ...getCountryNames(city)].join(' '),
+  );
+  return [...new Set(words)].map(word => ` ${word}`).join('');
 }

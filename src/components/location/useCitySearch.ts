@@ -1,6 +1,6 @@
 import {useEffect, useMemo, useState} from 'react';
 import {useServices} from '../../contexts/ServicesContext';
-import {MAX_CITY_QUERY_LENGTH} from '../../domain/cities/prefixSearch';
+import {MAX_CITY_QUERY_LENGTH} from '../../domain/cities/cityQuery';
 import type {City} from '../../types/place';
 
 interface CitySearchState {

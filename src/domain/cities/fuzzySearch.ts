@@ -1,9 +1,8 @@
 import Fuse from 'fuse.js';
 import type {City} from '../../types/place';
+import {matchesArea, splitQuery, type QuerySplit} from './cityQuery';
 import {getCity, type CityTable} from './cityTable';
 import {getBucket, scanBucket, type KeyMatch} from './keyIndex';
-import {MAX_CITY_QUERY_LENGTH} from './prefixSearch';
-import {createSearchKey} from './searchKey';
 
 /** Shorter keys match almost everything, and Fuse splits longer ones. */
 const KEY_LENGTH = {min: 4, max: 32};
@@ -23,18 +22,18 @@ interface ScoredCity {
 
 /**
  * Prefilters `bucket` for Fuse. After one edit, a key still starts with the same
- * two letters, has letters 2 and 3 transposed, or contains letters 3 to 5 of `queryKey`.
+ * two letters, has letters 2 and 3 transposed, or contains letters 3 to 5 of `nameKey`.
  */
 function findCandidates(
   bucket: string,
-  queryKey: string,
+  nameKey: string,
   maxCityId = Infinity,
 ): KeyMatch[] {
   const candidates: KeyMatch[] = [];
   const patterns = [
-    `|${queryKey.slice(0, 2)}`,
-    `|${queryKey[0]}${queryKey[2]}${queryKey[1]}`,
-    queryKey.slice(2, 5),
+    `|${nameKey.slice(0, 2)}`,
+    `|${nameKey[0]}${nameKey[2]}${nameKey[1]}`,
+    nameKey.slice(2, 5),
   ];
   for (const pattern of patterns) {
     scanBucket(bucket, pattern, match => {
@@ -42,7 +41,7 @@ function findCandidates(
         return false;
       }
       if (
-        Math.abs(match.key.length - queryKey.length) <= MAX_LENGTH_DIFFERENCE
+        Math.abs(match.key.length - nameKey.length) <= MAX_LENGTH_DIFFERENCE
       ) {
         candidates.push(match);
       }
@@ -55,18 +54,18 @@ function findCandidates(
 /** The cost is the approximate edit count plus penalties; lower is better. */
 function scoreCandidates(
   candidates: KeyMatch[],
-  queryKey: string,
+  nameKey: string,
 ): ScoredCity[] {
   const fuse = new Fuse(
     candidates.map(({key}) => key),
     {threshold: 0.4, distance: 10, includeScore: true},
   );
-  return fuse.search(queryKey).map(({refIndex, score = 0}) => {
+  return fuse.search(nameKey).map(({refIndex, score = 0}) => {
     const {cityId, key} = candidates[refIndex];
-    const editCount = score * queryKey.length;
-    const firstLetterPenalty = key[0] === queryKey[0] ? 0 : 1;
+    const editCount = score * nameKey.length;
+    const firstLetterPenalty = key[0] === nameKey[0] ? 0 : 1;
     // Fuse matches substrings, so its score ignores unmatched letters of the key.
-    const lengthPenalty = Math.abs(key.length - queryKey.length) / 3;
+    const lengthPenalty = Math.abs(key.length - nameKey.length) / 3;
     const populationRankPenalty = Math.log10(cityId + 10) / 2;
     return {
       cityId,
@@ -74,6 +73,31 @@ function scoreCandidates(
         editCount + firstLetterPenalty + lengthPenalty + populationRankPenalty,
     };
   });
+}
+
+function* scoreSplit(
+  table: CityTable,
+  {nameKey, areaTerms}: QuerySplit,
+): Generator<void, ScoredCity[]> {
+  const candidates = [
+    ...Object.values(table.primaryKeys).flatMap(bucket =>
+      findCandidates(bucket, nameKey),
+    ),
+    ...findCandidates(
+      getBucket(table.alternateKeys, nameKey),
+      nameKey,
+      MAJOR_CITY_COUNT,
+    ),
+  ].filter(({cityId}) => matchesArea(table, cityId, areaTerms));
+  yield;
+
+  const scoredCities: ScoredCity[] = [];
+  for (let start = 0; start < candidates.length; start += BATCH_SIZE) {
+    const batch = candidates.slice(start, start + BATCH_SIZE);
+    scoredCities.push(...scoreCandidates(batch, nameKey));
+    yield;
+  }
+  return scoredCities;
 }
 
 /**
@@ -84,29 +108,12 @@ export function* searchCitiesFuzzily(
   table: CityTable,
   query: string,
 ): Generator<void, City[]> {
-  if (query.length > MAX_CITY_QUERY_LENGTH) {
-    return [];
-  }
-  const queryKey = createSearchKey(query.split(/[,،]/)[0]);
-  if (queryKey.length < KEY_LENGTH.min || queryKey.length > KEY_LENGTH.max) {
-    return [];
-  }
-
-  const candidates = findCandidates(
-    getBucket(table.alternateKeys, queryKey),
-    queryKey,
-    MAJOR_CITY_COUNT,
-  );
-  yield;
-  for (const bucket of Object.values(table.primaryKeys)) {
-    candidates.push(...findCandidates(bucket, queryKey));
-  }
-
   const scoredCities: ScoredCity[] = [];
-  for (let start = 0; start < candidates.length; start += BATCH_SIZE) {
-    yield;
-    const batch = candidates.slice(start, start + BATCH_SIZE);
-    scoredCities.push(...scoreCandidates(batch, queryKey));
+  for (const split of splitQuery(query)) {
+    const {length} = split.nameKey;
+    if (length >= KEY_LENGTH.min && length <= KEY_LENGTH.max) {
+      scoredCities.push(...(yield* scoreSplit(table, split)));
+    }
   }
 
   scoredCities.sort((a, b) => a.cost - b.cost);

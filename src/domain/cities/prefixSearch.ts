@@ -1,22 +1,19 @@
 import type {City} from '../../types/place';
-import {getArea, getCity, type CityTable} from './cityTable';
+import {matchesArea, splitQuery, type QuerySplit} from './cityQuery';
+import {getCity, type CityTable} from './cityTable';
 import {getBucket, scanBucket, type KeyIndex} from './keyIndex';
-import {tokenizeName} from './searchKey';
 
-export const MAX_CITY_QUERY_LENGTH = 100;
 const MAX_RESULTS = 20;
 
-/** Returns ranked ids of the cities that have a key starting with `prefix` and an area matching all `areaTerms`. */
+/** Returns ranked ids of the cities that have a key starting with `nameKey` and an area matching all `areaTerms`. */
 function findCityIds(
   table: CityTable,
-  prefix: string,
-  areaTerms: string[],
+  {nameKey, areaTerms}: QuerySplit,
 ): number[] {
   function findMatches(index: KeyIndex, pattern: string): number[] {
     const cityIds = new Set<number>();
-    scanBucket(getBucket(index, prefix), pattern, ({cityId}) => {
-      const {searchTerms} = getArea(table, cityId);
-      if (areaTerms.every(term => searchTerms.includes(` ${term}`))) {
+    scanBucket(getBucket(index, nameKey), pattern, ({cityId}) => {
+      if (matchesArea(table, cityId, areaTerms)) {
         cityIds.add(cityId);
       }
       return cityIds.size < MAX_RESULTS;
@@ -24,8 +21,8 @@ function findCityIds(
     return [...cityIds];
   }
 
-  const exactPattern = `|${prefix}|`;
-  const prefixPattern = `|${prefix}`;
+  const exactPattern = `|${nameKey}|`;
+  const prefixPattern = `|${nameKey}`;
   const rankedIds = new Set([
     ...findMatches(table.primaryKeys, exactPattern),
     ...[
@@ -47,16 +44,8 @@ function findCityIds(
  * Trailing words may name a region or country: "hyderabad pakistan", "London, ON".
  */
 export function searchCitiesByPrefix(table: CityTable, query: string): City[] {
-  if (query.length > MAX_CITY_QUERY_LENGTH) {
-    return [];
-  }
-  const words = tokenizeName(query);
-  for (let nameLength = words.length; nameLength > 0; nameLength--) {
-    const cityIds = findCityIds(
-      table,
-      words.slice(0, nameLength).join(''),
-      words.slice(nameLength),
-    );
+  for (const split of splitQuery(query)) {
+    const cityIds = findCityIds(table, split);
     if (cityIds.length > 0) {
       return cityIds.map(id => getCity(table, id));
     }
