@@ -1,4 +1,4 @@
-import type {Anchor, PrayerAlarm, Recurrence} from '../../types/alarms';
+import type {Anchor, Recurrence} from '../../types/alarms';
 import type {
   CivilDate,
   DayTimes,
@@ -41,7 +41,7 @@ export function createTimetable(config: TimesConfig): Timetable {
 
 export function getAlarmRecurrence(
   prayer: Prayer,
-  {offsetMin}: Pick<PrayerAlarm, 'offsetMin'>,
+  offsetMin: number,
 ): Recurrence {
   return {
     anchor: prayer,
@@ -86,7 +86,7 @@ function findActiveDate(
   }
 }
 
-export function getOccurrence(
+function getOccurrence(
   {anchor, fixedTime, offsetMin}: Recurrence,
   date: CivilDate,
   timetable: Timetable,

@@ -17,7 +17,7 @@ import {
   type Occurrence,
 } from './occurrences';
 
-export const MAX_PENDING_COUNT = 60;
+const MAX_PENDING_COUNT = 60;
 const PLAN_DAY_COUNT = 7;
 const REFILL_ID_PREFIX = 'refill:';
 /** Longer than the adhan, so that the refill notice does not interrupt it. */
@@ -59,7 +59,7 @@ function listSources({alarms, reminders, t}: PlanInput): Source[] {
       id: `alarm:${prayer}`,
       title: formatAlarmTitle(t, prayer, alarms[prayer].offsetMin),
       sound: alarms[prayer].sound,
-      recurrence: getAlarmRecurrence(prayer, alarms[prayer]),
+      recurrence: getAlarmRecurrence(prayer, alarms[prayer].offsetMin),
     }),
   );
   const reminderSources = reminders

@@ -1,0 +1,12 @@
+import {useMemo} from 'react';
+import {createTimetable, type Timetable} from '../domain/alarms/occurrences';
+import {useTimesConfig} from './useTimesConfig';
+
+/** For screens that mount only after onboarding. */
+export function useTimetable(): Timetable {
+  const config = useTimesConfig();
+  if (!config) {
+    throw new Error('useTimetable requires settings.lat and settings.lng');
+  }
+  return useMemo(() => createTimetable(config), [config]);
+}
