@@ -120,12 +120,12 @@ test('roundBearing wraps 359.97 to 0', () => {
 });
 
 test.each([
-  [0, '10 m'],
-  [347, '350 m'],
-  [996, '1 km'],
-  [1350, '1.4 km'],
-  [99_990, '100 km'],
-  [4_793_800, '4,794 km'],
+  [0, '10\u00A0m'],
+  [347, '350\u00A0m'],
+  [996, '1\u00A0km'],
+  [1350, '1.4\u00A0km'],
+  [99_990, '100\u00A0km'],
+  [4_793_800, '4,794\u00A0km'],
 ])('formatDistance(%d) returns "%s"', (distanceM, expected) => {
   expect(formatDistance(distanceM)).toBe(expected);
 });

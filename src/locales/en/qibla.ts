@@ -1,8 +1,8 @@
 export const qibla = {
   title: 'Qibla',
   degrees: '{{degrees}}°',
-  meters: '{{distance}} m',
-  kilometers: '{{distance}} km',
+  meters: '{{distance}}\u00A0m',
+  kilometers: '{{distance}}\u00A0km',
   fromNorth: 'from true north',
   toKaaba: 'to the Kaaba',
   currentPosition: 'Your current position',
