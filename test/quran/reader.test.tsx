@@ -1,6 +1,7 @@
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {PREPEND_DELAY_MS} from '../../src/screens/Reader/list/AnchoredList';
 import {bundledText} from '../../src/services/quran/bundledText';
-import {enterText, pressElement} from '../support/interactions';
+import {enterText, pressElement, waitForTimeout} from '../support/interactions';
 import {parseCitation} from './support/citations';
 import {
   getVerseRow,
@@ -45,6 +46,8 @@ test.each([
   'the header follows a scroll from %s to %s',
   async (start, end, expectedHeader) => {
     const {reader} = await launchReader(start);
+    await waitForTimeout(PREPEND_DELAY_MS);
+    await reader.layOutUntilStable();
     await reader.scrollToVerse(end);
     expect(screen.getByTestId('go-to')).toHaveTextContent(expectedHeader);
   },

@@ -23,7 +23,7 @@ function createList({rowHeights, startRow, startOffset, estimatedHeight}) {
   const rowWindow = new RowWindow({
     rowCount: ROW_COUNT,
     start: startRow,
-    startOffset: undefined,
+    startOffset,
     viewport: VIEWPORT_HEIGHT,
     guess: () => estimatedHeight,
     onFrame: () => {},
@@ -70,13 +70,13 @@ function createList({rowHeights, startRow, startOffset, estimatedHeight}) {
   }
 
   commitFrame();
-  rowWindow.land(startOffset);
-  commitFrame();
 
   return {
     commitFrame,
     deliverEvent,
     flushEvents,
+    enablePrepending: () => rowWindow.enablePrepending(),
+    getFirstMountedRow: () => mountedFrame.first,
     isViewportFilled: scrollView.isViewportFilled,
     getMountedRowCount: () => mountedFrame.last - mountedFrame.first + 1,
     getReportError: () => Math.abs(reportedY - expectedY),
@@ -94,6 +94,7 @@ function createList({rowHeights, startRow, startOffset, estimatedHeight}) {
 
 /** Applies `steps` (scroll distances and method names) to `list`, calling `onStep` after each. */
 function applySteps(list, steps, onStep = () => {}) {
+  list.enablePrepending();
   let lag = 0;
   function flushAtLagLimit(nextDistance: number) {
     if (lag + nextDistance >= MAX_EVENT_LAG) {
@@ -147,6 +148,17 @@ test('the first frame shows the start row at the start offset', () => {
   assertListProperty(list => {
     expect(list.getOffsetError()).toBe(0);
   });
+});
+
+test('no row is prepended before prepending is enabled', () => {
+  fc.assert(
+    fc.property(arbitraryOptions, options => {
+      const list = createList(options);
+      list.flushEvents();
+      expect(list.getFirstMountedRow()).toBe(options.startRow);
+    }),
+    PROPERTY_OPTIONS,
+  );
 });
 
 test('the content moves only by the scrolled distance', () => {

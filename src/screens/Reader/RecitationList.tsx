@@ -1,4 +1,5 @@
-import {useCallback, useRef, useState, type ReactElement} from 'react';
+import {useCallback, useState, type ReactElement} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 import {useServices} from '../../contexts/ServicesContext';
 import {
   PASSAGE_COUNT,
@@ -10,7 +11,7 @@ import {
 import {LAST_VERSE} from '../../domain/quran/structure';
 import {EndOfQuran} from './EndOfQuran';
 import {AnchoredList} from './list/AnchoredList';
-import type {RowWindow, ViewTop} from './list/RowWindow';
+import type {ViewTop} from './list/RowWindow';
 import {PassageLinesContext, PassageRow, type ReportLines} from './PassageRow';
 import {useReader} from './ReaderContext';
 import {roughHeight} from './roughHeight';
@@ -19,23 +20,26 @@ import {roughHeight} from './roughHeight';
 export function RecitationList(): ReactElement {
   const {verses} = useServices();
   const reader = useReader();
-  const list = useRef<Pick<RowWindow, 'land'>>(null);
-  const [linesOf] = useState(() => new Map<number, PassageLine[]>());
-  const start = passageOf(reader.start);
+  const startPassage = passageOf(reader.start);
+  const [linesByPassage] = useState(() => new Map<number, PassageLine[]>());
+  const [startOffset, setStartOffset] = useState(
+    versesOfPassage(startPassage).first === reader.start ? 0 : undefined,
+  );
 
   const reportLines = useCallback<ReportLines>(
     (passage, lines) => {
-      linesOf.set(passage, lines);
-      if (passage === start) {
-        list.current?.land(
-          lines.find(({begins}) => begins.includes(reader.start))?.y ?? 0,
+      linesByPassage.set(passage, lines);
+      if (passage === startPassage) {
+        const startLine = lines.find(({begins}) =>
+          begins.includes(reader.start),
         );
+        setStartOffset(startLine?.y ?? 0);
       }
     },
-    [linesOf, reader.start, start],
+    [linesByPassage, reader.start, startPassage],
   );
 
-  const guess = (passage: number): number => {
+  const estimateHeight = (passage: number): number => {
     const {first, last} = versesOfPassage(passage);
     let height = 0;
     for (let verse = first; verse <= last; verse += 1) {
@@ -44,30 +48,38 @@ export function RecitationList(): ReactElement {
     return height;
   };
 
-  const follow = ({row, offset}: ViewTop): void =>
-    reader.scrolled(current => {
-      const lines = linesOf.get(row);
+  const reportPosition = ({row, offset}: ViewTop): void =>
+    reader.scrolled(currentVerse => {
+      const lines = linesByPassage.get(row);
       if (!lines) {
-        return row > PASSAGE_COUNT ? LAST_VERSE : current;
+        return row > PASSAGE_COUNT ? LAST_VERSE : currentVerse;
       }
-      return verseAtOffset(row, lines, offset, current);
+      return verseAtOffset(row, lines, offset, currentVerse);
     });
 
   return (
     <PassageLinesContext value={reportLines}>
-      <AnchoredList
-        ref={list}
-        rowCount={PASSAGE_COUNT}
-        start={start}
-        startOffset={
-          versesOfPassage(start).first === reader.start ? 0 : undefined
-        }
-        viewport={reader.height}
-        guess={guess}
-        Row={PassageRow}
-        end={<EndOfQuran />}
-        onMove={follow}
-      />
+      {startOffset === undefined ? (
+        // Measures `startOffset` before the list mounts. The ScrollView leaves the height unconstrained.
+        <ScrollView aria-hidden style={styles.measurement}>
+          <PassageRow row={startPassage} />
+        </ScrollView>
+      ) : (
+        <AnchoredList
+          rowCount={PASSAGE_COUNT}
+          start={startPassage}
+          startOffset={startOffset}
+          viewport={reader.height}
+          guess={estimateHeight}
+          Row={PassageRow}
+          end={<EndOfQuran />}
+          onMove={reportPosition}
+        />
+      )}
     </PassageLinesContext>
   );
 }
+
+const styles = StyleSheet.create({
+  measurement: {opacity: 0, pointerEvents: 'none'},
+});

@@ -96,5 +96,5 @@ export async function layOutReader() {
 
   await emitEvent(list.props.onLayout, {layout: {height: VIEWPORT_HEIGHT}});
   await layOutUntilStable();
-  return {scrollBy, scrollToVerse, getTopVerse};
+  return {layOutUntilStable, scrollBy, scrollToVerse, getTopVerse};
 }

@@ -1,12 +1,10 @@
 import {
   memo,
   useEffect,
-  useImperativeHandle,
   useState,
   type ComponentType,
   type ReactElement,
   type ReactNode,
-  type Ref,
 } from 'react';
 import {View} from 'react-native';
 import {useServices} from '../../../contexts/ServicesContext';
@@ -17,11 +15,13 @@ export interface AnchoredListProps extends Omit<RowWindowOptions, 'onFrame'> {
   Row: ComponentType<{row: number}>;
   /** Follows the last row, in enough room for that row to reach the top. */
   end: ReactNode;
-  ref?: Ref<Pick<RowWindow, 'land'>>;
 }
 
 /** Index 0 is the space above the rows. */
 const HOLD_STILL = {minIndexForVisible: 1};
+
+/** React Native merges commits that precede one UI frame into one mount, and has no mount event. */
+export const PREPEND_DELAY_MS = 200;
 
 /** How much of the last row stays in view at the very end. */
 const LAST_ROW_SHOWN = 40;
@@ -62,7 +62,6 @@ const RowCell = memo(function MemoRowCell({
 export function AnchoredList({
   Row,
   end,
-  ref,
   rowCount,
   guess,
   ...options
@@ -81,7 +80,10 @@ export function AnchoredList({
       }),
   );
   const frame = nextFrame ?? rows.frame;
-  useImperativeHandle(ref, () => rows, [rows]);
+  useEffect(() => {
+    const timer = setTimeout(() => rows.enablePrepending(), PREPEND_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [rows]);
   useEffect(() => rows.didCommit(frame), [rows, frame]);
 
   const cells = Array.from(
@@ -110,12 +112,9 @@ export function AnchoredList({
       // The content is a moving window, so neither its top nor a scroll bar would mean anything.
       scrollsToTop={false}
       showsVerticalScrollIndicator={false}
-      scrollEnabled={frame.landed}
+
       scrollEventThrottle={1}
-      contentContainerStyle={{
-        paddingBottom: frame.below,
-        opacity: Number(frame.landed),
-      }}
+      contentContainerStyle={{paddingBottom: frame.below}}
       onLayout={({nativeEvent: {layout}}) => {
         if (layout.height > 0) {
           setViewport(layout.height);

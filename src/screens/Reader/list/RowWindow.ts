@@ -5,8 +5,6 @@ export interface Frame {
   /** Negative while the list opens part-way into its first row. */
   above: number;
   below: number;
-  /** False until it is known how far into the first row the list opens. */
-  landed: boolean;
 }
 
 /** The row at the top of the view, and how far into it the view is. */
@@ -19,8 +17,8 @@ export interface RowWindowOptions {
   /** Rows are numbered from 1. */
   rowCount: number;
   start: number;
-  /** Undefined when `land` will give it. */
-  startOffset: number | undefined;
+  /** Initial offset of the viewport from the top of row `start`. */
+  startOffset: number;
   viewport: number;
   /** A rough height. It decides how many rows to mount at once, never where any row goes. */
   guess(row: number): number;
@@ -58,33 +56,28 @@ export class RowWindow {
   private extents: Extent[];
   private scroll?: {y: number; contentHeight: number};
   private committed = false;
+  private canPrepend = false;
   private readonly heights: number[];
   private readonly options: RowWindowOptions;
 
   constructor(options: RowWindowOptions) {
     const {start, startOffset, viewport, rowCount} = options;
-    const cut = startOffset ?? 0;
     this.options = options;
     this.heights = new Array<number>(rowCount + 1).fill(0);
     this.viewport = viewport;
-    this.top = {row: start, offset: cut};
-    const last = this.rowsToFill(start - 1, 1, viewport);
-    this.extents = [{head: start, tail: last, cut}];
-    this.frame = {
-      first: start,
-      last,
-      above: -cut,
-      below: 0,
-      landed: startOffset !== undefined,
-    };
+    this.top = {row: start, offset: startOffset};
+    const last = this.rowsToFill(start - 1, 1, startOffset + viewport);
+    this.extents = [{head: start, tail: last, cut: startOffset}];
+    this.frame = {first: start, last, above: -startOffset, below: 0};
   }
 
-  land(offset: number): void {
-    if (!this.frame.landed) {
-      this.top = {...this.top, offset};
-      this.extents = [{...this.extents[0], cut: offset}];
-      this.show({...this.frame, above: -offset, landed: true});
-    }
+  /**
+   * Allows rows before `start`. Call it only after the native scroll view has mounted the first
+   * frame: without an anchor from an earlier mount, it would show the prepended row at the top.
+   */
+  enablePrepending(): void {
+    this.canPrepend = true;
+    this.update();
   }
 
   didCommit(frame: Frame): void {
@@ -108,12 +101,8 @@ export class RowWindow {
   }
 
   private update(): void {
-    const {first, last, landed} = this.frame;
-    if (
-      landed &&
-      this.committed &&
-      !this.heights.slice(first, last + 1).includes(0)
-    ) {
+    const {first, last} = this.frame;
+    if (this.committed && !this.heights.slice(first, last + 1).includes(0)) {
       this.followScroll();
       this.show(this.nextFrame());
     }
@@ -175,7 +164,8 @@ export class RowWindow {
       const unfilled = y + viewport - end;
       const step = SCREENS_PER_STEP * viewport;
       // With the view unfilled there is no room to scroll, and so no way to hold the content still.
-      const mayGrowUp = unfilled <= 0 && (cut > 0 || (from < 0 && head > 1));
+      const mayGrowUp =
+        this.canPrepend && unfilled <= 0 && (cut > 0 || (from < 0 && head > 1));
       const mayGrowDown = to > end && tail < this.options.rowCount;
       if (mayGrowUp && (!mayGrowDown || y - cut <= -unfilled)) {
         first = head = from < 0 ? this.rowsToFill(head, -1, step) : head;
@@ -195,7 +185,6 @@ export class RowWindow {
       last,
       above: this.heightOf(head, first - 1) - cut,
       below: this.heightOf(last + 1, tail),
-      landed: true,
     };
   }
 
