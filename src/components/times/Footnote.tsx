@@ -7,14 +7,17 @@ import {Icon, type IconName} from '../Icon';
 interface Props {
   icon: IconName;
   text: string;
+  /** Limits font scaling, for a note that does not scroll. */
+  capped?: boolean;
   testID?: string;
 }
 
-export function Footnote({icon, text, testID}: Props): ReactElement {
+export function Footnote({icon, text, capped, testID}: Props): ReactElement {
   return (
     <View style={styles.row}>
       <Icon name={icon} size={16} color="muted" />
       <AppText
+        capped={capped}
         testID={testID}
         variant="caption"
         color="muted"

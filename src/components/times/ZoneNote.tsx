@@ -7,7 +7,7 @@ import {Footnote} from './Footnote';
 import {formatDuration} from './labels';
 
 /** Renders only while the UTC offsets of the device and the selected city differ. */
-export function ZoneNote(): ReactElement | null {
+export function ZoneNote({capped}: {capped?: boolean}): ReactElement | null {
   const {t} = useTranslation();
   const now = useClock('minute');
   const deviceZone = useClock('zone');
@@ -23,6 +23,7 @@ export function ZoneNote(): ReactElement | null {
   return (
     <Footnote
       testID="zone-note"
+      capped={capped}
       icon="earth"
       text={t(difference > 0 ? 'times.zone.ahead' : 'times.zone.behind', {
         duration: formatDuration(t, Math.abs(difference)),

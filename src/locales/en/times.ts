@@ -64,7 +64,7 @@ export const times = {
     title: '{{relativeDay}}’s fast · Day {{dayNumber}}',
     suhoor: 'Suhoor ends',
     iftar: 'Iftar',
-    untilSuhoorEnds: '{{duration}} left to eat',
+    untilSuhoorEnds: '{{duration}} left for Suhoor',
     untilIftar: '{{duration}} until Iftar',
     completed: 'Today’s fast ended at {{time}}',
     ramadanCompleted: 'The last fast ended at {{time}}. Eid Mubarak!',
@@ -87,7 +87,7 @@ export const times = {
     columns: {day: 'Day', suhoor: 'Suhoor', iftar: 'Iftar', fasted: 'Fasted'},
     day: 'Day {{dayNumber}}',
     todayLabel: 'Today, day {{dayNumber}}',
-    boundaryTime: '{{boundary}} {{time}}',
+    boundaryTime: '{{label}} {{time}}',
     fastedLabel: 'Fasted on day {{dayNumber}}',
     marginNote_zero: 'Suhoor ends at Fajr. Iftar is at Maghrib.',
     marginNote_one:

@@ -6,7 +6,6 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {MenuRow} from '../../components/MenuRow';
 import {Footnote} from '../../components/times/Footnote';
-import {ZoneNote} from '../../components/times/ZoneNote';
 import {countFasts} from '../../domain/times/fastLog';
 import {isBoundaryEstimated} from '../../domain/times/fastStatus';
 import {getRamadanDays} from '../../domain/times/schedule';
@@ -72,7 +71,6 @@ export function Calendar({
             counts={countFasts(ramadan, fastedDayNumbers, today)}
           />
         )}
-        <ZoneNote />
       </View>
       <ColumnHeaders />
       {days.map((times, index) => (

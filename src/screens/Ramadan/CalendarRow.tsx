@@ -23,23 +23,27 @@ interface TimeCellProps {
 function TimeCell({times, boundary}: TimeCellProps): ReactElement {
   const {t} = useTranslation();
   const {largeText} = useTheme();
+  const styles = useStyles();
   const formatTime = useFormatTime();
   const time = formatTime(times[boundary]);
-  const labelledTime = t('times.calendar.boundaryTime', {
-    boundary: t(`times.calendar.columns.${boundary}`),
-    time,
-  });
+  const label = t(`times.calendar.columns.${boundary}`);
   return (
     <View style={!largeText && tableStyles[boundary]}>
-      <AppText
-        testID={`calendar-${boundary}`}
-        role="group"
-        aria-label={labelledTime}
-        variant="smallStrong"
-        color="heading"
-      >
-        {largeText ? labelledTime : time}
-      </AppText>
+      <View style={styles.time}>
+        {largeText && (
+          <AppText aria-hidden variant="small" color="heading">
+            {label}
+          </AppText>
+        )}
+        <AppText
+          testID={`calendar-${boundary}`}
+          aria-label={t('times.calendar.boundaryTime', {label, time})}
+          variant="smallStrong"
+          color="heading"
+        >
+          {time}
+        </AppText>
+      </View>
       <TimeQualifiers
         instant={times[boundary]}
         date={times.date}
@@ -136,6 +140,9 @@ const useStyles = themedStyles(({colors, largeText}) =>
       alignItems: largeText ? 'stretch' : 'center',
       paddingVertical: space.xs,
     },
+    time: largeText
+      ? {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s}
+      : {},
     checkbox: {alignItems: 'center', justifyContent: 'center'},
   }),
 );

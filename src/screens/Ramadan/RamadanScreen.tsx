@@ -1,8 +1,10 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
 import {Loading} from '../../components/Loading';
 import {Screen} from '../../components/Screen';
+import {ZoneNote} from '../../components/times/ZoneNote';
 import {useServices} from '../../contexts/ServicesContext';
 import {comingRamadan, ramadanOf} from '../../domain/calendar/ramadan';
 import {getFastedDayNumbers} from '../../domain/times/fastLog';
@@ -11,6 +13,7 @@ import {useClock} from '../../hooks/useClock';
 import {useSetting} from '../../hooks/useSetting';
 import {useStore} from '../../hooks/useStore';
 import {useTimesConfig} from '../../hooks/useTimesConfig';
+import {space} from '../../theme';
 import {Calendar} from './Calendar';
 
 export function RamadanScreen(): ReactElement {
@@ -52,6 +55,9 @@ export function RamadanScreen(): ReactElement {
         </>
       }
     >
+      <View style={styles.zoneNote}>
+        <ZoneNote capped />
+      </View>
       {config && fastedDays ? (
         <Calendar
           key={`${year} ${hijriAdjust} ${today}`}
@@ -66,3 +72,5 @@ export function RamadanScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({zoneNote: {paddingHorizontal: space.s}});

@@ -85,10 +85,15 @@ export function FastCard({
     <View testID="fast-card" style={styles.card}>
       {!largeText && (
         <View style={styles.lantern}>
-          <Lantern height={64} />
+          <Lantern height={58} />
         </View>
       )}
-      <AppText role="heading" variant="smallStrong" color="lime">
+      <AppText
+        role="heading"
+        variant="smallStrong"
+        color="lime"
+        style={styles.title}
+      >
         {t('times.fast.title', {
           dayNumber,
           relativeDay: formatRelativeDay(t, times.date, today),
@@ -125,8 +130,9 @@ const useStyles = themedStyles(({colors, largeText}) =>
       boxShadow: shadow.card,
     },
     lantern: {position: 'absolute', top: 0, right: space.m},
-    boundaries: {flexDirection: largeText ? 'column' : 'row', gap: space.s},
-    boundary: {flex: largeText ? undefined : 1},
+    title: {marginRight: largeText ? 0 : space.xxl},
+    boundaries: {flexDirection: 'row', flexWrap: 'wrap', gap: space.s},
+    boundary: {flexGrow: 1, maxWidth: '100%'},
     footer: {
       flexDirection: largeText ? 'column' : 'row',
       alignItems: largeText ? 'stretch' : 'center',

@@ -46,7 +46,7 @@ export function PrayerRow({prayer, times, isNext}: Props): ReactElement {
       >
         <Icon name={PRAYER_ICONS[prayer]} />
         <View style={styles.content}>
-          <View style={styles.name}>
+          <View>
             <AppText variant={isNext ? 'strong' : 'body'} color={color}>
               {t(`common.prayers.${prayer}`)}
             </AppText>
@@ -89,10 +89,11 @@ const useStyles = themedStyles(({colors, largeText}) =>
     content: {
       flex: 1,
       flexDirection: largeText ? 'column' : 'row',
+      flexWrap: largeText ? 'nowrap' : 'wrap',
       alignItems: largeText ? 'stretch' : 'center',
       justifyContent: 'space-between',
-      columnGap: space.s,
+      columnGap: space.xs,
+      paddingVertical: space.xs,
     },
-    name: {flexShrink: 1},
   }),
 );
