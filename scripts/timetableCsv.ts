@@ -3,7 +3,11 @@ import {isCivilDate} from '../src/domain/calendar/dates';
 import {formatTime} from '../src/domain/calendar/format';
 import {isKnownZone} from '../src/domain/calendar/zones';
 import {toLatinDigits} from '../src/domain/digits';
-import {AXES, parseCoordinates} from '../src/domain/location/parseCoordinates';
+import {
+  AXES,
+  parseCoordinates,
+  type Axis,
+} from '../src/domain/location/parseCoordinates';
 import {prayerTimes} from '../src/domain/times/prayerTimes';
 import type {Coordinates} from '../src/types/place';
 import {METHOD_IDS, PRAYERS, type CivilDate} from '../src/types/prayer';
@@ -55,17 +59,26 @@ function parseOption<Option extends string>(
   return option;
 }
 
-function parseLocation({lat, lng}: Row): Coordinates {
-  const fields = {lat, lng};
-  const {coordinates, errors} = parseCoordinates(fields);
+function createCoordinateError(row: Row, axis: Axis): Error {
+  const {maxDegrees} = AXES[axis];
+  return createFieldError(
+    axis,
+    row[axis],
+    `plain decimal degrees from -${maxDegrees} to ${maxDegrees}`,
+  );
+}
+
+function parseLocation(row: Row): Coordinates {
+  // Spreadsheets can write -0.5 as (0.5), which `parseCoordinates` reads as positive.
+  const ambiguousAxis = (['lat', 'lng'] as const).find(axis =>
+    row[axis].includes('('),
+  );
+  if (ambiguousAxis) {
+    throw createCoordinateError(row, ambiguousAxis);
+  }
+  const {coordinates, errors} = parseCoordinates({lat: row.lat, lng: row.lng});
   if (errors) {
-    const axis = errors.lat ? 'lat' : 'lng';
-    const {maxDegrees} = AXES[axis];
-    throw createFieldError(
-      axis,
-      fields[axis],
-      `degrees from -${maxDegrees} to ${maxDegrees}`,
-    );
+    throw createCoordinateError(row, errors.lat ? 'lat' : 'lng');
   }
   return coordinates;
 }
@@ -119,11 +132,17 @@ export function createTimetable(input: Buffer): string {
     columns: parseHeader,
     // The header's delimiter applies to every row, so a decimal comma survives between semicolons.
     delimiter: /[,;\t|]/.exec(input.toString())?.[0],
+    record_delimiter: ['\r\n', '\n', '\r'],
     trim: true,
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
     on_record: (row, {lines}) => ({row, lineNumber: lines}),
   });
+  if (records.length === 0) {
+    throw new Error(
+      `the input has no data rows; expected ${REQUIRED_COLUMNS.join(',')} and at least one row`,
+    );
+  }
   const outputRows = records.map(({row, lineNumber}) => {
     try {
       return formatTimesRow(row);
