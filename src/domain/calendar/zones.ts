@@ -2,6 +2,9 @@ import type {CivilDate} from '../../types/prayer';
 import {DAY, MINUTE, utcDate} from './dates';
 import {remember} from './remember';
 
+/** Shorter than the gap between two transitions, which is about a week at least in the tz database. */
+const CACHE_INTERVAL = 5 * DAY;
+
 /** Parses "02/08/2027, 19:00" as UTC. iOS can ignore `hour12` and return "02/08/2027, 7:00 PM". */
 function parseAsUtc(text: string): number {
   const [month, day, year, hour, minute] = text.split(/\D+/).map(Number);
@@ -32,15 +35,15 @@ const getOffsetReader = remember((zone: string) => {
     const minuteStart = Math.floor(instant / MINUTE) * MINUTE;
     return parseAsUtc(formatter.format(minuteStart)) - minuteStart;
   };
-  const getDayStartOffset = remember((epochDay: number) =>
-    queryOffset(epochDay * DAY),
+  const getIntervalStartOffset = remember((intervalIndex: number) =>
+    queryOffset(intervalIndex * CACHE_INTERVAL),
   );
 
-  // Intl is a slow native call on Hermes, so offsets are cached per UTC day, except on days with a transition.
+  // Intl is a slow native call on Hermes, so it is called per instant only in an interval with a transition.
   return (instant: number): number => {
-    const epochDay = Math.floor(instant / DAY);
-    const offset = getDayStartOffset(epochDay);
-    return offset === getDayStartOffset(epochDay + 1)
+    const intervalIndex = Math.floor(instant / CACHE_INTERVAL);
+    const offset = getIntervalStartOffset(intervalIndex);
+    return offset === getIntervalStartOffset(intervalIndex + 1)
       ? offset
       : queryOffset(instant);
   };
