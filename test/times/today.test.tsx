@@ -1,0 +1,44 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+import * as appTextModule from '../../src/components/AppText';
+import {createPhone} from '../support/phone';
+
+afterEach(() => jest.restoreAllMocks());
+
+async function launchToday() {
+  const phone = createPhone({now: '2027-02-09T13:00:00Z'});
+  await phone.launch();
+  await screen.findByTestId('countdown');
+  return phone;
+}
+
+async function waitForTick() {
+  const getCountdownText = () => screen.getByTestId('countdown').props.children;
+  const initialText = getCountdownText();
+  await waitFor(() => expect(getCountdownText()).not.toBe(initialText));
+}
+
+test('a clock tick renders no text except the countdown', async () => {
+  const renderText = jest.spyOn(appTextModule, 'AppText');
+  const phone = await launchToday();
+  // Restarting the minute keeps a slow launch from moving a minute boundary into the test.
+  phone.clock.set(Date.parse('2027-02-09T13:00:00Z'));
+  await act(async () => phone.lifecycle.foreground());
+  // The navigator renders once more shortly after mounting.
+  await waitForTick();
+
+  renderText.mockClear();
+  await waitForTick();
+  const renderedIds = renderText.mock.calls.map(([props]) => props.testID);
+  expect(new Set(renderedIds)).toEqual(new Set(['countdown']));
+});
+
+test('returning to the foreground reads the date, zone and clock format again', async () => {
+  const {clock, lifecycle} = await launchToday();
+  expect(screen.getByTestId('time-fajr')).toHaveTextContent('05:33');
+
+  clock.set(Date.parse('2027-02-10T13:00:00Z'));
+  clock.setTimeZone('Europe/Paris');
+  clock.set24Hour(false);
+  await act(async () => lifecycle.foreground());
+  expect(screen.getByTestId('time-fajr')).toHaveTextContent('6:31 AM');
+});
