@@ -1,0 +1,109 @@
+import {createPhone} from '../support/phone';
+import {
+  BIRMINGHAM,
+  createLocationSwitches,
+  LONDON,
+  MAKKAH,
+  PARIS,
+} from './fixtures';
+
+const KM_PER_DEGREE = 111.195;
+
+const offsetNorth = ({lat, lng}, distanceKm) => ({
+  lat: lat + distanceKm / KM_PER_DEGREE,
+  lng,
+});
+
+/** Starts the services with London as the saved location. */
+async function startServices(phone = createPhone()) {
+  const {services} = await phone.start();
+  async function checkAt(coordinates) {
+    phone.switches.set(createLocationSwitches(coordinates));
+    await services.savedLocation.checkForChange();
+    return services.savedLocation.pendingChange.get();
+  }
+  return {...services, phone, checkAt};
+}
+
+test('a move of 24.9 km is not offered', async () => {
+  const {checkAt} = await startServices();
+  expect(await checkAt(offsetNorth(LONDON, 24.9))).toBeNull();
+});
+
+test('a move of 25.1 km is offered', async () => {
+  const {checkAt} = await startServices();
+  expect((await checkAt(offsetNorth(LONDON, 25.1))).distanceM).toBeCloseTo(
+    25_100,
+    -1,
+  );
+});
+
+test('an offer does not change the saved location', async () => {
+  const {checkAt, settings} = await startServices();
+  await checkAt(BIRMINGHAM);
+  expect(settings.get()).toMatchObject(LONDON);
+});
+
+test('the check never requests the permission', async () => {
+  const {phone, savedLocation} = await startServices();
+  await savedLocation.checkForChange();
+  expect(phone.location.getRequestCount()).toBe(0);
+});
+
+test.each(['denied', 'off', 'timeout'])(
+  'nothing is offered after the error %p',
+  async location => {
+    const {savedLocation} = await startServices(
+      createPhone({switches: {...createLocationSwitches(PARIS), location}}),
+    );
+    await savedLocation.checkForChange();
+    expect(savedLocation.pendingChange.get()).toBeNull();
+  },
+);
+
+test('an accepted offer is saved across a restart', async () => {
+  const {phone, checkAt, savedLocation} = await startServices();
+  await checkAt(BIRMINGHAM);
+  savedLocation.acceptChange();
+  await phone.saved();
+
+  const {settings} = await startServices(phone);
+  expect(settings.get()).toMatchObject({
+    ...BIRMINGHAM,
+    placeName: 'Birmingham',
+    locationSource: 'gps',
+  });
+});
+
+describe('after "Not now" in Birmingham and a restart', () => {
+  async function dismissAndRestart() {
+    const {phone, checkAt, savedLocation} = await startServices();
+    await checkAt(BIRMINGHAM);
+    savedLocation.dismissChange();
+    await phone.saved();
+    return startServices(phone);
+  }
+
+  test('nearby locations are not offered', async () => {
+    const {checkAt} = await dismissAndRestart();
+    expect(await checkAt(offsetNorth(BIRMINGHAM, 10))).toBeNull();
+  });
+
+  test('a further move is offered', async () => {
+    const {checkAt} = await dismissAndRestart();
+    expect(await checkAt(PARIS)).toMatchObject({coordinates: PARIS});
+  });
+
+  test('the next trip from London to Birmingham is offered', async () => {
+    const {checkAt} = await dismissAndRestart();
+    await checkAt(LONDON);
+    expect(await checkAt(BIRMINGHAM)).toMatchObject({coordinates: BIRMINGHAM});
+  });
+});
+
+test('selecting a distant city does not trigger an offer', async () => {
+  const {checkAt, savedLocation, geocoder} = await startServices();
+  await checkAt(LONDON);
+  await savedLocation.saveLocation(geocoder.resolveLocation(MAKKAH, 'manual'));
+  expect(await checkAt(LONDON)).toBeNull();
+});

@@ -1,0 +1,67 @@
+import {createPhone} from '../support/phone';
+import {MAKKAH, MID_ATLANTIC, PARIS, RIYADH} from './fixtures';
+
+/** Starts the services with London and Muslim World League saved. */
+async function startServices(phone = createPhone()) {
+  const {services} = await phone.start();
+  const {savedLocation, geocoder, methodSelection, settings} = services;
+  return {
+    phone,
+    settings,
+    ...methodSelection,
+    saveCoordinates: coordinates =>
+      savedLocation.saveLocation(
+        geocoder.resolveLocation(coordinates, 'manual'),
+      ),
+  };
+}
+
+test('a change of country offers its method', async () => {
+  const {saveCoordinates, offeredMethod} = await startServices();
+  await saveCoordinates(MAKKAH);
+  expect(offeredMethod.get()).toBe('UmmAlQura');
+});
+
+test('a change of country does not change the method', async () => {
+  const {saveCoordinates, settings} = await startServices();
+  await saveCoordinates(MAKKAH);
+  expect(settings.get().method).toBe('MuslimWorldLeague');
+});
+
+test('an unanswered offer persists across a restart', async () => {
+  const {phone, saveCoordinates} = await startServices();
+  await saveCoordinates(MAKKAH);
+  await phone.saved();
+  expect((await startServices(phone)).offeredMethod.get()).toBe('UmmAlQura');
+});
+
+test('a declined offer is not repeated within the country', async () => {
+  const {saveCoordinates, selectMethod, offeredMethod} = await startServices();
+  await saveCoordinates(MAKKAH);
+  selectMethod('MuslimWorldLeague');
+  await saveCoordinates(RIYADH);
+  expect(offeredMethod.get()).toBeNull();
+});
+
+test('leaving the country withdraws its offer', async () => {
+  const {saveCoordinates, offeredMethod} = await startServices();
+  await saveCoordinates(MAKKAH);
+  await saveCoordinates(PARIS);
+  expect(offeredMethod.get()).toBeNull();
+});
+
+test.each([
+  ['UmmAlQura', 'France', 'MuslimWorldLeague', PARIS],
+  ['MoonsightingCommittee', 'France', null, PARIS],
+  ['UmmAlQura', 'no country', null, MID_ATLANTIC],
+])(
+  'with %s, a move to %s offers %s',
+  async (method, _, expectedOffer, destination) => {
+    const {saveCoordinates, selectMethod, offeredMethod} =
+      await startServices();
+    await saveCoordinates(MAKKAH);
+    selectMethod(method);
+    await saveCoordinates(destination);
+    expect(offeredMethod.get()).toBe(expectedOffer);
+  },
+);
