@@ -1,3 +1,4 @@
+import {i18n} from '../locales';
 import {contentModels, contentSchema} from '../model/contentSchema';
 import {userMigrations, userModels, userSchema} from '../model/userSchema';
 import type {Device} from '../types/device';
@@ -43,13 +44,14 @@ function createRuntime(device: Device): Runtime {
   );
   let starting: Promise<Services | null> | undefined;
 
-  async function open(): Promise<Services | null> {
+  async function openStorage(): Promise<Services | null> {
     let erasing = false;
     try {
       const keys = await keyValue.getAllKeys();
       erasing = keys.includes(ERASING);
       const database = await userDb();
       if (erasing) {
+        await device.notifications.cancelAll();
         await database.write(() => database.unsafeResetDatabase());
         await keyValue.removeMany(keys.filter(key => key !== ERASING));
         await keyValue.removeMany([ERASING]);
@@ -66,23 +68,32 @@ function createRuntime(device: Device): Runtime {
     }
   }
 
-  async function erase(): Promise<void> {
+  async function eraseUserData(): Promise<void> {
     const state = get();
     if (state.status !== 'ready') {
       return;
     }
-    const {save, close} = state.services;
-    await save(async () => {
+    const {notices, close} = state.services;
+    // Not written through `save`, which would retry it later without a confirmation.
+    try {
       await keyValue.setItem(ERASING, 'true');
-      if (get() === state) {
-        set({status: 'opening'});
-        starting = close().then(open);
-      }
-    });
+    } catch {
+      notices.show({text: i18n.t('common.eraseFailed'), sticky: true});
+      return;
+    }
+    if (get() === state) {
+      set({status: 'opening'});
+      starting = close().then(openStorage);
+    }
     await starting;
   }
 
-  return {get, subscribe, erase, start: () => (starting ??= open())};
+  return {
+    get,
+    subscribe,
+    erase: eraseUserData,
+    start: () => (starting ??= openStorage()),
+  };
 }
 
 const runtimes = new WeakMap<Device, Runtime>();

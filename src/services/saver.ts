@@ -4,9 +4,8 @@ import type {Notices} from './notices';
 type Write = () => Promise<unknown>;
 
 /**
- * Runs a write after all earlier ones and resolves to whether it succeeded. A
- * failure is shown with Retry, which runs `write` again, so it should store
- * the state of that moment and be harmless to repeat.
+ * Queues `write` and resolves to whether it succeeded. A failed `write` shows a notice and runs
+ * again on Retry or after the next successful write, so it must be idempotent and read current state.
  */
 export type Save = (write: Write) => Promise<boolean>;
 
@@ -17,42 +16,46 @@ export interface Saver {
 }
 
 export function createSaver(notices: Notices): Saver {
-  const failed = new Set<Write>();
+  const failedWrites = new Set<Write>();
   let queue: Promise<unknown> = Promise.resolve();
-  let closed = false;
+  let isClosed = false;
 
-  const attempt = async (write: Write): Promise<boolean> => {
+  function retryFailedWrites(): void {
+    const writes = [...failedWrites];
+    failedWrites.clear();
+    writes.forEach(enqueueWrite);
+  }
+
+  async function runWrite(write: Write): Promise<boolean> {
     try {
       await write();
-      failed.delete(write);
-      return true;
     } catch {
-      failed.add(write);
+      failedWrites.add(write);
       notices.show({
         text: i18n.t('common.saveFailed'),
         sticky: true,
-        action: {
-          label: i18n.t('common.retry'),
-          run: () => failed.forEach(save),
-        },
+        action: {label: i18n.t('common.retry'), run: retryFailedWrites},
       });
       return false;
     }
-  };
+    failedWrites.delete(write);
+    retryFailedWrites();
+    return true;
+  }
 
-  const save: Save = write => {
-    if (closed) {
+  function enqueueWrite(write: Write): Promise<boolean> {
+    if (isClosed) {
       return Promise.resolve(false);
     }
-    const done = queue.then(() => attempt(write));
-    queue = done;
-    return done;
-  };
+    const result = queue.then(() => runWrite(write));
+    queue = result;
+    return result;
+  }
 
   return {
-    save,
+    save: enqueueWrite,
     async close() {
-      closed = true;
+      isClosed = true;
       await queue;
     },
   };

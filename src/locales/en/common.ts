@@ -13,6 +13,8 @@ export const common = {
   decrease: 'Decrease: {{label}}',
   increase: 'Increase: {{label}}',
   saveFailed: 'Could not save. Your phone may be out of space.',
+  eraseFailed:
+    'Nothing was deleted. Free a little space on your phone, then try again.',
   tabs: {
     Today: 'Today',
     Ramadan: 'Ramadan',
