@@ -1,0 +1,116 @@
+import {act, screen} from '@testing-library/react-native';
+import {Text} from 'react-native';
+import {pressElement} from '../support/interactions';
+import {createPhone} from '../support/phone';
+import {createPhoneWithUserData, readUserDataAfterRestart} from './userData';
+
+const SCREEN_FAULT = 'This screen could not be shown';
+
+// React logs each error that an error boundary catches.
+beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
+afterEach(() => jest.restoreAllMocks());
+
+const getStoredBookmarkIds = async phone =>
+  Object.keys((await readUserDataAfterRestart(phone)).bookmarks);
+
+describe('with a full disk', () => {
+  let phone;
+  let app;
+  beforeEach(async () => {
+    phone = createPhone();
+    phone.disk.full = true;
+    app = await phone.launch();
+  });
+  const toggleBookmark = (verse: number) =>
+    act(() => app.services.bookmarks.toggle(verse));
+
+  test('a failed write shows a notice', async () => {
+    await toggleBookmark(262);
+    expect(await screen.findByText(/Could not save/)).toBeOnTheScreen();
+  });
+
+  test('Retry stores a failed write once there is space', async () => {
+    await toggleBookmark(262);
+    phone.disk.full = false;
+    await pressElement(screen.findByText('Retry'));
+    await phone.saved();
+    expect(await getStoredBookmarkIds(phone)).toEqual(['262']);
+  });
+
+  test('the next successful write also stores a failed one', async () => {
+    await toggleBookmark(262);
+    phone.disk.full = false;
+    await toggleBookmark(263);
+    await phone.saved();
+    expect(await getStoredBookmarkIds(phone)).toEqual(['262', '263']);
+  });
+
+  test('the unseeded reader shows the fault screen, then opens once there is space', async () => {
+    await app.navigate('Reader', {verse: 262});
+    await screen.findByText(SCREEN_FAULT);
+    phone.disk.full = false;
+    await pressElement(screen.getByText('Try again'));
+    expect(await screen.findByTestId('verse-2-255')).toBeOnTheScreen();
+  });
+});
+
+describe('when the database cannot be opened', () => {
+  let phone;
+  let storedData;
+  beforeEach(async () => {
+    ({phone, storedData} = await createPhoneWithUserData());
+    const openDatabase = jest.fn((): never => {
+      throw new Error('unable to open database file');
+    });
+    let workingDevice;
+    await phone.launch(device => {
+      workingDevice = device;
+      return {openDatabase};
+    });
+    await screen.findByText('Fanous could not open its storage');
+    openDatabase.mockImplementation(workingDevice.openDatabase);
+  });
+
+  test('Try again on the fault screen opens Today', async () => {
+    await pressElement(screen.getByText('Try again'));
+    expect(await screen.findByTestId('time-fajr')).toBeOnTheScreen();
+  });
+
+  test('no user record is lost', async () => {
+    expect(await readUserDataAfterRestart(phone)).toEqual(storedData);
+  });
+
+  test('the alarms stay scheduled', () => {
+    expect(phone.notifications.pending.get().length).toBeGreaterThanOrEqual(35);
+  });
+});
+
+describe('when a screen throws during rendering', () => {
+  let shouldThrow;
+  function ThrowingText(props) {
+    if (shouldThrow) {
+      throw new Error('Simulated render error');
+    }
+    return <Text {...props} />;
+  }
+
+  beforeEach(async () => {
+    shouldThrow = true;
+    const app = await createPhone().launch(() => ({
+      MeasuredText: ThrowingText,
+    }));
+    await app.navigate('Reader', {verse: 262});
+    await screen.findByText(SCREEN_FAULT);
+  });
+
+  test('Back returns to the previous screen', async () => {
+    await pressElement(screen.getByText('Back'));
+    expect(screen.getByTestId('time-fajr')).toBeOnTheScreen();
+  });
+
+  test('Try again renders the screen again', async () => {
+    shouldThrow = false;
+    await pressElement(screen.getByText('Try again'));
+    expect(await screen.findByTestId('verse-2-255')).toBeOnTheScreen();
+  });
+});
