@@ -24,7 +24,7 @@ export const duas = {
     targetReached: 'Target reached',
     persistenceHint: 'Your count is kept until you reset it.',
     reset: 'Reset',
-    resetNotice: 'Count reset from {{previousCount}}',
+    resetNotice: 'Count reset',
     next: 'Next',
   },
   target: {

@@ -7,6 +7,7 @@ import {ArabicText} from '../../components/ArabicText';
 import {Icon} from '../../components/Icon';
 import {ProgressRing} from '../../components/ProgressRing';
 import {Tappable} from '../../components/Tappable';
+import {useTheme} from '../../contexts/ThemeContext';
 import {themedStyles} from '../../hooks/themedStyles';
 import {useStore} from '../../hooks/useStore';
 import type {ZikrCounter} from '../../services/duas/zikrCounters';
@@ -20,6 +21,7 @@ interface Props {
 
 export function ZikrRow({counter, hasDivider}: Props): ReactElement {
   const {t} = useTranslation();
+  const {largeText} = useTheme();
   const navigation = useNavigation();
   const styles = useStyles();
   const {count, target} = useStore(counter);
@@ -30,9 +32,15 @@ export function ZikrRow({counter, hasDivider}: Props): ReactElement {
       style={[styles.row, hasDivider && styles.divider]}
       onPress={() => navigation.navigate('Zikr', {zikrId: id})}
     >
-      <ProgressRing share={Math.min(1, count / target)} size={44} thickness={4}>
-        <Icon name={count >= target ? 'check' : 'gesture-tap'} size={20} />
-      </ProgressRing>
+      {!largeText && (
+        <ProgressRing
+          share={Math.min(1, count / target)}
+          size={44}
+          thickness={4}
+        >
+          <Icon name={count >= target ? 'check' : 'gesture-tap'} size={20} />
+        </ProgressRing>
+      )}
       <View style={styles.content}>
         <View style={styles.labels}>
           <AppText variant="smallStrong" color="heading">

@@ -5,6 +5,7 @@ import {AppText} from '../../components/AppText';
 import {ArabicText} from '../../components/ArabicText';
 import {Card} from '../../components/Card';
 import {Sheet} from '../../components/Sheet';
+import {useTheme} from '../../contexts/ThemeContext';
 import {space} from '../../theme';
 import type {DivineName} from '../../types/duas';
 
@@ -15,11 +16,14 @@ interface Props {
 
 export function NameSheet({name, onClose}: Props): ReactElement {
   const {t} = useTranslation();
+  const {largeText} = useTheme();
   const {number, ar, translit, meaning, explanation} = name;
+  // At font scale 2, size 48 would wrap a Name in the middle of a word.
+  const arabicSize = largeText ? 30 : 48;
   return (
     <Sheet title={translit} onClose={onClose}>
       <Card tone="tint">
-        <ArabicText size={48} align="center">
+        <ArabicText size={arabicSize} align="center">
           {ar}
         </ArabicText>
         <AppText variant="caption" color="muted" align="center">
@@ -27,7 +31,11 @@ export function NameSheet({name, onClose}: Props): ReactElement {
         </AppText>
       </Card>
       <View style={styles.meaning}>
-        <AppText variant="heading" color="primary" align="center">
+        <AppText
+          variant={largeText ? 'strong' : 'heading'}
+          color="primary"
+          align="center"
+        >
           {meaning}
         </AppText>
         <AppText color="heading" align="center">

@@ -3,17 +3,18 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {ArabicText} from '../../components/ArabicText';
+import {useTheme} from '../../contexts/ThemeContext';
+import {themedStyles} from '../../hooks/themedStyles';
 import {useViewSize} from '../../hooks/useViewSize';
 import {space} from '../../theme';
 import {CounterControls, type CounterControlsProps} from './CounterControls';
 import {TapArea} from './TapArea';
 
-/** Reserves space for the notice bar, which would intercept touches if it overlapped the tap area. */
-const FOOTER_HEIGHT = 64;
-
 /** Lays out the phrase and controls above the tap area, or beside it in landscape. */
 export function CounterView(props: CounterControlsProps): ReactElement {
   const {t} = useTranslation();
+  const {largeText} = useTheme();
+  const styles = useStyles();
   const [{width, height}, measureProps] = useViewSize();
   const {id, ar, translit, en, source} = props.counter.zikr;
   const isLandscape = width > height;
@@ -23,10 +24,11 @@ export function CounterView(props: CounterControlsProps): ReactElement {
         <View style={[styles.phrasePanel, isLandscape && styles.fill]}>
           <ScrollView
             key={id}
+            persistentScrollbar
             tabIndex={0}
             contentContainerStyle={styles.phrase}
           >
-            <ArabicText size={34} align="center">
+            <ArabicText size={largeText ? 20 : 34} align="center">
               {ar}
             </ArabicText>
             <AppText variant="strong" color="primary" align="center">
@@ -52,15 +54,18 @@ export function CounterView(props: CounterControlsProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  fill: {flex: 1},
-  body: {flex: 1, gap: space.m, paddingHorizontal: space.m},
-  row: {flexDirection: 'row'},
-  phrasePanel: {flexShrink: 1, gap: space.s},
-  phrase: {gap: space.xs, paddingVertical: space.s},
-  footer: {
-    height: FOOTER_HEIGHT,
-    justifyContent: 'center',
-    paddingHorizontal: space.m,
-  },
-});
+const useStyles = themedStyles(({largeText}) =>
+  StyleSheet.create({
+    fill: {flex: 1},
+    body: {flex: 1, gap: space.m, paddingHorizontal: space.m},
+    row: {flexDirection: 'row'},
+    phrasePanel: {flexShrink: 1, gap: space.s},
+    phrase: {gap: space.xs, paddingVertical: space.s},
+    footer: {
+      // Reserves space for the notice bar, which would intercept touches over the tap area.
+      height: largeText ? 84 : 64,
+      justifyContent: 'center',
+      paddingHorizontal: space.m,
+    },
+  }),
+);

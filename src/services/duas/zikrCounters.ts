@@ -1,6 +1,7 @@
 import phrases from '../../assets/duas/zikr.json';
 import {i18n} from '../../locales';
 import {ZikrCount} from '../../model/ZikrCount';
+import type {Device} from '../../types/device';
 import type {CounterState, Zikr} from '../../types/duas';
 import type {Store} from '../../types/store';
 import type {Core} from '../core';
@@ -17,8 +18,12 @@ export interface ZikrCounter extends Store<CounterState> {
   setTarget(target: number): void;
 }
 
+interface Dependencies extends Pick<Core, 'userDb' | 'save' | 'notices'> {
+  device: Pick<Device, 'vibrate'>;
+}
+
 function createCounter(
-  {userDb, save, notices, device}: Core,
+  {userDb, save, notices, device}: Dependencies,
   zikr: Zikr,
   storedRecord: ZikrCount | undefined,
 ): ZikrCounter {
@@ -72,7 +77,7 @@ function createCounter(
     }
     updateState({count: 0});
     notices.show({
-      text: i18n.t('duas.zikr.resetNotice', {previousCount}),
+      text: i18n.t('duas.zikr.resetNotice'),
       action: {
         label: i18n.t('common.undo'),
         run: () => addToCount(previousCount),
@@ -91,13 +96,15 @@ function createCounter(
 }
 
 /** Creates one counter for each bundled phrase. */
-export function openZikrCounters(core: Core): CachedList<ZikrCounter> {
+export function openZikrCounters(
+  dependencies: Dependencies,
+): CachedList<ZikrCounter> {
   return createCachedList(async () => {
-    const table = core.userDb.get<ZikrCount>(ZikrCount.table);
+    const table = dependencies.userDb.get<ZikrCount>(ZikrCount.table);
     const records = await table.query().fetch();
     const recordsById = new Map(records.map(record => [record.zikrId, record]));
     return phrases.map(zikr =>
-      createCounter(core, zikr, recordsById.get(zikr.id)),
+      createCounter(dependencies, zikr, recordsById.get(zikr.id)),
     );
   });
 }
