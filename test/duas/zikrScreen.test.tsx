@@ -1,10 +1,13 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {waitForTimeout} from '../support/interactions';
 import {createPhone} from '../support/phone';
 
 async function openCounter() {
   const phone = createPhone();
   const {navigate} = await phone.launch();
   await navigate('Zikr', {zikrId: 'subhanallah'});
+  // Flushes the tab navigator's transition timer inside act().
+  await waitForTimeout(50);
   return {phone, tapArea: await screen.findByTestId('zikr-tap-area')};
 }
 
