@@ -36,6 +36,10 @@ describe('surah search', () => {
     expect(findDestinations('aaa')).toEqual([]);
   });
 
+  test('a misspelled name with a verse number resolves', () => {
+    expect(findDestinations('baqra 255')[0]).toBe('2:255');
+  });
+
   test('every surah ranks first for its own number and names', () => {
     const failedQueries = SURAHS.flatMap(({number, nameEn, nameAr}) =>
       [String(number), nameEn, nameAr].filter(

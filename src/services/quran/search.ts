@@ -62,18 +62,28 @@ export function createSearch(): SearchQuran {
     return matches;
   }
 
-  return (query, translation, openSurah) => {
-    const parsed = parseQuery(query, openSurah);
-    const {words} = parsed;
+  function findMatches(
+    words: string | undefined,
+    translation: TranslationId,
+  ): VerseMatches | undefined {
     if (!words || isOneLetter(words)) {
-      return parsed;
+      return undefined;
     }
     if (hasArabic(words)) {
-      return {...parsed, matches: findArabicVerses(words)};
+      return findArabicVerses(words);
     }
     // Itani's text has "God" wherever a query would have "Allah".
     const englishWords =
       translation === 'itani' ? words.replace(/\ballah/gi, 'God') : words;
-    return {...parsed, matches: findVerses(translation, englishWords)};
+    return findVerses(translation, englishWords);
+  }
+
+  return (query, translation, openSurah) => {
+    const parsed = parseQuery(query, {openSurah, allowTypos: false});
+    const matches = findMatches(parsed.words, translation);
+    if (parsed.destinations.length > 0 || matches?.verses.length) {
+      return {...parsed, matches};
+    }
+    return {...parseQuery(query, {openSurah, allowTypos: true}), matches};
   };
 }

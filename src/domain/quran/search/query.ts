@@ -67,15 +67,25 @@ function anyOf(readings: ParsedQuery[]): ParsedQuery {
     : (readings[0] ?? {destinations});
 }
 
-/** Reads what was typed in the search box. Inside a surah, a bare number is first of all one of its verses. */
-export function parseQuery(typed: string, openSurah?: number): ParsedQuery {
-  if (typed.length > MAX_QUERY_LENGTH) {
+interface ParseOptions {
+  /** A bare number resolves to a verse of this surah first. */
+  openSurah?: number;
+  /** Enables fuzzy matching of surah names. */
+  allowTypos: boolean;
+}
+
+/** Parses the search box's `input` into destinations, a validation problem or words to search for. */
+export function parseQuery(
+  input: string,
+  {openSurah, allowTypos}: ParseOptions,
+): ParsedQuery {
+  if (input.length > MAX_QUERY_LENGTH) {
     return {
       destinations: [],
       problem: {kind: 'tooLong', max: MAX_QUERY_LENGTH},
     };
   }
-  const words = toLatinDigits(typed.normalize('NFKC'))
+  const words = toLatinDigits(input.normalize('NFKC'))
     .replace(/\s+/g, ' ')
     .trim();
   const folded = foldEnglish(
@@ -96,14 +106,14 @@ export function parseQuery(typed: string, openSurah?: number): ParsedQuery {
   const [, name, digits] =
     /^(\D*)([\d ]*)$/.exec(afterSurahWord.replace(VERSE_WORD, '').trim()) ?? [];
   if (!digits) {
-    const surahs = name ? findSurahs(name).surahs : [];
+    const surahs = name ? findSurahs(name, allowTypos).surahs : [];
     return {destinations: surahs.map(surah => ({kind: 'surah', surah})), words};
   }
 
   // Numbers after the verse's are the end of a range, which opens at its start.
   const [first, second] = digits.split(' ').map(Number) as [number, number?];
   if (name) {
-    const {surahs, exact} = findSurahs(name);
+    const {surahs, exact} = findSurahs(name, allowTypos);
     return anyOf(
       surahs
         .slice(0, exact || undefined)

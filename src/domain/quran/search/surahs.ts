@@ -9,6 +9,7 @@ import {
   withoutAccents,
 } from './fold';
 import {SURAH_ALIASES} from './surahAliases';
+import {createSurahIndex} from './surahIndex';
 
 const ARTICLE = /^(?:(?:the|[aeu](?:l|n|r|z|[std]h?)) |ال)/;
 const MIN_PREFIX = 2;
@@ -25,36 +26,35 @@ const folded = (name: string): string =>
 /** A name without its article, then with it. */
 const formsOf = (name: string): string[] => [name.replace(ARTICLE, ''), name];
 
-interface Entry {
-  surah: Surah;
-  spellings: string[];
-  sounds: string[];
-  soundsWithoutArticle: string[];
-  meaning: string;
+const NAME_FORMS = SURAHS.map(({number, nameEn, nameAr}) =>
+  [nameEn, nameAr, ...(SURAH_ALIASES[number] ?? [])]
+    .map(folded)
+    .flatMap(formsOf),
+);
+
+const getNameForms = ({number}: Surah): string[] => NAME_FORMS[number - 1];
+
+const getSpellings = (surah: Surah): string[] => [
+  ...getNameForms(surah),
+  ...formsOf(folded(surah.meaning)),
+];
+
+/** Returns the meaning from each of its words onwards, so that a prefix can start at any word. */
+function getMeaningSuffixes({meaning}: Surah): string[] {
+  const words = folded(meaning).split(' ');
+  return words.map((_, index) => words.slice(index).join(' '));
 }
 
-const ENTRIES: Entry[] = SURAHS.map(surah => {
-  const names = [
-    surah.nameEn,
-    surah.nameAr,
-    ...(SURAH_ALIASES[surah.number] ?? []),
-  ]
-    .map(folded)
-    .flatMap(formsOf);
-  const meaning = folded(surah.meaning);
-  return {
-    surah,
-    spellings: [...names, ...formsOf(meaning)],
-    sounds: names.map(soundOf),
-    soundsWithoutArticle: names
-      .filter(name => !ARTICLE.test(name))
-      .map(soundOf),
-    meaning: ` ${meaning}`,
-  };
-});
-
-const typos = new Fuse(
-  ENTRIES.map(({sounds}) => sounds[0]),
+const SPELLING_INDEX = createSurahIndex(getSpellings);
+const MEANING_INDEX = createSurahIndex(getMeaningSuffixes);
+const SOUND_INDEX = createSurahIndex(surah => getNameForms(surah).map(soundOf));
+const SOUND_WITHOUT_ARTICLE_INDEX = createSurahIndex(surah =>
+  getNameForms(surah)
+    .filter(name => !ARTICLE.test(name))
+    .map(soundOf),
+);
+const FUZZY_INDEX = new Fuse(
+  SURAHS.map(surah => soundOf(getNameForms(surah)[0])),
   {threshold: 0.3, distance: 10},
 );
 
@@ -65,44 +65,43 @@ export interface SurahMatches {
   exact: number;
 }
 
-/** Finds surahs by name, in Arabic or any romanisation, or by meaning. */
-export function findSurahs(query: string): SurahMatches {
+function findFuzzyMatches(sound: string): Surah[] {
+  if (
+    !/^[a-z]+$/.test(sound) ||
+    sound.length < MIN_FUZZY ||
+    sound.length > MAX_FUZZY
+  ) {
+    return [];
+  }
+  return FUZZY_INDEX.search(sound, {limit: FUZZY_RESULTS}).map(
+    ({refIndex}) => SURAHS[refIndex],
+  );
+}
+
+/** Matches `query` against names, in any script, and meanings. `allowTypos` adds a fuzzy fallback. */
+export function findSurahs(query: string, allowTypos: boolean): SurahMatches {
   const text = folded(query);
   const forms = [...formsOf(text), text.replace(/^[ae]l(?=\w{3})/, '')];
-  const heard = forms.map(soundOf);
-  const prefixes = heard.filter(sound => sound.length >= MIN_PREFIX);
+  const [textWithoutArticle] = forms;
+  const sounds = forms.map(soundOf);
 
-  const exact = new Set([
-    ...ENTRIES.filter(({spellings}) =>
-      forms.some(form => spellings.includes(form)),
-    ),
-    ...ENTRIES.filter(({sounds}) =>
-      heard.some(sound => sounds.includes(sound)),
-    ),
+  const exactMatches = new Set([
+    ...forms.flatMap(SPELLING_INDEX.findExact),
+    ...sounds.flatMap(SOUND_INDEX.findExact),
   ]);
-  const partial = ENTRIES.filter(
-    ({spellings, soundsWithoutArticle, meaning}) =>
-      prefixes.some(prefix =>
-        soundsWithoutArticle.some(sound => sound.startsWith(prefix)),
-      ) ||
-      (text.length > MIN_PREFIX &&
-        spellings.some(name => name.startsWith(text))) ||
-      (forms[0].length > MIN_PREFIX && meaning.includes(` ${forms[0]}`)),
-  );
-  const found = [...new Set([...exact, ...partial])].map(({surah}) => surah);
+  const prefixMatches = [
+    ...sounds
+      .filter(sound => sound.length >= MIN_PREFIX)
+      .flatMap(SOUND_WITHOUT_ARTICLE_INDEX.findByPrefix),
+    ...(text.length > MIN_PREFIX ? SPELLING_INDEX.findByPrefix(text) : []),
+    ...(textWithoutArticle.length > MIN_PREFIX
+      ? MEANING_INDEX.findByPrefix(textWithoutArticle)
+      : []),
+  ].sort((a, b) => a.number - b.number);
 
-  const [sound] = heard;
-  const mayBeTypo =
-    found.length === 0 &&
-    /^[a-z]+$/.test(sound) &&
-    sound.length >= MIN_FUZZY &&
-    sound.length <= MAX_FUZZY;
-  return {
-    surahs: mayBeTypo
-      ? typos
-          .search(sound, {limit: FUZZY_RESULTS})
-          .map(({refIndex}) => SURAHS[refIndex])
-      : found,
-    exact: exact.size,
-  };
+  const surahs = [...new Set([...exactMatches, ...prefixMatches])];
+  if (surahs.length === 0 && allowTypos) {
+    return {surahs: findFuzzyMatches(sounds[0]), exact: 0};
+  }
+  return {surahs, exact: exactMatches.size};
 }
