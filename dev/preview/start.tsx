@@ -1,4 +1,5 @@
 import type {NavigationContainerRef} from '@react-navigation/native';
+import type {ComponentProps, ComponentType} from 'react';
 import {createRoot} from 'react-dom/client';
 import {App} from '../../App';
 import {verseAt} from '../../src/domain/quran/structure';
@@ -30,7 +31,10 @@ declare global {
 const rootAt = (id: string): ReturnType<typeof createRoot> =>
   createRoot(document.getElementById(id) as HTMLElement);
 
-export async function startPreview(device: BrowserDevice): Promise<void> {
+export async function startPreview(
+  device: BrowserDevice,
+  RootComponent: ComponentType<ComponentProps<typeof App>> = App,
+): Promise<void> {
   const [services] = await Promise.all([
     runtimeOf(device).start(),
     loadFonts(),
@@ -58,6 +62,8 @@ export async function startPreview(device: BrowserDevice): Promise<void> {
       navigation,
     };
   };
-  rootAt('phone').render(<App device={device} onReady={exposePreviewHandle} />);
+  rootAt('phone').render(
+    <RootComponent device={device} onReady={exposePreviewHandle} />,
+  );
   rootAt('panel').render(<Panel standIns={device} />);
 }
