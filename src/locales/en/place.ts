@@ -70,8 +70,8 @@ export const place = {
   },
   method: {
     title: 'Calculation method',
-    hint: 'Choose the calculation method that your mosque follows. Each shows today’s times, in your phone’s time zone.',
-    preview: 'Fajr {{fajr}} · Isha {{isha}}',
+    hint: 'Choose your mosque’s calculation method. Times are today’s, in your phone’s time zone.',
+    preview: 'Fajr\u00a0{{fajr}} · Isha\u00a0{{isha}}',
     recommended: 'Usual in this country',
     showAll: 'Show all methods',
     ishaAngle: 'Fajr {{fajrAngle}}°, Isha {{angle}}°',
@@ -91,7 +91,7 @@ export const place = {
   },
   onboarding: {
     start: 'Get started',
-    privacySummary: 'No account, no adverts, and it works offline',
+    privacySummary: 'No account. No adverts.',
     progress: 'Step {{stepNumber}} of {{stepCount}}',
     next: 'Continue',
     location: {
@@ -99,7 +99,7 @@ export const place = {
       text: 'Your location is used only on this device, to work out prayer times and the Qibla. It is sent out only if you search for a mosque.',
       manual: 'Enter a city or coordinates',
     },
-    manualLocation: {title: 'Choose your location'},
+    manualLocation: {title: 'Your location'},
     method: {title: 'Times for {{name}}'},
     notifications: {
       title: 'Hear each prayer time',

@@ -47,15 +47,15 @@ export const settings = {
     credits: {
       quran: {
         title: 'Quran text and typeface',
-        text: 'The Uthmani text, in the reading of Hafs, and its typeface are by the King Fahd Glorious Quran Printing Complex, Madinah. The typeface, © 2010, is free to use, copy and distribute, and may not be sold or modified.',
+        text: 'The Uthmani text, in the reading of Hafs, and its typeface are by the King Fahd Glorious Quran Printing Complex, Madinah. The typeface, ©\u00a02010, is free to use, copy and distribute, and may not be sold or modified.',
       },
       tanzil: {
         title: 'Quran search and sharing',
-        text: 'Tanzil Quran Text, © Tanzil Project, under Creative Commons Attribution 3.0. It may be copied and distributed verbatim, and may not be changed. Updates are at tanzil.net.',
+        text: 'Tanzil Quran Text, ©\u00a0Tanzil Project, under Creative Commons Attribution 3.0. It may be copied and distributed verbatim, and may not be changed. Updates are at tanzil.net.',
       },
       pageEdition: {
         title: 'Pages and juz',
-        text: 'Page and juz numbers follow the 604-page Madani mushaf, as in Tanzil’s metadata; South Asian prints differ. They and the surah names come from quran-meta, © 2020 Quran-Center, under the MIT licence.',
+        text: 'Page and juz numbers follow the 604-page Madani mushaf, as in Tanzil’s metadata; South Asian prints differ. They and the surah names come from quran-meta, ©\u00a02020 Quran-Center, under the MIT licence.',
       },
       translations: {
         title: 'Translations',
@@ -67,11 +67,11 @@ export const settings = {
       },
       calculations: {
         title: 'Prayer times and compass',
-        text: 'Times are calculated with Adhan, © 2016 Batoul Apps. True north comes from the World Magnetic Model 2025, through magvar, © 2025 Darren Yeates. Both libraries are under the MIT licence.',
+        text: 'Times are calculated with Adhan, ©\u00a02016 Batoul Apps. True north comes from the World Magnetic Model 2025, through magvar, ©\u00a02025 Darren Yeates. Both libraries are under the MIT licence.',
       },
       adhanRecording: {
         title: 'Adhan recording',
-        text: 'From Monajat, © 2008 Fadi Al-katout and 2009–2011 Muayyad Alsadi, under the GNU General Public License, version 2 or later. It is shortened on iPhone. The muezzin is not named.',
+        text: 'From Monajat, ©\u00a02008 Fadi Al-katout and 2009–2011 Muayyad Alsadi, under the GNU General Public License, version 2 or later. It is shortened on iPhone. The muezzin is not named.',
       },
       cities: {
         title: 'Cities',
@@ -79,11 +79,11 @@ export const settings = {
       },
       mosques: {
         title: 'Mosques',
-        text: 'Mosque data © OpenStreetMap contributors, under the Open Database License.',
+        text: 'Mosque data ©\u00a0OpenStreetMap contributors, under the Open Database License.',
       },
       fonts: {
         title: 'Typefaces and icons',
-        text: 'Sora, © 2019 The Sora Project Authors, and Scheherazade New, © SIL Global, are under the SIL Open Font License 1.1. Material Design Icons, by Pictogrammers, are under the Apache License 2.0.',
+        text: 'Sora, ©\u00a02019 The Sora Project Authors, and Scheherazade New, ©\u00a0SIL Global, are under the SIL Open Font License 1.1. Material Design Icons, by Pictogrammers, are under the Apache License 2.0.',
       },
     },
   },

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {AsrSchoolPicker} from '../../components/method/AsrSchoolPicker';
@@ -21,14 +22,8 @@ export function MethodStep({
   const [asrSchool, setAsrSchool] = useState(settings.asrSchool);
   const selections = {...location, method, asrSchool};
   const config = {...settings, ...selections, zone: useClock('zone')};
-  const footer = (
-    <Button
-      label={t('place.onboarding.next')}
-      onPress={() => navigation.navigate('NotificationsStep', {selections})}
-    />
-  );
   return (
-    <StepScreen stepNumber={2} footer={footer}>
+    <StepScreen stepNumber={2}>
       <AppText capped role="heading" variant="title" color="heading">
         {t('place.onboarding.method.title', {name: location.placeName})}
       </AppText>
@@ -39,6 +34,14 @@ export function MethodStep({
         onSelect={setMethod}
       />
       <AsrSchoolPicker config={config} onSelect={setAsrSchool} />
+      {/* Not a fixed footer, so that small screens cannot skip the Asr school unseen. */}
+      <Button
+        label={t('place.onboarding.next')}
+        style={styles.nextButton}
+        onPress={() => navigation.navigate('NotificationsStep', {selections})}
+      />
     </StepScreen>
   );
 }
+
+const styles = StyleSheet.create({nextButton: {marginTop: 'auto'}});
