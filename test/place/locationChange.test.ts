@@ -107,3 +107,13 @@ test('selecting a distant city does not trigger an offer', async () => {
   await savedLocation.saveLocation(geocoder.resolveLocation(MAKKAH, 'manual'));
   expect(await checkAt(LONDON)).toBeNull();
 });
+
+test('a dismissal stored in record format 1 suppresses the offer', async () => {
+  const phone = createPhone();
+  phone.disk.records.set(
+    'dismissedLocation',
+    '{"version":1,"coordinates":{"lat":52.4862,"lng":-1.8904}}',
+  );
+  const {checkAt} = await startServices(phone);
+  expect(await checkAt(BIRMINGHAM)).toBeNull();
+});
