@@ -15,7 +15,7 @@ function parseAsUtc(text: string): number {
 }
 
 function createZoneFormatter(timeZone: string): Intl.DateTimeFormat {
-  // Hermes on iOS rejects names missing from NSTimeZone.knownTimeZoneNames, such as Asia/Kolkata.
+  // Some Hermes versions on iOS reject names missing from NSTimeZone.knownTimeZoneNames, such as Asia/Kolkata.
   // Creating a formatter without `timeZone` adds the device's zone to the accepted names.
   Intl.DateTimeFormat('en-US');
   return new Intl.DateTimeFormat('en-US', {

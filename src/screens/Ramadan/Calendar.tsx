@@ -1,16 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {MenuRow} from '../../components/MenuRow';
 import {Footnote} from '../../components/times/Footnote';
+import {useServices} from '../../contexts/ServicesContext';
 import {countFasts} from '../../domain/times/fastLog';
 import {isBoundaryEstimated} from '../../domain/times/fastStatus';
 import {getRamadanDays} from '../../domain/times/schedule';
 import {useClock} from '../../hooks/useClock';
-import {space} from '../../theme';
+import {column, space} from '../../theme';
 import type {Ramadan, TimesConfig} from '../../types/prayer';
 import {CalendarRow} from './CalendarRow';
 import {ColumnHeaders} from './ColumnHeaders';
@@ -25,6 +26,8 @@ interface Props {
 }
 
 const COLUMN_HEADERS_INDEX = 1;
+/** The width that four columns need at a font scale of 1, in points. */
+const MIN_TABLE_WIDTH = 300;
 
 export function Calendar({
   ramadan,
@@ -36,6 +39,9 @@ export function Calendar({
   const navigation = useNavigation();
   const today = useClock('today');
   const {scrollRef, onViewportLayout, onRowLayout} = useScrollToRow();
+  const fontScale = useServices().device.useFontScale();
+  const availableWidth = Math.min(useWindowDimensions().width, column.maxWidth);
+  const isStacked = availableWidth < MIN_TABLE_WIDTH * fontScale;
   const days = useMemo(
     () => getRamadanDays(ramadan, config),
     [ramadan, config],
@@ -48,7 +54,7 @@ export function Calendar({
   return (
     <ScrollView
       ref={scrollRef}
-      stickyHeaderIndices={[COLUMN_HEADERS_INDEX]}
+      stickyHeaderIndices={isStacked ? undefined : [COLUMN_HEADERS_INDEX]}
       contentContainerStyle={styles.content}
       onLayout={onViewportLayout}
     >
@@ -72,7 +78,7 @@ export function Calendar({
           />
         )}
       </View>
-      <ColumnHeaders />
+      {!isStacked && <ColumnHeaders />}
       {days.map((times, index) => (
         <CalendarRow
           key={times.date}
@@ -81,6 +87,7 @@ export function Calendar({
           times={times}
           today={today}
           isFasted={fastedDayNumbers.has(index + 1)}
+          isStacked={isStacked}
           onLayout={times.date === today ? onRowLayout : undefined}
         />
       ))}

@@ -6,7 +6,6 @@ import {Icon} from '../../components/Icon';
 import {Tappable} from '../../components/Tappable';
 import {TimeQualifiers} from '../../components/times/TimeQualifiers';
 import {useServices} from '../../contexts/ServicesContext';
-import {useTheme} from '../../contexts/ThemeContext';
 import {formatDate} from '../../domain/calendar/format';
 import {isBoundaryEstimated} from '../../domain/times/fastStatus';
 import {themedStyles} from '../../hooks/themedStyles';
@@ -18,19 +17,19 @@ import {tableStyles} from './ColumnHeaders';
 interface TimeCellProps {
   times: DayTimes;
   boundary: FastBoundary;
+  isStacked: boolean;
 }
 
-function TimeCell({times, boundary}: TimeCellProps): ReactElement {
+function TimeCell({times, boundary, isStacked}: TimeCellProps): ReactElement {
   const {t} = useTranslation();
-  const {largeText} = useTheme();
   const styles = useStyles();
   const formatTime = useFormatTime();
   const time = formatTime(times[boundary]);
   const label = t(`times.calendar.columns.${boundary}`);
   return (
-    <View style={!largeText && tableStyles[boundary]}>
-      <View style={styles.time}>
-        {largeText && (
+    <View style={!isStacked && tableStyles[boundary]}>
+      <View style={isStacked && styles.labelledTime}>
+        {isStacked && (
           <AppText aria-hidden variant="small" color="heading">
             {label}
           </AppText>
@@ -60,6 +59,8 @@ interface Props {
   times: DayTimes;
   today: CivilDate;
   isFasted: boolean;
+  /** Lays the cells out vertically, each with its label. */
+  isStacked: boolean;
   onLayout?(event: LayoutChangeEvent): void;
 }
 
@@ -69,11 +70,11 @@ export const CalendarRow = memo(function CalendarRowView({
   times,
   today,
   isFasted,
+  isStacked,
   onLayout,
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {fastLog} = useServices();
-  const {largeText} = useTheme();
   const styles = useStyles();
   const isToday = times.date === today;
   // A new Hijri adjustment can move a logged day into the future; it can still be cleared.
@@ -86,9 +87,9 @@ export const CalendarRow = memo(function CalendarRowView({
     >
       <View
         testID={isToday ? 'calendar-today' : undefined}
-        style={styles.cells}
+        style={[styles.cells, !isStacked && styles.inlineCells]}
       >
-        <View style={!largeText && tableStyles.day}>
+        <View style={!isStacked && tableStyles.day}>
           <AppText
             role="heading"
             aria-label={
@@ -103,8 +104,8 @@ export const CalendarRow = memo(function CalendarRowView({
             {formatDate(times.date, 'short')}
           </AppText>
         </View>
-        <TimeCell times={times} boundary="suhoor" />
-        <TimeCell times={times} boundary="iftar" />
+        <TimeCell times={times} boundary="suhoor" isStacked={isStacked} />
+        <TimeCell times={times} boundary="iftar" isStacked={isStacked} />
       </View>
       <Tappable
         role="checkbox"
@@ -126,7 +127,7 @@ export const CalendarRow = memo(function CalendarRowView({
   );
 });
 
-const useStyles = themedStyles(({colors, largeText}) =>
+const useStyles = themedStyles(({colors}) =>
   StyleSheet.create({
     row: {
       marginBottom: space.xs,
@@ -134,15 +135,9 @@ const useStyles = themedStyles(({colors, largeText}) =>
       backgroundColor: colors.surface,
     },
     todayRow: {borderColor: colors.artwork, backgroundColor: colors.tint},
-    cells: {
-      flex: 1,
-      flexDirection: largeText ? 'column' : 'row',
-      alignItems: largeText ? 'stretch' : 'center',
-      paddingVertical: space.xs,
-    },
-    time: largeText
-      ? {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s}
-      : {},
+    cells: {flex: 1, paddingVertical: space.xs},
+    inlineCells: {flexDirection: 'row', alignItems: 'center'},
+    labelledTime: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s},
     checkbox: {alignItems: 'center', justifyContent: 'center'},
   }),
 );

@@ -7,7 +7,7 @@ import {space} from '../../theme';
 
 const COLUMNS = ['day', 'suhoor', 'iftar', 'fasted'] as const;
 
-/** Hidden from screen readers and at large text sizes, where each cell carries its own label. */
+/** Hidden from screen readers, for which each cell carries its own label. */
 export function ColumnHeaders(): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -44,10 +44,9 @@ export const tableStyles = StyleSheet.create({
   fasted: {width: 54},
 });
 
-const useStyles = themedStyles(({colors, largeText}) =>
+const useStyles = themedStyles(({colors}) =>
   StyleSheet.create({
     headers: {
-      display: largeText ? 'none' : 'flex',
       paddingVertical: space.s,
       backgroundColor: colors.background,
     },

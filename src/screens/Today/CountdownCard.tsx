@@ -8,13 +8,11 @@ import {formatRelativeDay} from '../../components/times/labels';
 import {formatCountdown} from '../../domain/calendar/format';
 import {dateAt} from '../../domain/calendar/zones';
 import type {NextPrayer} from '../../domain/times/schedule';
-import {themedStyles} from '../../hooks/themedStyles';
 import {useClock, useFormatTime} from '../../hooks/useClock';
 import {space} from '../../theme';
 
 /** The only component that renders every second, and only while its screen is focused. */
 function Countdown({endInstant}: {endInstant: number}): ReactElement {
-  const styles = useStyles();
   const now = useClock(useIsFocused() ? 'second' : 'minute');
   return (
     <AppText
@@ -32,7 +30,6 @@ function Countdown({endInstant}: {endInstant: number}): ReactElement {
 
 export function CountdownCard({prayer, instant}: NextPrayer): ReactElement {
   const {t} = useTranslation();
-  const styles = useStyles();
   const formatTime = useFormatTime();
   const today = useClock('today');
   const date = dateAt(instant, useClock('zone'));
@@ -44,7 +41,7 @@ export function CountdownCard({prayer, instant}: NextPrayer): ReactElement {
         </AppText>
         <Countdown endInstant={instant} />
       </View>
-      <View style={styles.endTime}>
+      <View>
         <AppText variant="caption" color="muted">
           {formatRelativeDay(t, date, today)}
         </AppText>
@@ -56,18 +53,15 @@ export function CountdownCard({prayer, instant}: NextPrayer): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({largeText}) =>
-  StyleSheet.create({
-    card: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      justifyContent: 'space-between',
-      gap: 0,
-      paddingVertical: space.s + space.xs,
-    },
-    label: {textTransform: 'uppercase', letterSpacing: 1},
-    digits: {fontVariant: ['tabular-nums']},
-    endTime: {alignItems: largeText ? 'flex-start' : 'flex-end'},
-  }),
-);
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 0,
+    paddingVertical: space.s + space.xs,
+  },
+  label: {textTransform: 'uppercase', letterSpacing: 1},
+  digits: {fontVariant: ['tabular-nums']},
+});
