@@ -2,18 +2,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {OffsetField} from '../../components/alarms/OffsetField';
 import {Choice} from '../../components/Choice';
-import {formatAnchor} from '../../domain/alarms/notificationText';
 import type {
   ReminderDraft,
   ReminderErrors,
 } from '../../domain/alarms/reminderDraft';
 import {formatDate, formatTimeOfDay} from '../../domain/calendar/format';
 import {useClock} from '../../hooks/useClock';
-import {
-  MAX_REMINDER_OFFSET_MIN,
-  REMINDER_ANCHORS,
-  REPEATS,
-} from '../../types/alarms';
+import {MAX_REMINDER_OFFSET_MIN, REPEATS} from '../../types/alarms';
+import {AnchorField} from './AnchorField';
 import {DateTimeField} from './DateTimeField';
 
 const DEFAULT_FIXED_TIME = '12:00';
@@ -33,12 +29,7 @@ export function RecurrenceFields({
   const uses24Hour = useClock('uses24Hour');
   return (
     <>
-      <Choice
-        label={t('alarms.form.labels.anchor')}
-        options={REMINDER_ANCHORS.map(value => ({
-          value,
-          label: formatAnchor(t, value),
-        }))}
+      <AnchorField
         value={draft.anchor}
         onChange={anchor => onChange({anchor})}
       />

@@ -59,7 +59,7 @@ export function ReminderFormScreen({
           enabled={draft.enabled}
           timetable={timetable}
         >
-          {draft.repeat === 'ramadan' && <RamadanRange anchor={draft.anchor} />}
+          <RamadanRange recurrence={recurrence} timetable={timetable} />
         </NextOccurrenceCard>
       )}
       <EnabledField
