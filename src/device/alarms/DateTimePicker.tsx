@@ -65,5 +65,7 @@ function IosPicker(props: DateTimePickerProps): ReactElement {
   );
 }
 
-export const DateTimePicker =
-  Platform.OS === 'android' ? AndroidPicker : IosPicker;
+export function DateTimePicker(props: DateTimePickerProps): ReactElement {
+  const Picker = Platform.OS === 'android' ? AndroidPicker : IosPicker;
+  return <Picker {...props} />;
+}
