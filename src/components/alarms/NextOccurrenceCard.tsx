@@ -3,7 +3,7 @@ import type {Timetable} from '../../domain/alarms/occurrences';
 import type {Recurrence} from '../../types/alarms';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
-import {useNextOccurrenceText} from './useNextOccurrenceText';
+import {useNextOccurrenceLabel} from './useNextOccurrenceLabel';
 
 interface Props {
   recurrence: Recurrence;
@@ -19,14 +19,14 @@ export function NextOccurrenceCard({
   timetable,
   children,
 }: Props): ReactElement {
-  const text = useNextOccurrenceText(recurrence, enabled, timetable);
+  const {text, color} = useNextOccurrenceLabel(recurrence, enabled, timetable);
   return (
     <Card tone="soft">
       <AppText
         testID="next-occurrence"
         aria-live="polite"
         variant="strong"
-        color="primary"
+        color={color}
       >
         {text}
       </AppText>

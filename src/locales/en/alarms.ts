@@ -106,7 +106,7 @@ export const alarms = {
     onceOn: 'Once, on {{date}}',
     delete: 'Delete {{title}}',
     deleteTitle: 'Delete this reminder?',
-    deleteText: '“{{title}}” will no longer ring.',
+    deleteText: 'The reminder “{{title}}” will no longer ring.',
   },
   form: {
     newTitle: 'New reminder',

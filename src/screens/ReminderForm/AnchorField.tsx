@@ -11,9 +11,9 @@ import {REMINDER_ANCHORS, type ReminderAnchor} from '../../types/alarms';
 
 const ANCHOR_ICONS: Record<ReminderAnchor, IconName> = {
   suhoor: 'bowl-mix-outline',
-  fajr: 'theme-light-dark',
+  fajr: 'weather-sunset',
   dhuhr: 'white-balance-sunny',
-  asr: 'sun-angle-outline',
+  asr: 'weather-partly-cloudy',
   iftar: 'silverware-fork-knife',
   maghrib: 'weather-sunset-down',
   isha: 'weather-night',

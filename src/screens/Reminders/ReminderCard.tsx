@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useNextOccurrenceText} from '../../components/alarms/useNextOccurrenceText';
+import {useNextOccurrenceLabel} from '../../components/alarms/useNextOccurrenceLabel';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
@@ -32,7 +32,7 @@ export function ReminderCard({
   const {t} = useTranslation();
   const {title, enabled} = reminder;
   const uses24Hour = useClock('uses24Hour');
-  const nextOccurrence = useNextOccurrenceText(reminder, enabled, timetable);
+  const nextOccurrence = useNextOccurrenceLabel(reminder, enabled, timetable);
   const styles = useStyles();
   return (
     <Card flush testID="reminder-row">
@@ -54,10 +54,10 @@ export function ReminderCard({
       <View style={styles.footer}>
         <AppText
           variant="smallStrong"
-          color={enabled ? 'primary' : 'muted'}
+          color={nextOccurrence.color}
           style={styles.nextOccurrence}
         >
-          {nextOccurrence}
+          {nextOccurrence.text}
         </AppText>
         <IconButton
           icon="trash-can-outline"
