@@ -1,5 +1,5 @@
 import {READER_VIEWS} from '../../dev/bench/reader/views';
-import {expect, restart, test} from './support/preview';
+import {expect, expectAccessible, restart, test} from './support/preview';
 import {
   expectVerseAtTop,
   locateVerse,
@@ -59,6 +59,25 @@ test('R14: both translations render quotation marks as text', async ({
   );
 });
 
+test('axe finds nothing serious in reading places, bookmarks and search results', async ({
+  page,
+}) => {
+  await openQuranTab(page);
+  await page.evaluate(async () => {
+    const {readingPlaces, bookmarks} = window.preview.services;
+    readingPlaces.readOn(readingPlaces.jump(1), 516);
+    readingPlaces.jump(3706);
+    await bookmarks.toggle(262);
+  });
+  await page.getByRole('tab', {name: 'Bookmarks'}).click();
+  await expect(page.getByText('There is no god except He')).toBeVisible();
+  await expect(page.getByTestId('notice')).toBeHidden();
+  await expectAccessible(page);
+  await page.getByTestId('quran-search').fill('light');
+  await expect(page.getByTestId('search-match').first()).toBeVisible();
+  await expectAccessible(page);
+});
+
 for (const [viewName, settings] of Object.entries(READER_VIEWS)) {
   test.describe(viewName, () => {
     test.beforeEach(({page}) => openQuranTab(page, settings));
@@ -83,6 +102,18 @@ for (const [viewName, settings] of Object.entries(READER_VIEWS)) {
         /2:255/,
         /10:1/,
       ]);
+    });
+
+    test('axe finds nothing serious with a bookmark and the settings sheet', async ({
+      page,
+    }) => {
+      await openVerse(page, '2:255');
+      await locateVerse(page, '2:255').click();
+      await expect(page.getByTestId('notice')).toBeVisible();
+      await expect(page.getByTestId('notice')).toBeHidden();
+      await page.getByLabel('Reading settings').click();
+      await page.getByRole('radio', {name: 'Light'}).click();
+      await expectAccessible(page);
     });
 
     test('a long press copies a verse instead of bookmarking it', async ({
