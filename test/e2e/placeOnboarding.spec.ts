@@ -1,8 +1,6 @@
 import type {Page} from '@playwright/test';
+import {clickButton} from './alarmsActions';
 import {expect, expectAccessible, open, restart, test} from './support/preview';
-
-const clickButton = (page: Page, name: string) =>
-  page.getByRole('button', {name, exact: true}).click();
 
 async function openManualEntry(page: Page) {
   await open(page, {location: 'denied'});

@@ -1,8 +1,6 @@
 import type {Page} from '@playwright/test';
+import {clickButton} from './alarmsActions';
 import {expect, expectAccessible, open, restart, test} from './support/preview';
-
-const clickButton = (page: Page, name: string) =>
-  page.getByRole('button', {name, exact: true}).click();
 
 const getPendingTitles = (page: Page) =>
   page.evaluate(async () =>
