@@ -40,16 +40,16 @@ export function ConfirmDialog({
       onBackdropPress={onCancel}
       onRequestClose={onCancel}
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <AppText role="heading" variant="heading" color="heading">
           {title}
         </AppText>
         <AppText variant="small">{text}</AppText>
-        <View style={styles.buttons}>
-          <Button kind="text" label={t('common.cancel')} onPress={onCancel} />
-          <Button kind="danger" label={confirmLabel} onPress={onConfirm} />
-        </View>
       </ScrollView>
+      <View style={styles.buttons}>
+        <Button kind="text" label={t('common.cancel')} onPress={onCancel} />
+        <Button kind="danger" label={confirmLabel} onPress={onConfirm} />
+      </View>
     </Dialog.Container>
   );
 }
@@ -65,12 +65,13 @@ const useStyles = themedStyles(({colors}) =>
     },
     ground: {backgroundColor: colors.surface},
     noHeader: {display: 'none'},
-    content: {gap: space.m, padding: space.l},
+    content: {gap: space.m, padding: space.l, paddingBottom: 0},
     buttons: {
       flexDirection: 'row',
       flexWrap: 'wrap',
       justifyContent: 'flex-end',
       gap: space.s,
+      padding: space.m,
     },
   }),
 );

@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useTheme} from '../contexts/ThemeContext';
 import {space} from '../theme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -25,9 +26,12 @@ export function MenuRow({
   onPress,
   testID,
 }: Props): ReactElement {
+  const {largeText} = useTheme();
   const content = (
     <>
-      {icon && <Icon name={icon} color={danger ? 'danger' : 'primary'} />}
+      {icon && !largeText && (
+        <Icon name={icon} color={danger ? 'danger' : 'primary'} />
+      )}
       <View style={styles.words}>
         <AppText variant="strong" color={danger ? 'danger' : 'heading'}>
           {title}

@@ -44,7 +44,7 @@ export const quran = {
     emptyHint: 'Tap any verse while you read, and it will be kept here.',
   },
   search: {
-    label: 'Search surah, 2:255 or words',
+    label: 'Surah, 2:255 or words',
     none: 'Nothing found',
     noneHint:
       'Try a surah’s name, a reference such as 2:255, juz 30 or page 50, or words in Arabic or from {{translator}}’s translation.',
