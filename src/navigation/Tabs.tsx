@@ -3,9 +3,12 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
+import {DuasScreen} from '../screens/Duas/DuasScreen';
+import {QuranScreen} from '../screens/Quran/QuranScreen';
+import {RamadanScreen} from '../screens/Ramadan/RamadanScreen';
+import {TodayScreen} from '../screens/Today/TodayScreen';
 import type {TabRoutes} from '../types/routes';
 import {guardScreen} from './guardScreen';
-import {tabScreens} from './routes';
 import {TabBar} from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -21,16 +24,10 @@ export function Tabs(): ReactElement {
       screenLayout={guardScreen}
       screenOptions={{headerShown: false}}
     >
-      {Object.entries(tabScreens).map(
-        ([name, screen]) =>
-          screen && (
-            <Tab.Screen
-              key={name}
-              name={name as keyof TabRoutes}
-              getComponent={screen}
-            />
-          ),
-      )}
+      <Tab.Screen name="Today" getComponent={() => TodayScreen} />
+      <Tab.Screen name="Ramadan" getComponent={() => RamadanScreen} />
+      <Tab.Screen name="Quran" getComponent={() => QuranScreen} />
+      <Tab.Screen name="Duas" getComponent={() => DuasScreen} />
     </Tab.Navigator>
   );
 }
