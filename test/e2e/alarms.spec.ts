@@ -8,7 +8,7 @@ import {
   getRadio,
   openOnRamadanEvening,
   trackAudio,
-} from './alarmsActions';
+} from './support/alarms';
 import {expect, expectAccessible, test} from './support/preview';
 
 test('2. Fajr offset', async ({page}) => {

@@ -1,5 +1,5 @@
 import {expect, expectAccessible, test} from './support/preview';
-import {openAtTime} from './timesSupport';
+import {openAtTime} from './support/times';
 
 async function openCalendar(page, timestamp: string) {
   await openAtTime(page, timestamp);

@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {clickButton} from './alarmsActions';
+import {clickButton} from './support/alarms';
 import {expect, expectAccessible, open, restart, test} from './support/preview';
 
 const getPendingTitles = (page: Page) =>

@@ -1,5 +1,5 @@
 import {expect, expectAccessible, test} from './support/preview';
-import {openAtTime} from './timesSupport';
+import {openAtTime} from './support/times';
 
 test("after Iftar the card shows tomorrow's Suhoor", async ({page}) => {
   await openAtTime(page, '2027-02-09T21:00Z');

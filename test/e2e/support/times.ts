@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {LONDON, open} from './support/preview';
+import {LONDON, open} from './preview';
 
 /** Opens the preview with `Date` fixed at `timestamp`; timers keep running. */
 export async function openAtTime(

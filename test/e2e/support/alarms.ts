@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {LONDON, open} from './support/preview';
+import {LONDON, open} from './preview';
 
 /** Opens the preview in London at 21:00 on 2 Ramadan 1448. The next Fajr is at 05:31. */
 export async function openOnRamadanEvening(page: Page, switches = {}) {

@@ -4,7 +4,7 @@ import {
   getPendingTimes,
   getRadio,
   openOnRamadanEvening,
-} from './alarmsActions';
+} from './support/alarms';
 import {expect, expectAccessible, test} from './support/preview';
 
 async function openNewReminder(page: Page) {
