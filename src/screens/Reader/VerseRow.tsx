@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, Text, View} from 'react-native';
 import {ArabicText} from '../../components/ArabicText';
 import {Icon} from '../../components/Icon';
@@ -17,6 +16,7 @@ import {withOrnament} from '../../domain/quran/verseText';
 import {themedStyles} from '../../hooks/themedStyles';
 import {useStorePart} from '../../hooks/useStore';
 import {useVerses} from '../../hooks/useVerses';
+import {i18n} from '../../locales';
 import {column, space} from '../../theme';
 import type {VerseId} from '../../types/quran';
 import {Marker} from './Marker';
@@ -24,10 +24,15 @@ import {useReader} from './ReaderContext';
 import {SurahHeading} from './SurahHeading';
 import {TranslationText} from './TranslationText';
 
-const WAYS_TO_SEND = ['copy', 'share'] as const;
+// Translated once, to keep i18next calls out of each row's render.
+const ACCESSIBILITY_HINT = i18n.t('quran.reader.verseHint');
+const ACCESSIBILITY_ACTIONS = [
+  {name: 'copy', label: i18n.t('quran.send.copy')},
+  {name: 'share', label: i18n.t('quran.send.share')},
+];
 
 export function VerseRow({row: id}: {row: VerseId}): ReactElement | null {
-  const {t} = useTranslation();
+  const {t} = i18n;
   const {bookmarks, sendVerse} = useServices();
   const {arabicSize, translationSize, translation, gesturesFor} = useReader();
   const styles = useStyles();
@@ -41,11 +46,8 @@ export function VerseRow({row: id}: {row: VerseId}): ReactElement | null {
     <Pressable
       testID={`verse-${surah}-${ayah}`}
       role="button"
-      accessibilityHint={t('quran.reader.verseHint')}
-      accessibilityActions={WAYS_TO_SEND.map(name => ({
-        name,
-        label: t(`quran.send.${name}`),
-      }))}
+      accessibilityHint={ACCESSIBILITY_HINT}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={({nativeEvent: {actionName}}) =>
         sendVerse(actionName === 'copy' ? 'copy' : 'share', verse)
       }

@@ -1,5 +1,6 @@
 import {
   memo,
+  startTransition,
   useEffect,
   useState,
   type ComponentType,
@@ -76,7 +77,8 @@ export function AnchoredList({
         ...options,
         rowCount: endRow,
         guess: row => (row === endRow ? viewport : guess(row)),
-        onFrame: setFrame,
+        // Rows are added off screen, so React may split their rendering across frames.
+        onFrame: frame => startTransition(() => setFrame(frame)),
       }),
   );
   const frame = nextFrame ?? rows.frame;
