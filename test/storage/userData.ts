@@ -2,7 +2,7 @@ import type {Services} from '../../src/services/services';
 import {createPhone} from '../support/phone';
 
 /** Loads every kind of user record through `services` and returns them as plain data. */
-export async function readUserData(services: Services) {
+async function readUserData(services: Services) {
   const {bookmarks, reminders, fastLog, favouriteDuas, zikrCounters} = services;
   await Promise.all([
     bookmarks.load(),

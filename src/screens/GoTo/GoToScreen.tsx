@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {verseTitle} from '../../components/quran/labels';
-import {QuranList} from '../../components/quran/QuranList';
 import {QuranSearch} from '../../components/quran/QuranSearch';
 import {useOpenReader} from '../../components/quran/useOpenReader';
 import {Screen} from '../../components/Screen';
@@ -13,6 +12,8 @@ import {SURAHS} from '../../domain/quran/structure';
 import {themedStyles} from '../../hooks/themedStyles';
 import {radius, space} from '../../theme';
 import type {ScreenProps} from '../../types/routes';
+
+const COLUMN_COUNT = 5;
 
 /** The search box, over the verse numbers of the surah being read. */
 export function GoToScreen({route}: ScreenProps<'GoTo'>): ReactElement {
@@ -24,20 +25,24 @@ export function GoToScreen({route}: ScreenProps<'GoTo'>): ReactElement {
   return (
     <Screen title={t('quran.goTo.title')} scroll={false}>
       <QuranSearch autoFocus label={t('quran.goTo.label')} openSurah={number}>
-        <View style={styles.grid}>
-          <QuranList
-            numColumns={5}
-            data={Array.from(
-              {length: ayahCount},
-              (_, index) => firstVerse + index,
-            )}
-            ListHeaderComponentStyle={styles.title}
-            ListHeaderComponent={
-              <SectionTitle>
-                {t('quran.goTo.verses', {name: nameEn})}
-              </SectionTitle>
-            }
-            renderItem={({item, index}) => (
+        <FlatList
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.grid}
+
+          numColumns={COLUMN_COUNT}
+          data={Array.from(
+            {length: ayahCount},
+            (_, index) => firstVerse + index,
+          )}
+          ListHeaderComponentStyle={styles.title}
+          ListHeaderComponent={
+            <SectionTitle>
+              {t('quran.goTo.verses', {name: nameEn})}
+            </SectionTitle>
+          }
+          renderItem={({item, index}) => (
+            <View style={styles.cell}>
               <Tappable
                 aria-label={verseTitle(item)}
                 style={styles.verse}
@@ -47,9 +52,9 @@ export function GoToScreen({route}: ScreenProps<'GoTo'>): ReactElement {
                   {index + 1}
                 </AppText>
               </Tappable>
-            )}
-          />
-        </View>
+            </View>
+          )}
+        />
       </QuranSearch>
     </Screen>
   );
@@ -57,7 +62,8 @@ export function GoToScreen({route}: ScreenProps<'GoTo'>): ReactElement {
 
 const useStyles = themedStyles(({colors}) =>
   StyleSheet.create({
-    grid: {flex: 1, paddingHorizontal: space.m - space.xs},
+    grid: {paddingHorizontal: space.m - space.xs, paddingBottom: space.l},
+    cell: {width: `${100 / COLUMN_COUNT}%`},
     title: {paddingHorizontal: space.xs, paddingVertical: space.s},
     verse: {
       alignItems: 'center',

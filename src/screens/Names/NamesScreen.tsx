@@ -1,7 +1,6 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Loading} from '../../components/Loading';
 import {Screen} from '../../components/Screen';
@@ -28,12 +27,17 @@ export function NamesScreen(): ReactElement {
     <Screen title={t('duas.names.title')} scroll={false}>
       <View {...measureProps} style={styles.fill}>
         {names ? (
-          <FlashList
+          <FlatList
+            // FlatList cannot change `numColumns` while mounted.
+            key={columnCount}
+            initialNumToRender={7}
             data={names}
             numColumns={columnCount}
             contentContainerStyle={styles.grid}
             renderItem={({item}) => (
-              <NameTile name={item} onSelect={setSelectedName} />
+              <View style={{width: `${100 / columnCount}%`}}>
+                <NameTile name={item} onSelect={setSelectedName} />
+              </View>
             )}
             ListFooterComponent={
               <AppText
