@@ -105,6 +105,11 @@ test('a second read-through started from the list survives lookups', () => {
   expect(getCitations(applyLookups(places))).toContain('2:30');
 });
 
+test('a read-through survives a lookup that scrolls past more pages than it has read', () => {
+  const places = readRange(readRange([], '1:1', '2:141'), '2:1', '2:255');
+  expect(getCitations(applyLookups(places))).toContain('2:141');
+});
+
 test('no sequence of lookups evicts the read-through from the bounded list', () => {
   const arbitraryLookup = fc.record({
     verse: fc.integer({min: 1, max: LAST_VERSE}),

@@ -44,16 +44,33 @@ function withoutTwins([current, ...others]: Places): Places {
   return [current, ...kept];
 }
 
-/** Drops the oldest places, but never the read-through, nor its successor once it is finished. */
-function withinLimit(places: Places): Places {
-  const safe = new Set([
+/**
+ * Evicts the oldest of `places` beyond `MAX_PLACES`. Besides the current place and the read-through,
+ * it retains the second most read, because one long scroll in a lookup can outrank the real read-through.
+ */
+function evictOldestPlaces(places: Places): Places {
+  const readThrough = readThroughOf(places);
+  const unfinishedReadThrough = readThroughOf(
+    places.filter(place => !isFinished(place)),
+  );
+  const secondMostRead = readThroughOf(
+    places.filter(
+      place =>
+        place !== readThrough &&
+        place !== unfinishedReadThrough &&
+        pagesRead(place) >= SITTING_PAGES,
+    ),
+  );
+  const retained = new Set([
     places[0],
-    readThroughOf(places),
-    readThroughOf(places.filter(place => !isFinished(place))),
+    readThrough,
+    unfinishedReadThrough,
+    secondMostRead,
   ]);
-  const spare = places.filter(place => !safe.has(place));
-  const dropped = spare.slice(MAX_PLACES - (places.length - spare.length));
-  return places.filter(place => !dropped.includes(place));
+  const evictable = places.filter(place => !retained.has(place));
+  const freeSlotCount = MAX_PLACES - (places.length - evictable.length);
+  const evicted = evictable.slice(freeSlotCount);
+  return places.filter(place => !evicted.includes(place));
 }
 
 export function withoutPlace(places: Places, id: number): Places {
@@ -67,7 +84,7 @@ export function withPlace(
   index = 0,
 ): Places {
   const others = withoutPlace(places, place.id);
-  return withinLimit(
+  return evictOldestPlaces(
     withoutTwins([...others.slice(0, index), place, ...others.slice(index)]),
   );
 }
