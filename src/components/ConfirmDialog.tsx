@@ -61,6 +61,8 @@ const useStyles = themedStyles(({colors}) =>
       margin: 0,
       padding: 0,
       borderRadius: radius.xl,
+      borderWidth: 1,
+      borderColor: colors.softBorder,
       backgroundColor: colors.surface,
     },
     ground: {backgroundColor: colors.surface},

@@ -23,7 +23,9 @@ export function SurahHeading({surah}: {surah: Surah}): ReactElement {
             {t('quran.surahInArabic', {name: surah.nameAr})}
           </ArabicText>
           <AppText variant="strong" color="heading" align="center">
-            {`${surah.nameEn} · ${surah.meaning}`}
+            {surah.meaning === surah.nameEn
+              ? surah.nameEn
+              : `${surah.nameEn} · ${surah.meaning}`}
           </AppText>
           <AppText variant="caption" color="muted" align="center">
             {surahFacts(t, surah)}
