@@ -98,3 +98,17 @@ test.each([
 ])('country %s has the method %s', (country, expected) => {
   expect(methodOfCountry(country)).toBe(expected);
 });
+
+// The sunsets are from astronomy-engine 2.1.19, at an altitude of -50 arc minutes.
+test.each([
+  ['2027-05-16', '2027-05-16T21:58:55Z'],
+  ['2027-05-17', '2027-05-17T22:19:15Z'],
+  ['2027-07-27', '2027-07-27T22:02:07Z'],
+])(
+  'on %s, next to the midnight sun, Iftar in Tromsø follows the true sunset',
+  (date, sunset) => {
+    const delay = prayerTimes(date, TROMSO).iftar - Date.parse(sunset);
+    expect(delay).toBeGreaterThanOrEqual(0);
+    expect(delay).toBeLessThan(2 * MINUTE);
+  },
+);

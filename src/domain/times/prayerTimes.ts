@@ -9,7 +9,7 @@ import type {Settings} from '../../types/settings';
 import {addDays, HOUR, MINUTE} from '../calendar/dates';
 import {ramadanDay} from '../calendar/ramadan';
 import {METHODS, type Method} from './methods';
-import {sunTimes, type SunTimes} from './sun';
+import {getSunTimes, type SunTimes} from './sun';
 
 const HALF_DAY = 12 * HOUR;
 /** The highest whole latitude at which the sun rises and sets on every day of the year. */
@@ -46,10 +46,10 @@ function listed(method: Method, prayer: Prayer, moment: number): number {
  */
 export function prayerTimes(date: CivilDate, config: TimesConfig): DayTimes {
   const method = METHODS[config.method];
-  const here = sunTimes(date, config);
+  const here = getSunTimes(date, config);
   const borrowed = !risesAndSets(here);
   const lat = Math.sign(config.lat) * LAST_ORDINARY_LATITUDE;
-  const sun = borrowed ? sunTimes(date, {...config, lat}) : here;
+  const sun = borrowed ? getSunTimes(date, {...config, lat}) : here;
 
   const sunrise = listed(method, 'sunrise', sun.sunrise);
   const hasAsr = castsShadow(sun);
@@ -73,7 +73,7 @@ export function prayerTimes(date: CivilDate, config: TimesConfig): DayTimes {
                 : rule.minutes),
         ];
   const latest = (): number =>
-    middleOfLastNight(sunTimes(addDays(date, 1), config)) - MINUTE;
+    middleOfLastNight(getSunTimes(addDays(date, 1), config)) - MINUTE;
   const isha =
     dusks.find(at => maghrib < at && (at < lateEvening || at <= latest())) ??
     latest();

@@ -3,6 +3,7 @@ import type {CivilDate, Prayer, TimesConfig} from '../../types/prayer';
 import {DAY} from '../calendar/dates';
 import {offsetAt} from '../calendar/zones';
 import {METHODS} from './methods';
+import {correctPolarSunset} from './polarSunset';
 
 /** Epoch milliseconds, cut to the second. A moment that never comes is NaN, or far outside the day. */
 export type SunTimes = Record<Prayer | 'sunset', number>;
@@ -15,7 +16,7 @@ class UnboundedTwilight extends CalculationParameters {
 }
 
 /** When the sun reaches each of the method's angles, around the noon that falls on `date` in the zone. */
-export function sunTimes(date: CivilDate, config: TimesConfig): SunTimes {
+export function getSunTimes(date: CivilDate, config: TimesConfig): SunTimes {
   const {fajrAngle, maghribAngle, isha} = METHODS[config.method];
   const parameters = new UnboundedTwilight(
     // The only name that changes adhan's working: it brings in that committee's seasonal twilight.
@@ -40,13 +41,19 @@ export function sunTimes(date: CivilDate, config: TimesConfig): SunTimes {
     new Date(year, month - 1, day - daysAhead, 12),
     parameters,
   );
+  const dhuhr = times.dhuhr.getTime();
+  const sunset = correctPolarSunset(
+    times.sunset.getTime(),
+    dhuhr + DAY / 2,
+    config,
+  );
   return {
     fajr: times.fajr.getTime(),
     sunrise: times.sunrise.getTime(),
-    dhuhr: times.dhuhr.getTime(),
+    dhuhr,
     asr: times.asr.getTime(),
-    sunset: times.sunset.getTime(),
-    maghrib: times.maghrib.getTime(),
+    sunset,
+    maghrib: Math.max(times.maghrib.getTime(), sunset),
     isha: times.isha.getTime(),
   };
 }
