@@ -5,19 +5,12 @@ import {
   type Reminder,
   type ReminderFields,
 } from '../../src/types/alarms';
-import {PRAYERS, type TimesConfig} from '../../src/types/prayer';
+import {PRAYERS} from '../../src/types/prayer';
+import {LONDON} from '../times/fixtures';
 
 export const REFILL_TITLE = 'Open Fanous to keep your alarms coming';
 
-export const LONDON: TimesConfig = {
-  lat: 51.5074,
-  lng: -0.1278,
-  zone: 'Europe/London',
-  method: 'MuslimWorldLeague',
-  asrSchool: 'shafi',
-  suhoorMarginMin: 10,
-  hijriAdjust: 0,
-};
+export {LONDON};
 
 export const TARAWEEH: ReminderFields = {
   title: 'Taraweeh',

@@ -122,6 +122,11 @@ for (const [viewName, settings] of Object.entries(READER_VIEWS)) {
     }) => {
       await context.grantPermissions(['clipboard-read', 'clipboard-write']);
       await openVerse(page, '2:255');
+      // Prepending rows emits scroll events, which cancel a press, so wait for two screens of them.
+      await page.waitForFunction(() => {
+        const list = window.readerProbe.getList();
+        return list.scrollTop >= 2 * list.clientHeight - 1;
+      });
       await locateVerse(page, '2:255').click({delay: 1500});
       await page.getByRole('button', {name: 'Copy', exact: true}).click();
       await expect(page.getByText('Copied 2:255')).toBeVisible();
