@@ -26,6 +26,7 @@ module.exports = {
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 60000,
+  workerIdleMemoryLimit: '1GB',
   resolver: '<rootDir>/test/support/resolver.js',
   moduleNameMapper: {
     // Metro reads this package from its source too.
