@@ -39,20 +39,36 @@ export function nextMatch(
   return at;
 }
 
-export function versesWith(
+/** Verses skipped per step between distant matches. Without a JIT, visiting every verse is slow. */
+const SKIP_STRIDE = 32;
+
+/** Returns the ids of the verses in the corpus that contain `foldedQuery`, in ascending order. */
+export function findVerseIds(
   {text, ends}: Corpus,
-  needle: string,
+  foldedQuery: string,
   atWordStart: boolean,
 ): VerseId[] {
-  const found: VerseId[] = [];
-  let index = 0;
-  let at = needle === '' ? -1 : nextMatch(text, needle, 0, atWordStart);
-  while (at >= 0) {
-    while (ends[index] < at) {
-      index += 1;
+  const verseIds: VerseId[] = [];
+  let verseIndex = 0;
+  let matchOffset =
+    foldedQuery === '' ? -1 : nextMatch(text, foldedQuery, 0, atWordStart);
+  while (matchOffset >= 0) {
+    while (
+      verseIndex + SKIP_STRIDE < ends.length &&
+      ends[verseIndex + SKIP_STRIDE] < matchOffset
+    ) {
+      verseIndex += SKIP_STRIDE;
     }
-    found.push(index + 1);
-    at = nextMatch(text, needle, ends[index] + 1, atWordStart);
+    while (ends[verseIndex] < matchOffset) {
+      verseIndex += 1;
+    }
+    verseIds.push(verseIndex + 1);
+    matchOffset = nextMatch(
+      text,
+      foldedQuery,
+      ends[verseIndex] + 1,
+      atWordStart,
+    );
   }
-  return found;
+  return verseIds;
 }

@@ -1,5 +1,5 @@
 import type {VerseId} from '../../../types/quran';
-import {buildCorpus, nextMatch, versesWith} from './corpus';
+import {buildCorpus, nextMatch, findVerseIds} from './corpus';
 import {foldEnglish, withoutAccents} from './fold';
 
 export interface VerseMatches {
@@ -53,7 +53,7 @@ export function createArabicFinder(
     const foldedQuery = fold(query).trim();
     return {
       language: 'arabic',
-      verses: versesWith(corpus, foldedQuery, false),
+      verses: findVerseIds(corpus, foldedQuery, false),
       wordsIn: verse =>
         matchingWords(
           alignWordIndexes(verseTexts[verse - 1]),
@@ -70,14 +70,14 @@ export function translationFinder(translation: readonly string[]): VerseFinder {
   const corpus = buildCorpus(translation, foldEnglish);
   const {text, ends} = corpus;
   const withAll = ([longest, ...rest]: string[]): VerseId[] =>
-    versesWith(corpus, longest, true).filter(verse => {
+    findVerseIds(corpus, longest, true).filter(verse => {
       const own = text.slice(ends[verse - 2], ends[verse - 1]);
       return rest.every(word => nextMatch(own, word, 0, true) >= 0);
     });
   return query => {
     const phrase = foldEnglish(withoutAccents(query)).trim();
     const words = phrase.split(' ').sort((a, b) => b.length - a.length);
-    const found = versesWith(corpus, phrase, true);
+    const found = findVerseIds(corpus, phrase, true);
     const apart = found.length === 0 && words.length > 1;
     return {
       language: 'translation',
