@@ -11,13 +11,16 @@ import type {Device} from '../../src/types/device';
 /**
  * Does what `maintainVisibleContentPosition` does on phones, with the browser's
  * own scroll anchoring off: the first child that was in view before a change
- * keeps its place on screen.
+ * keeps its offset in the viewport.
  */
-function holdSteady(scroller: HTMLElement, minIndex: number): () => void {
+function maintainContentPosition(
+  scroller: HTMLElement,
+  minIndex: number,
+): () => void {
   const content = scroller.firstElementChild as HTMLElement;
   let frames: {child: Element; top: number; bottom: number}[] = [];
 
-  const adjust = (): void => {
+  const adjustScrollOffset = (): void => {
     if (scroller.offsetParent === null) {
       return;
     }
@@ -35,9 +38,13 @@ function holdSteady(scroller: HTMLElement, minIndex: number): () => void {
   };
 
   scroller.style.overflowAnchor = 'none';
-  const mutations = new MutationObserver(adjust);
-  const resizes = new ResizeObserver(adjust);
-  mutations.observe(content, {childList: true, subtree: true});
+  const mutations = new MutationObserver(adjustScrollOffset);
+  const resizes = new ResizeObserver(adjustScrollOffset);
+  mutations.observe(content, {
+    attributeFilter: ['style'],
+    childList: true,
+    subtree: true,
+  });
   resizes.observe(content);
   return () => {
     mutations.disconnect();
@@ -56,7 +63,7 @@ export function SteadyScrollView({
     () =>
       minIndex === undefined
         ? undefined
-        : holdSteady(view.current?.getScrollableNode(), minIndex),
+        : maintainContentPosition(view.current?.getScrollableNode(), minIndex),
     [minIndex],
   );
   return <ScrollView ref={view} {...props} />;
