@@ -16,7 +16,7 @@ test('a version 1 store opens with all its records', async () => {
     join(__dirname, 'fixtures/v1/fanous-user.sql'),
     'utf8',
   );
-  new Database(join(phone.disk.folder, 'fanous-user.db')).exec(dump).close();
+  new Database(join(phone.disk.directory, 'fanous-user.db')).exec(dump).close();
 
   expect(await readUserDataAfterRestart(phone)).toMatchObject(expectedData);
 });

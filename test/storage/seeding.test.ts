@@ -13,7 +13,9 @@ const PREVIOUS_PACK = {
 };
 
 function countStoredVerses(phone) {
-  const database = new Database(join(phone.disk.folder, 'fanous-content.db'));
+  const database = new Database(
+    join(phone.disk.directory, 'fanous-content.db'),
+  );
   const rowCount = database
     .prepare(`select count(*) from ${quranPack.table}`)
     .pluck()
@@ -71,7 +73,7 @@ test('a kill during seeding leaves the previous rows', async () => {
 test('a failure in the middle of the inserts rolls them all back', async () => {
   const phone = createPhone();
   await seedPack(phone, PREVIOUS_PACK);
-  new Database(join(phone.disk.folder, 'fanous-content.db'))
+  new Database(join(phone.disk.directory, 'fanous-content.db'))
     .exec(
       `create trigger fail_insert before insert on ${quranPack.table} when new.position = 3000
        begin select raise(abort, 'disk I/O error'); end`,

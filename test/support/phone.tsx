@@ -52,7 +52,7 @@ export function createPhone({
   standIns.clock.set24Hour(true);
 
   const disk = {
-    folder: mkdtempSync(join(tmpdir(), 'fanous-')),
+    directory: mkdtempSync(join(tmpdir(), 'fanous-')),
     records: new Map<string, string>(
       settings ? [['settings', JSON.stringify({version: 1, ...settings})]] : [],
     ),
@@ -95,7 +95,7 @@ export function createPhone({
       openDatabase: setup =>
         new Adapter({
           ...setup,
-          dbName: join(disk.folder, `${setup.dbName}.db`),
+          dbName: join(disk.directory, `${setup.dbName}.db`),
         }),
       SteadyScrollView: ScrollView,
       MeasuredText: Text,
@@ -150,7 +150,7 @@ export function createPhone({
 
   cleanUps.push(async () => {
     await kill();
-    rmSync(disk.folder, {recursive: true, force: true});
+    rmSync(disk.directory, {recursive: true, force: true});
   });
 
   return {...standIns, disk, start, launch, kill, saved};
