@@ -44,6 +44,27 @@ test('R13: a typed query leads to its verse', async ({page}) => {
   await expectVerseAtTop(page, '108:1');
 });
 
+test('a press that starts while a result is loading opens its verse', async ({
+  page,
+}) => {
+  await openQuranTab(page);
+  const loadGate = await page.evaluateHandle(() => {
+    const {verses} = window.preview.services;
+    const {load} = verses;
+    const gate = Promise.withResolvers<void>();
+    verses.load = (first, last) => gate.promise.then(() => load(first, last));
+    return gate;
+  });
+  await page.getByTestId('quran-search').fill('108:1');
+  const result = page.getByTestId('result-verse-108-1');
+  await result.hover();
+  await page.mouse.down();
+  await loadGate.evaluate(gate => gate.resolve());
+  await expect(result).toContainText('We have given you plenty.');
+  await page.mouse.up();
+  await expectVerseAtTop(page, '108:1');
+});
+
 test('R14: both translations render quotation marks as text', async ({
   page,
 }) => {

@@ -44,7 +44,7 @@ export function VerseCard({
         {loaded ? (
           <VerseExcerpt verse={loaded} matches={matches} />
         ) : (
-          <View style={styles.waiting} />
+          <View style={styles.placeholder} />
         )}
       </Tappable>
       {action ? <View style={styles.action}>{action}</View> : null}
@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
   card: {marginHorizontal: space.m, marginTop: space.s, marginBottom: space.xs},
   body: {padding: space.m, gap: space.s},
   title: {marginRight: space.xl},
-  waiting: {height: EXCERPT_HEIGHT},
+  // A press is lost if its target unmounts, so the placeholder must not be the target.
+  placeholder: {height: EXCERPT_HEIGHT, pointerEvents: 'none'},
   action: {position: 'absolute', top: 2, right: 2},
 });
