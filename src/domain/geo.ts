@@ -15,3 +15,18 @@ export function distanceM(from: Coordinates, to: Coordinates): number {
   // Rounding can carry opposite points just past 1.
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
+
+/** Rounded down, so that `getLatitudeBounds` excludes nothing within the radius. */
+const METERS_PER_LATITUDE_DEGREE = 111_000;
+
+/** Returns the latitudes that enclose `radiusM` around `center`: a cheap filter before `distanceM`. */
+export function getLatitudeBounds(
+  center: Coordinates,
+  radiusM: number,
+): {minLat: number; maxLat: number} {
+  const radiusDegrees = radiusM / METERS_PER_LATITUDE_DEGREE;
+  return {
+    minLat: center.lat - radiusDegrees,
+    maxLat: center.lat + radiusDegrees,
+  };
+}

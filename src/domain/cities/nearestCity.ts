@@ -1,9 +1,6 @@
 import type {City, Coordinates} from '../../types/place';
-import {distanceM} from '../geo';
+import {distanceM, getLatitudeBounds} from '../geo';
 import {COORDINATE_SCALE, getCity, type CityTable} from './cityTable';
-
-/** Lower bound for the length of one degree of latitude. */
-const METERS_PER_DEGREE = 110_000;
 
 /**
  * GeoNames lists some districts as cities, such as Eminönü in Istanbul. An entry
@@ -23,8 +20,9 @@ function findCitiesInRadius(
   radiusM: number,
 ): Candidate[] {
   const {lats} = table;
-  const minLat = (center.lat - radiusM / METERS_PER_DEGREE) * COORDINATE_SCALE;
-  const maxLat = (center.lat + radiusM / METERS_PER_DEGREE) * COORDINATE_SCALE;
+  const bounds = getLatitudeBounds(center, radiusM);
+  const minLat = bounds.minLat * COORDINATE_SCALE;
+  const maxLat = bounds.maxLat * COORDINATE_SCALE;
   const candidates: Candidate[] = [];
   for (let id = 0; id < lats.length; id++) {
     if (lats[id] >= minLat && lats[id] <= maxLat) {

@@ -80,10 +80,6 @@ export const quran = {
     recitation: 'Recitation',
     recitationOffer: 'Translation hidden',
     recitationAccept: 'Recitation view',
-    appearance: 'Theme',
-    system: 'System',
-    light: 'Light',
-    dark: 'Dark',
     gestures: 'Tap a verse to bookmark it. Press and hold to copy or share it.',
   },
   send: {

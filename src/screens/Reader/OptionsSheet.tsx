@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AppearanceChoice} from '../../components/AppearanceChoice';
 import {AppText} from '../../components/AppText';
 import {ArabicText} from '../../components/ArabicText';
 import {Card} from '../../components/Card';
@@ -28,7 +29,6 @@ export function OptionsSheet({onClose}: {onClose(): void}): ReactElement {
     showTranslation,
     translation,
     readerView,
-    appearance,
   } = useStore(settings);
   const sample = useVerses(SAMPLE_VERSE)?.[0];
   return (
@@ -87,15 +87,7 @@ export function OptionsSheet({onClose}: {onClose(): void}): ReactElement {
           )
         }
       />
-      <Choice
-        label={t('quran.options.appearance')}
-        options={(['system', 'light', 'dark'] as const).map(value => ({
-          value,
-          label: t(`quran.options.${value}`),
-        }))}
-        value={appearance}
-        onChange={choice => settings.update({appearance: choice})}
-      />
+      <AppearanceChoice />
       <AppText variant="caption" color="muted">
         {`${t('quran.options.gestures')} ${t(`quran.translations.${translation}.credit`)}.`}
       </AppText>

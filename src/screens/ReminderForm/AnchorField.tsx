@@ -4,19 +4,16 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon, type IconName} from '../../components/Icon';
 import {Tappable} from '../../components/Tappable';
+import {PRAYER_ICONS} from '../../components/times/prayerIcons';
 import {formatAnchor} from '../../domain/alarms/notificationText';
 import {themedStyles} from '../../hooks/themedStyles';
 import {radius, space} from '../../theme';
 import {REMINDER_ANCHORS, type ReminderAnchor} from '../../types/alarms';
 
 const ANCHOR_ICONS: Record<ReminderAnchor, IconName> = {
+  ...PRAYER_ICONS,
   suhoor: 'bowl-mix-outline',
-  fajr: 'weather-sunset',
-  dhuhr: 'white-balance-sunny',
-  asr: 'weather-partly-cloudy',
   iftar: 'silverware-fork-knife',
-  maghrib: 'weather-sunset-down',
-  isha: 'weather-night',
   fixed: 'clock-outline',
 };
 

@@ -1,19 +1,18 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {AppearanceChoice} from '../../components/AppearanceChoice';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {Choice} from '../../components/Choice';
 import {Toggle} from '../../components/Toggle';
 import {useServices} from '../../contexts/ServicesContext';
 import {useStore} from '../../hooks/useStore';
 import {space, TOUCH_TARGET} from '../../theme';
-import {APPEARANCES} from '../../types/settings';
 
 export function DisplaySettings(): ReactElement {
   const {t} = useTranslation();
   const {settings} = useServices();
-  const {showTranslation, appearance} = useStore(settings);
+  const {showTranslation} = useStore(settings);
   return (
     <Card>
       <View style={styles.toggleRow}>
@@ -26,15 +25,7 @@ export function DisplaySettings(): ReactElement {
           onChange={value => settings.update({showTranslation: value})}
         />
       </View>
-      <Choice
-        label={t('settings.appearance.label')}
-        options={APPEARANCES.map(value => ({
-          value,
-          label: t(`settings.appearance.${value}`),
-        }))}
-        value={appearance}
-        onChange={value => settings.update({appearance: value})}
-      />
+      <AppearanceChoice />
     </Card>
   );
 }

@@ -4,22 +4,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AlarmToggle} from '../../components/alarms/AlarmToggle';
 import {AppText} from '../../components/AppText';
-import {Icon, type IconName} from '../../components/Icon';
+import {Icon} from '../../components/Icon';
 import {Tappable} from '../../components/Tappable';
+import {PRAYER_ICONS} from '../../components/times/prayerIcons';
 import {TimeQualifiers} from '../../components/times/TimeQualifiers';
 import {themedStyles} from '../../hooks/themedStyles';
 import {useFormatTime} from '../../hooks/useClock';
 import {radius, space} from '../../theme';
 import type {DayTimes, Prayer} from '../../types/prayer';
-
-const PRAYER_ICONS: Record<Prayer, IconName> = {
-  fajr: 'weather-sunset',
-  sunrise: 'weather-sunset-up',
-  dhuhr: 'white-balance-sunny',
-  asr: 'weather-partly-cloudy',
-  maghrib: 'weather-sunset-down',
-  isha: 'weather-night',
-};
 
 interface Props {
   prayer: Prayer;

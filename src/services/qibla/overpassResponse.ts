@@ -1,4 +1,4 @@
-import {distanceM} from '../../domain/geo';
+import {distanceM, getLatitudeBounds} from '../../domain/geo';
 import {
   DUPLICATE_RADIUS_M,
   selectNearestMosques,
@@ -24,8 +24,6 @@ export interface OverpassResponse {
   remark?: string;
 }
 
-/** Rounded down, so that the latitude filter excludes nothing within the radius. */
-const METERS_PER_LATITUDE_DEGREE = 111_000;
 const INITIAL_RADIUS_M = 625;
 
 function joinPresent(parts: (string | undefined)[], separator: string): string {
@@ -50,8 +48,7 @@ function listMosquesWithin(
   origin: Coordinates,
   radiusM: number,
 ): Mosque[] {
-  const minLat = origin.lat - radiusM / METERS_PER_LATITUDE_DEGREE;
-  const maxLat = origin.lat + radiusM / METERS_PER_LATITUDE_DEGREE;
+  const {minLat, maxLat} = getLatitudeBounds(origin, radiusM);
   const mosques: Mosque[] = [];
   for (const element of elements) {
     const {lat, lon: lng} = element.center ?? element;
