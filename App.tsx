@@ -55,7 +55,7 @@ export function App({device, onReady}: Props): ReactElement {
           )}
           {state.status === 'failed' && (
             <ThemeProvider appearance="system" fontScale={fontScale}>
-              <FaultScreen fault={state.during} onRetry={runtime.start} />
+              <FaultScreen fault={state.fault} onRetry={runtime.start} />
             </ThemeProvider>
           )}
         </I18nextProvider>

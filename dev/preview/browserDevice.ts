@@ -1,9 +1,9 @@
-import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 import logger from '@nozbe/watermelondb/utils/common/logger';
-import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {Device} from '../../src/types/device';
 import {createStandIns, type StandIns} from '../standins';
 import {browserAlarms} from './browserAlarms';
+import {browserFiles} from './browserFiles';
+import {createBrowserStorage} from './browserStorage';
 import {MeasuredText} from './MeasuredText';
 import {SteadyScrollView} from './SteadyScrollView';
 
@@ -28,16 +28,10 @@ export function createBrowserDevice(): BrowserDevice {
   return {
     ...standIns,
     ...browserAlarms(standIns),
-    keyValue: createAsyncStorage('fanous'),
-    openDatabase: setup =>
-      new LokiJSAdapter({
-        ...setup,
-        useWebWorker: false,
-        // The incremental store races with its own first set-up, and logs an error.
-        useIncrementalIndexedDB: false,
-        // At the default 500 ms, a quick reload loses writes.
-        extraLokiOptions: {autosaveInterval: 50},
-      }),
+    ...createBrowserStorage(),
+    files: {...standIns.files, ...browserFiles},
+    getLanguageCodes: () => navigator.languages.map(tag => tag.split('-')[0]),
+    logError: (operation, error) => console.warn(`${operation} failed:`, error),
     async copy(text) {
       await navigator.clipboard.writeText(text);
       await standIns.copy(text);

@@ -6,6 +6,7 @@ export const METRO_CONFIG = 'dev/server/metro.config.js';
 
 const FOLDERS = [
   'dev/preview/public',
+  'assets',
   'src/assets/fonts',
   'android/app/src/main/res/raw',
   'node_modules/@react-native-vector-icons/material-design-icons/fonts',

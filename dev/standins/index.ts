@@ -2,9 +2,11 @@ import {version} from '../../package.json';
 import {useStorePart} from '../../src/hooks/useStore';
 import {createStore} from '../../src/services/store';
 import type {Device} from '../../src/types/device';
+import type {StorageDevice} from '../../src/types/storageDevice';
 import type {Store} from '../../src/types/store';
 import {createAlarmsStandIns, type AlarmsStandIns} from './alarmsStandIns';
 import {createClock} from './clock';
+import {createFilesStandIn, type FilesStandIn} from './files';
 import {createLifecycle} from './lifecycle';
 import {createPlaceStandIns, type PlaceStandIns} from './placeStandIns';
 import {createQiblaStandIns, type QiblaStandIns} from './qiblaStandIns';
@@ -17,15 +19,24 @@ export interface Effect {
   text?: string;
 }
 
+export interface LoggedError {
+  operation: string;
+  error: unknown;
+}
+
 /** Storage and rendering differ between a browser and Jest, so each brings its own. */
-type HostParts =
-  'keyValue' | 'openDatabase' | 'SteadyScrollView' | 'MeasuredText';
+type HostParts = keyof StorageDevice | 'SteadyScrollView' | 'MeasuredText';
 
 export type StandIns = World &
   PlaceStandIns &
   AlarmsStandIns &
   QiblaStandIns &
-  Omit<Device, HostParts> & {effects: Store<Effect[]>; isKeptAwake(): boolean};
+  Omit<Device, HostParts> & {
+    effects: Store<Effect[]>;
+    files: FilesStandIn;
+    loggedErrors: LoggedError[];
+    isKeptAwake(): boolean;
+  };
 
 /** A stateful pretend phone, shared by the preview and the tests. */
 export function createStandIns(initial: Switches): StandIns {
@@ -37,6 +48,7 @@ export function createStandIns(initial: Switches): StandIns {
   const effects = createStore<Effect[]>([]);
   const record = async (effect: Effect): Promise<void> =>
     effects.set([...effects.get(), effect]);
+  const loggedErrors: LoggedError[] = [];
   let keptAwake = false;
   return {
     ...world,
@@ -44,7 +56,11 @@ export function createStandIns(initial: Switches): StandIns {
     ...createAlarmsStandIns(world),
     ...createQiblaStandIns(world),
     effects,
+    loggedErrors,
     appVersion: version,
+    files: createFilesStandIn(),
+    getLanguageCodes: () => ['en'],
+    logError: (operation, error) => loggedErrors.push({operation, error}),
     copy: text => record({kind: 'copy', text}),
     share: text => record({kind: 'share', text}),
     openUrl: text => record({kind: 'openUrl', text}),

@@ -1,5 +1,3 @@
-import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
-import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import {
   activateKeepAwake,
@@ -14,15 +12,19 @@ import {
   Vibration,
 } from 'react-native';
 import {getVersion} from 'react-native-device-info';
-import {getTimeZone, uses24HourClock} from 'react-native-localize';
+import {getLocales, getTimeZone, uses24HourClock} from 'react-native-localize';
+import {formatErrorDetails} from '../domain/errors';
 import type {Device} from '../types/device';
 import {createAlarmsDevice} from './alarmsDevice';
+import {files} from './files';
 import {lifecycle} from './lifecycle';
 import {createPlaceDevice} from './placeDevice';
 import {createQiblaDevice} from './qiblaDevice';
+import {createStorageDevice} from './storageDevice';
 
 export function createDevice(): Device {
   return {
+    ...createStorageDevice(),
     ...createPlaceDevice(),
     ...createAlarmsDevice(),
     ...createQiblaDevice(),
@@ -33,8 +35,12 @@ export function createDevice(): Device {
       uses24Hour: uses24HourClock,
     },
     lifecycle,
-    keyValue: createAsyncStorage('fanous'),
-    openDatabase: setup => new SQLiteAdapter({...setup, jsi: false}),
+    files,
+    getLanguageCodes: () => getLocales().map(({languageCode}) => languageCode),
+    logError(operation, error) {
+      // eslint-disable-next-line no-console -- React Native forwards this to logcat and to iOS's unified log.
+      console.error(`${operation} failed: ${formatErrorDetails(error)}`);
+    },
     copy: async text => Clipboard.setString(text),
     async share(message) {
       await Share.share({message});

@@ -7,4 +7,5 @@ export class Bookmark extends Model {
   @field('surah') surah!: number;
   @field('ayah') ayah!: number;
   @field('created_at') createdAt!: number;
+  @field('note') note!: string;
 }

@@ -7,4 +7,5 @@ export class FastLog extends Model {
   @field('hijri_year') hijriYear!: number;
   @field('day') day!: number;
   @field('fasted') fasted!: boolean;
+  @field('date') date!: string | null;
 }

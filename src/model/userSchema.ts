@@ -1,14 +1,19 @@
 import {appSchema, tableSchema} from '@nozbe/watermelondb';
-import {schemaMigrations} from '@nozbe/watermelondb/Schema/migrations';
+import {
+  addColumns,
+  createTable,
+  schemaMigrations,
+} from '@nozbe/watermelondb/Schema/migrations';
 import {Bookmark} from './Bookmark';
 import {FastLog} from './FastLog';
 import {FavouriteDua} from './FavouriteDua';
+import {PendingRecord} from './PendingRecord';
 import {ReminderRecord} from './ReminderRecord';
 import {ZikrCount} from './ZikrCount';
 
 /** WatermelonDB empties a database whose version it has no migration for: raise both together. */
 export const userSchema = appSchema({
-  version: 1,
+  version: 2,
   tables: [
     tableSchema({
       name: Bookmark.table,
@@ -16,6 +21,7 @@ export const userSchema = appSchema({
         {name: 'surah', type: 'number'},
         {name: 'ayah', type: 'number'},
         {name: 'created_at', type: 'number'},
+        {name: 'note', type: 'string'},
       ],
     }),
     tableSchema({
@@ -37,6 +43,7 @@ export const userSchema = appSchema({
         {name: 'hijri_year', type: 'number'},
         {name: 'day', type: 'number'},
         {name: 'fasted', type: 'boolean'},
+        {name: 'date', type: 'string', isOptional: true},
       ],
     }),
     tableSchema({
@@ -51,10 +58,40 @@ export const userSchema = appSchema({
       name: FavouriteDua.table,
       columns: [{name: 'dua_id', type: 'string'}],
     }),
+    tableSchema({
+      name: PendingRecord.table,
+      columns: [
+        {name: 'record_key', type: 'string'},
+        {name: 'json', type: 'string'},
+      ],
+    }),
   ],
 });
 
-export const userMigrations = schemaMigrations({migrations: []});
+export const userMigrations = schemaMigrations({
+  migrations: [
+    {
+      toVersion: 2,
+      steps: [
+        addColumns({
+          table: Bookmark.table,
+          columns: [{name: 'note', type: 'string'}],
+        }),
+        addColumns({
+          table: FastLog.table,
+          columns: [{name: 'date', type: 'string', isOptional: true}],
+        }),
+        createTable({
+          name: PendingRecord.table,
+          columns: [
+            {name: 'record_key', type: 'string'},
+            {name: 'json', type: 'string'},
+          ],
+        }),
+      ],
+    },
+  ],
+});
 
 export const userModels = [
   Bookmark,
@@ -62,4 +99,5 @@ export const userModels = [
   FastLog,
   ZikrCount,
   FavouriteDua,
+  PendingRecord,
 ];

@@ -4,9 +4,8 @@ import {
   useNavigationContainerRef,
   type NavigationContainerRef,
 } from '@react-navigation/native';
-import {useEffect, useMemo, useState, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {NoticeBar} from '../components/NoticeBar';
-import {useServices} from '../contexts/ServicesContext';
 import {useTheme} from '../contexts/ThemeContext';
 import {useStore} from '../hooks/useStore';
 import {createStore} from '../services/store';
@@ -19,9 +18,6 @@ export interface NavigationProps {
   onReady?(navigation: NavigationContainerRef<StackRoutes>): void;
 }
 
-/** How long the first screen has to itself before the Quran is seeded or loaded. */
-const FIRST_SCREEN_MS = 1500;
-
 function Notices({tabsShown}: {tabsShown: Store<boolean>}): ReactElement {
   return <NoticeBar lift={useStore(tabsShown) ? TAB_BAR_HEIGHT : 0} />;
 }
@@ -30,11 +26,6 @@ export function Navigation({onReady}: NavigationProps): ReactElement {
   const navigation = useNavigationContainerRef<StackRoutes>();
   const [tabsShown] = useState(() => createStore(true));
   const {dark, colors} = useTheme();
-  const {prepareReader} = useServices();
-  useEffect(() => {
-    const timer = setTimeout(prepareReader, FIRST_SCREEN_MS);
-    return () => clearTimeout(timer);
-  }, [prepareReader]);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,

@@ -1,17 +1,19 @@
 import {i18n} from '../locales';
-import {contentModels, contentSchema} from '../model/contentSchema';
-import {userMigrations, userModels, userSchema} from '../model/userSchema';
 import type {Device} from '../types/device';
 import type {Store} from '../types/store';
 import {openCore} from './core';
-import {openDatabase} from './db/openDatabase';
-import {once} from './once';
+import {createContentDatabase} from './db/contentDatabase';
+import {formatFailure} from './failureText';
 import {openServices, type Services} from './services';
+import {NewerFormatError} from './storage/formatVersion';
+import {deleteUserDatabase} from './storage/userDatabase';
 import {createStore} from './store';
+
+export type LaunchFault = 'storage' | 'erase' | 'newerFormat';
 
 export type RuntimeState =
   | {status: 'opening'}
-  | {status: 'failed'; during: 'storage' | 'erase'}
+  | {status: 'failed'; fault: LaunchFault; error: unknown}
   | {status: 'ready'; services: Services};
 
 /** Opens the user's storage and the services on it, and starts them afresh after an erase. */
@@ -28,42 +30,33 @@ const ERASING = 'erasing';
 function createRuntime(device: Device): Runtime {
   const {keyValue} = device;
   const {get, set, subscribe} = createStore<RuntimeState>({status: 'opening'});
-  const userDb = once(() =>
-    openDatabase(
-      device,
-      {dbName: 'fanous-user', schema: userSchema, migrations: userMigrations},
-      userModels,
-    ),
-  );
-  const contentDb = once(() =>
-    openDatabase(
-      device,
-      {dbName: 'fanous-content', schema: contentSchema},
-      contentModels,
-    ),
-  );
+  const withContentDb = createContentDatabase(device);
   let starting: Promise<Services | null> | undefined;
 
+  async function finishErase(keys: string[]): Promise<void> {
+    await device.notifications.cancelAll();
+    await deleteUserDatabase(device);
+    await keyValue.removeMany(keys.filter(key => key !== ERASING));
+    await keyValue.removeMany([ERASING]);
+  }
+
   async function openStorage(): Promise<Services | null> {
-    let erasing = false;
+    let step: LaunchFault = 'storage';
     try {
       const keys = await keyValue.getAllKeys();
-      erasing = keys.includes(ERASING);
-      const database = await userDb();
-      if (erasing) {
-        await device.notifications.cancelAll();
-        await database.write(() => database.unsafeResetDatabase());
-        await keyValue.removeMany(keys.filter(key => key !== ERASING));
-        await keyValue.removeMany([ERASING]);
+      if (keys.includes(ERASING)) {
+        step = 'erase';
+        await finishErase(keys);
+        step = 'storage';
       }
-      const services = openServices(
-        await openCore(device, database, contentDb),
-      );
+      const services = openServices(await openCore(device, withContentDb));
       set({status: 'ready', services});
       return services;
-    } catch {
+    } catch (error) {
+      device.logError('Opening storage', error);
       starting = undefined;
-      set({status: 'failed', during: erasing ? 'erase' : 'storage'});
+      const fault = error instanceof NewerFormatError ? 'newerFormat' : step;
+      set({status: 'failed', fault, error});
       return null;
     }
   }
@@ -77,8 +70,10 @@ function createRuntime(device: Device): Runtime {
     // Not written through `save`, which would retry it later without a confirmation.
     try {
       await keyValue.setItem(ERASING, 'true');
-    } catch {
-      notices.show({text: i18n.t('common.eraseFailed'), sticky: true});
+    } catch (error) {
+      device.logError('Starting to erase', error);
+      const text = formatFailure(i18n.t('common.eraseFailed'), error);
+      notices.show({text, sticky: true});
       return;
     }
     if (get() === state) {

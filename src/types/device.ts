@@ -1,10 +1,10 @@
-import type {AppSchema, DatabaseAdapter} from '@nozbe/watermelondb';
-import type {SchemaMigrations} from '@nozbe/watermelondb/Schema/migrations';
 import type {ComponentType, Ref} from 'react';
 import type {ScrollView, ScrollViewProps, TextProps} from 'react-native';
 import type {AlarmsDevice} from './alarmsDevice';
+import type {Files} from './filesDevice';
 import type {PlaceDevice} from './placeDevice';
 import type {QiblaDevice} from './qiblaDevice';
+import type {StorageDevice} from './storageDevice';
 import type {Unsubscribe} from './store';
 
 export interface Clock {
@@ -15,20 +15,6 @@ export interface Clock {
   uses24Hour(): boolean;
 }
 
-export interface KeyValueStorage {
-  getAllKeys(): Promise<string[]>;
-  getMany(keys: string[]): Promise<Record<string, string | null>>;
-  setItem(key: string, value: string): Promise<void>;
-  removeMany(keys: string[]): Promise<void>;
-}
-
-export interface DatabaseSetup {
-  dbName: string;
-  schema: AppSchema;
-  migrations?: SchemaMigrations;
-  onSetUpError(error: Error): void;
-}
-
 export interface Lifecycle {
   onForeground(listener: () => void): Unsubscribe;
   onBackground(listener: () => void): Unsubscribe;
@@ -37,12 +23,16 @@ export interface Lifecycle {
 }
 
 /** Everything the app needs from the phone it runs on. */
-export interface Device extends PlaceDevice, AlarmsDevice, QiblaDevice {
+export interface Device
+  extends StorageDevice, PlaceDevice, AlarmsDevice, QiblaDevice {
   appVersion: string;
   clock: Clock;
   lifecycle: Lifecycle;
-  keyValue: KeyValueStorage;
-  openDatabase(setup: DatabaseSetup): DatabaseAdapter;
+  files: Files;
+  /** The user's preferred languages as ISO 639 codes, most preferred first. */
+  getLanguageCodes(): string[];
+  /** Writes to the system's local log. `operation` names what failed. */
+  logError(operation: string, error: unknown): void;
   copy(text: string): Promise<void>;
   share(text: string): Promise<void>;
   /** Rejects when no installed app takes the link. */

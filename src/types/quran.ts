@@ -26,15 +26,3 @@ export interface Verse extends Record<TranslationId, string> {
   id: VerseId;
   arabic: string;
 }
-
-/** Somewhere the user has been reading. */
-export interface ReadingPlace {
-  id: number;
-  verse: VerseId;
-  /** The stretch read from this place: where it began, and how far it has got. */
-  from: VerseId;
-  furthest: VerseId;
-  /** Pages read before `from` that this place carries on. */
-  earlierPages: number;
-  updatedAt: number;
-}

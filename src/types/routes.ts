@@ -1,6 +1,7 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Prayer} from './prayer';
+import type {ReaderParams} from './reading';
 
 export type TabRoutes = {
   Today: undefined;
@@ -12,8 +13,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** `place` is the reading place to carry on; without it the visit starts a new one. */
-  Reader: {verse: number; place?: number};
+  Reader: ReaderParams;
   GoTo: {surah: number};
   Settings: undefined;
   Location: undefined;

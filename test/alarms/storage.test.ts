@@ -83,7 +83,7 @@ describe('reminders', () => {
 
   test('a corrupt row does not block the other reminders', async () => {
     const {phone, services} = await startScheduler();
-    const {userDb} = services;
+    const userDb = await services.storage.userDb.open();
     await services.reminders.add(TARAWEEH);
     await userDb.write(() =>
       userDb.batch(

@@ -11,7 +11,7 @@ async function readIdsAfterRestart(phone) {
   await phone.saved();
   const {services} = await phone.start();
   await services.favouriteDuas.load();
-  return [...services.favouriteDuas.get()].sort();
+  return [...services.favouriteDuas.get().keys()].sort();
 }
 
 test('favourites persist across a restart', async () => {

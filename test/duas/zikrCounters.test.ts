@@ -36,7 +36,8 @@ test('the count and target persist across a restart', async () => {
 
 test('taps made while a write is queued share that write', async () => {
   const {phone, services, counter} = await startCounters();
-  const batchSpy = jest.spyOn(services.userDb.adapter, 'batch');
+  const {adapter} = await services.storage.userDb.open();
+  const batchSpy = jest.spyOn(adapter, 'batch');
   tapCounter(counter, 200);
   await phone.saved();
   expect(batchSpy).toHaveBeenCalledTimes(1);
@@ -143,7 +144,8 @@ test('for any timing of taps against writes, one row stores every tap', async ()
       }
       await phone.saved();
 
-      const table = services.userDb.get(ZikrCount.table);
+      const database = await services.storage.userDb.open();
+      const table = database.get(ZikrCount.table);
       const rows = await table.query().unsafeFetchRaw();
       expect(rows).toMatchObject([{count: delays.length}]);
     }),

@@ -1,3 +1,4 @@
+import {existsSync} from 'node:fs';
 import {NativeModules} from 'react-native';
 
 const EVENT_EMITTER = {addListener() {}, removeListeners() {}};
@@ -33,6 +34,14 @@ export function installNativeModules(coords: {
         ids.forEach(id => triggers.delete(id));
       },
     },
+    ReactNativeBlobUtil: {
+      ...EVENT_EMITTER,
+      fetchBlob() {},
+      fetchBlobForm() {},
+      getConstants: () => ({DocumentDir: process.cwd()}),
+      exists: (path, callback) => callback(existsSync(path), false),
+    },
+    RNDocumentPicker: {},
     ReactNativeKCKeepAwake: {},
     RNAsyncStorage: {
       getKeys: async () => [...records.keys()],
@@ -58,6 +67,7 @@ export function installNativeModules(coords: {
       getCurrentPosition: (_options, onSuccess) => onSuccess({coords}),
     },
     RNLocalize: {
+      getLocales: () => [{languageCode: 'en'}],
       getTimeZone: () => 'Europe/London',
       uses24HourClock: () => true,
     },

@@ -37,7 +37,7 @@ jest.mock('../../src/assets/quran/standard.json', () =>
 test('a later launch shows Today and the 25 km offer without the Quran text or the city table', async () => {
   const phone = createPhone({switches: createLocationSwitches(PARIS)});
   const {services} = await phone.start();
-  await services.prepareReader();
+  await services.prepareReader(1);
   // The first launch seeds the Quran, which also proves that accesses are tracked.
   expect(mockAccessedAssets).toContain('quran/arabic');
   expect(mockAccessedAssets).not.toContain('cities/cities');

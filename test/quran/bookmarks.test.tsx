@@ -82,7 +82,8 @@ describe('in the reader', () => {
     });
     await app.phone.saved();
 
-    const {userDb} = (await app.phone.start()).services;
+    const {storage} = (await app.phone.start()).services;
+    const userDb = await storage.userDb.open();
     const records = await userDb.get('bookmarks').query().fetch();
     expect(records.map(({surah, ayah}) => ({surah, ayah}))).toEqual([
       {surah: 2, ayah: 255},

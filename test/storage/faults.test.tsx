@@ -54,21 +54,21 @@ describe('with a full disk', () => {
   });
 });
 
-describe('when the database cannot be opened', () => {
+describe('when AsyncStorage cannot be opened', () => {
   let phone;
   let storedData;
   beforeEach(async () => {
     ({phone, storedData} = await createPhoneWithUserData());
-    const openDatabase = jest.fn((): never => {
+    const getAllKeys = jest.fn((): Promise<string[]> => {
       throw new Error('unable to open database file');
     });
     let workingDevice;
     await phone.launch(device => {
       workingDevice = device;
-      return {openDatabase};
+      return {keyValue: {...device.keyValue, getAllKeys}};
     });
     await screen.findByText('Fanous could not open its storage');
-    openDatabase.mockImplementation(workingDevice.openDatabase);
+    getAllKeys.mockImplementation(workingDevice.keyValue.getAllKeys);
   });
 
   test('Try again on the fault screen opens Today', async () => {

@@ -19,7 +19,7 @@ async function readUserData(services: Services) {
     bookmarks: Object.fromEntries(bookmarks.get()!),
     reminders: reminders.get(),
     fastedDays: fastLog.get(),
-    favouriteDuas: [...favouriteDuas.get()!],
+    favouriteDuas: [...favouriteDuas.get()!.keys()],
     zikrCounts: Object.fromEntries(
       zikrCounters.get()!.map(counter => [counter.zikr.id, counter.get()]),
     ),

@@ -1,4 +1,4 @@
-import {mkdtempSync, rmSync} from 'node:fs';
+import {existsSync, mkdtempSync, readFileSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
@@ -11,8 +11,10 @@ import {
 import {App} from '../../App';
 import {createStandIns} from '../../dev/standins';
 import type {Switches} from '../../dev/standins/switches';
+import {parseUserVersion} from '../../src/domain/sqliteHeader';
 import {runtimeOf} from '../../src/services/runtime';
 import type {Services} from '../../src/services/services';
+import {serializeRecord} from '../../src/services/storage/records';
 import type {Device} from '../../src/types/device';
 import type {Settings} from '../../src/types/settings';
 
@@ -23,6 +25,7 @@ export const IN_LONDON: Partial<Settings> = {
   placeName: 'London',
   placeZone: 'Europe/London',
   placeCountry: 'GB',
+  placeElevationM: 25,
 };
 
 // bottom-sheet passes dependency lists that Reanimated warns about, and ignores, on phones.
@@ -37,6 +40,7 @@ interface Options {
   switches?: Switches;
   now?: string;
   zone?: string;
+  languageCodes?: string[];
 }
 
 /** A phone whose stand-ins and real SQLite files outlive each run of the app. */
@@ -45,6 +49,7 @@ export function createPhone({
   switches = {},
   now = '2027-01-07T12:00:00Z',
   zone = 'Europe/London',
+  languageCodes = ['en'],
 }: Options = {}) {
   const standIns = createStandIns(switches);
   standIns.clock.set(Date.parse(now));
@@ -54,10 +59,13 @@ export function createPhone({
   const disk = {
     directory: mkdtempSync(join(tmpdir(), 'fanous-')),
     records: new Map<string, string>(
-      settings ? [['settings', JSON.stringify({version: 1, ...settings})]] : [],
+      settings ? [['settings', serializeRecord(settings)]] : [],
     ),
     /** While true, every write fails. */
     full: false,
+    /** The path of each asset that the app has read, in order. */
+    assetReads: [] as string[],
+    getDatabasePath: (dbName: string) => join(disk.directory, `${dbName}.db`),
   };
   let running:
     {alive: boolean; services?: Services | null; unmount?(): void} | undefined;
@@ -93,10 +101,21 @@ export function createPhone({
           writing(() => keys.forEach(key => disk.records.delete(key))),
       },
       openDatabase: setup =>
-        new Adapter({
-          ...setup,
-          dbName: join(disk.directory, `${setup.dbName}.db`),
-        }),
+        new Adapter({...setup, dbName: disk.getDatabasePath(setup.dbName)}),
+      async readDatabaseVersion(dbName) {
+        const path = disk.getDatabasePath(dbName);
+        return existsSync(path) ? parseUserVersion(readFileSync(path)) : 0;
+      },
+      async deleteDatabase(dbName) {
+        if (run.alive) {
+          rmSync(disk.getDatabasePath(dbName), {force: true});
+        }
+      },
+      async readAsset(path) {
+        disk.assetReads.push(path);
+        return readFileSync(join(__dirname, '../../assets/data', path), 'utf8');
+      },
+      getLanguageCodes: () => languageCodes,
       SteadyScrollView: ScrollView,
       MeasuredText: Text,
     };
@@ -146,7 +165,8 @@ export function createPhone({
   }
 
   /** Waits for the writes under way. */
-  const saved = () => act(async () => running?.services?.save(async () => {}));
+  const saved = () =>
+    act(async () => running?.services?.storage.saver.save(async () => {}));
 
   cleanUps.push(async () => {
     await kill();

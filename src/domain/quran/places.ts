@@ -1,4 +1,5 @@
-import type {ReadingPlace, VerseId} from '../../types/quran';
+import type {VerseId} from '../../types/quran';
+import type {ReadingPlace} from '../../types/reading';
 import {FIRST_VERSE, LAST_VERSE, PAGE_STARTS, pagesBefore} from './structure';
 
 /** Most recently read first, so the first is where "Continue reading" leads. */

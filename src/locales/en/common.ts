@@ -12,9 +12,10 @@ export const common = {
   undo: 'Undo',
   decrease: 'Decrease: {{label}}',
   increase: 'Increase: {{label}}',
-  saveFailed: 'Could not save. Your phone may be out of space.',
-  eraseFailed:
-    'Nothing was deleted. Free a little space on your phone, then try again.',
+  andMore: '{{text}}, and {{count}} more',
+  saveFailed: 'Could not save.',
+  eraseFailed: 'Nothing was deleted.',
+  diskFull: 'Your phone is out of space. Free some, then try again.',
   tabs: {
     Today: 'Today',
     Ramadan: 'Ramadan',
@@ -33,15 +34,19 @@ export const common = {
     tryAgain: 'Try again',
     storage: {
       title: 'Fanous could not open its storage',
-      hint: 'Nothing has been deleted. Free some space on your phone or restart it, then try again.',
+      hint: 'Nothing has been deleted. If trying again does not help, restart your phone.',
     },
     erase: {
       title: 'Your data is not fully deleted yet',
-      hint: 'Fanous could not finish. Restart your phone or free some space, then try again.',
+      hint: 'Fanous could not finish. If trying again does not help, restart your phone.',
+    },
+    newerFormat: {
+      title: 'Update Fanous to go on',
+      hint: 'Your data was saved by a newer version of Fanous. It is untouched, and will be here when you have updated the app.',
     },
     screen: {
       title: 'This screen could not be shown',
-      hint: 'Your data is safe. If your phone is out of space, free some, then try again.',
+      hint: 'Nothing has been deleted.',
     },
   },
 } as const;

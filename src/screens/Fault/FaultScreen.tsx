@@ -5,9 +5,10 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {themedStyles} from '../../hooks/themedStyles';
+import type {LaunchFault} from '../../services/runtime';
 
 interface Props {
-  fault: 'storage' | 'erase' | 'screen';
+  fault: LaunchFault | 'screen';
   onRetry(): void;
   onBack?(): void;
 }

@@ -8,7 +8,7 @@ import {useOpenReader} from '../../components/quran/useOpenReader';
 import {Tappable} from '../../components/Tappable';
 import {themedStyles} from '../../hooks/themedStyles';
 import {radius, shadow, space} from '../../theme';
-import type {ReadingPlace} from '../../types/quran';
+import type {ReadingPlace} from '../../types/reading';
 import {ReadThroughRing} from './ReadThroughRing';
 
 export interface PlaceProps {

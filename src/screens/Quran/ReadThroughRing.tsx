@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import {ProgressRing} from '../../components/ProgressRing';
 import {progressOf} from '../../domain/quran/places';
-import type {ReadingPlace} from '../../types/quran';
+import type {ReadingPlace} from '../../types/reading';
 
 const ON_DEEP = {size: 64, color: 'lime', track: 'onDeepTrack'} as const;
 const ON_CARD = {size: 44, thickness: 3} as const;

@@ -3,10 +3,10 @@ import {useServices} from '../../contexts/ServicesContext';
 import {useCached} from '../../hooks/useCached';
 import {useSetting} from '../../hooks/useSetting';
 import {useStorePart} from '../../hooks/useStore';
-import type {Marks} from '../../services/quran/bookmarks';
 import type {VerseId} from '../../types/quran';
+import type {VerseBookmark} from '../../types/reading';
 
-const NONE: Marks = new Map();
+const NONE = new Map<VerseId, VerseBookmark>();
 
 /** The bookmarked verses in the chosen order; undefined while loading. Costs nothing unless `wanted`. */
 export function useSortedBookmarks(wanted: boolean): VerseId[] | undefined {
@@ -22,7 +22,7 @@ export function useSortedBookmarks(wanted: boolean): VerseId[] | undefined {
       (order === 'quran'
         ? Array.from(Uint16Array.from(marks.keys()).sort())
         : [...marks]
-            .sort((a, b) => a[1] - b[1])
+            .sort((a, b) => a[1].createdAt - b[1].createdAt)
             .map(([verse]) => verse)
             .reverse()),
     [marks, order],

@@ -11,7 +11,7 @@ import {useReader} from './ReaderContext';
 /** A verse inside a passage. The one that reading resumed at is green; a bookmarked one is highlighted. */
 export function FlowingVerse({verse}: {verse: Verse}): ReactElement {
   const {bookmarks, device} = useServices();
-  const {start, gesturesFor} = useReader();
+  const {start, getGestures} = useReader();
   const styles = useStyles();
   const marked = useStorePart(bookmarks, marks => marks?.has(verse.id));
   return (
@@ -20,7 +20,7 @@ export function FlowingVerse({verse}: {verse: Verse}): ReactElement {
       // Screen readers reach a nested Text only as a link.
       role="link"
       style={[verse.id === start && styles.resumed, marked && styles.marked]}
-      {...gesturesFor(verse)}
+      {...getGestures(verse.id)}
     >
       {withOrnament(verse)}
     </device.MeasuredText>

@@ -5,20 +5,15 @@ import {Loading} from '../../components/Loading';
 import {useServices} from '../../contexts/ServicesContext';
 import {passageOf, versesOfPassage} from '../../domain/quran/passages';
 import {LAST_VERSE} from '../../domain/quran/structure';
-import {useCached} from '../../hooks/useCached';
 import {useSetting} from '../../hooks/useSetting';
 import {useVerses} from '../../hooks/useVerses';
 import {column} from '../../theme';
 import type {VerseId} from '../../types/quran';
 import type {Store} from '../../types/store';
-import {ReaderContext, type Reader} from './ReaderContext';
+import type {ReaderActions} from './ReaderActions';
+import {ReaderContext} from './ReaderContext';
 import {RecitationList} from './RecitationList';
 import {VerseList} from './VerseList';
-
-export type ReaderActions = Pick<
-  Reader,
-  'gesturesFor' | 'scrolled' | 'beginAgain'
->;
 
 interface Props {
   position: Store<VerseId>;
@@ -32,7 +27,7 @@ export const ReaderText = memo(function MemoReaderText({
   position,
   actions,
 }: Props): ReactElement {
-  const {bookmarks, device} = useServices();
+  const {device} = useServices();
   const chosen = useSetting('translation');
   const translation = useSetting('showTranslation') ? chosen : null;
   const recitation = useSetting('readerView') === 'recitation' && !translation;
@@ -73,8 +68,7 @@ export const ReaderText = memo(function MemoReaderText({
       ? passage.last
       : Math.min(reader.start + VERSES_ON_A_SCREEN, LAST_VERSE),
   );
-  const marks = useCached(bookmarks.get(), bookmarks.load);
-  if (!opening || !marks) {
+  if (!opening) {
     return <Loading />;
   }
   return (

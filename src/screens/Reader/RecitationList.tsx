@@ -49,7 +49,7 @@ export function RecitationList(): ReactElement {
   };
 
   const reportPosition = ({row, offset}: ViewTop): void =>
-    reader.scrolled(currentVerse => {
+    reader.reportScroll(currentVerse => {
       const lines = linesByPassage.get(row);
       if (!lines) {
         return row > PASSAGE_COUNT ? LAST_VERSE : currentVerse;

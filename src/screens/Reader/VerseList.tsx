@@ -22,7 +22,7 @@ export function VerseList(): ReactElement {
       guess={row => ROW_TRIM + roughHeight(verses.get(row), reader)}
       Row={VerseRow}
       end={<EndOfQuran />}
-      onMove={({row}) => reader.scrolled(() => Math.min(row, LAST_VERSE))}
+      onMove={({row}) => reader.reportScroll(() => Math.min(row, LAST_VERSE))}
     />
   );
 }

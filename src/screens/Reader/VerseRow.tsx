@@ -34,7 +34,7 @@ const ACCESSIBILITY_ACTIONS = [
 export function VerseRow({row: id}: {row: VerseId}): ReactElement | null {
   const {t} = i18n;
   const {bookmarks, sendVerse} = useServices();
-  const {arabicSize, translationSize, translation, gesturesFor} = useReader();
+  const {arabicSize, translationSize, translation, getGestures} = useReader();
   const styles = useStyles();
   const marked = useStorePart(bookmarks, marks => marks?.has(id));
   const verse = useVerses(id)?.[0];
@@ -56,7 +56,7 @@ export function VerseRow({row: id}: {row: VerseId}): ReactElement | null {
         marked && styles.marked,
         pressed && styles.pressed,
       ]}
-      {...gesturesFor(verse)}
+      {...getGestures(verse.id)}
     >
       {ayah === 1 && <SurahHeading surah={surahOf(id)} />}
       <View style={styles.labels}>

@@ -9,8 +9,9 @@ import {themedStyles} from '../../hooks/themedStyles';
 import {createStore} from '../../services/store';
 import type {Verse} from '../../types/quran';
 import type {StackRoutes} from '../../types/routes';
+import type {ReaderActions} from './ReaderActions';
 import {ReaderHeader} from './ReaderHeader';
-import {ReaderText, type ReaderActions} from './ReaderText';
+import {ReaderText} from './ReaderText';
 import {watchScrolling} from './scrollWatch';
 import {useSavedPlace} from './useSavedPlace';
 import {VerseSheet} from './VerseSheet';
@@ -27,6 +28,10 @@ export function Visit({verse, place}: StackRoutes['Reader']): ReactElement {
   const [held, setHeld] = useState<Verse>();
   const savePlace = useSavedPlace(position, place);
 
+  useEffect(() => {
+    bookmarks.ensureLoaded();
+  }, [bookmarks]);
+
   useEffect(
     () =>
       position.subscribe(() =>
@@ -39,16 +44,16 @@ export function Visit({verse, place}: StackRoutes['Reader']): ReactElement {
     const scrolling = watchScrolling(device.clock.now);
     let touchStoppedScroll = false;
     return {
-      scrolled(find) {
+      reportScroll(findPosition) {
         scrolling.moved();
-        position.set(find(position.get()));
+        position.set(findPosition(position.get()));
       },
-      gesturesFor: touched => ({
+      getGestures: verseId => ({
         onPressIn() {
           touchStoppedScroll = scrolling.isGliding();
         },
-        onPress: () => touchStoppedScroll || bookmarks.toggle(touched.id),
-        onLongPress: () => touchStoppedScroll || setHeld(touched),
+        onPress: () => touchStoppedScroll || bookmarks.toggle(verseId),
+        onLongPress: () => touchStoppedScroll || setHeld(verses.get(verseId)),
       }),
       beginAgain() {
         const id = savePlace();

@@ -17,7 +17,10 @@ export interface AlarmsServices {
 
 export function openAlarmsServices(core: Core): AlarmsServices {
   const {notifications} = core.device;
-  const alarmSettings = core.openRecord('alarms', alarmSettingsSchema);
+  const alarmSettings = core.storage.openRecord({
+    key: 'alarms',
+    schema: alarmSettingsSchema,
+  });
   const reminders = openReminderStore(core);
   const permissions = createPermissionsStore(notifications);
   const alarmScheduler = startAlarmScheduler(core, {

@@ -1,84 +1,64 @@
-import {Q} from '@nozbe/watermelondb';
 import randomId from '@nozbe/watermelondb/utils/common/randomId';
 import {reminderSchema} from '../../domain/alarms/reminderSchema';
 import {ReminderRecord} from '../../model/ReminderRecord';
 import type {Reminder, ReminderFields} from '../../types/alarms';
-import type {Store, Unsubscribe} from '../../types/store';
+import type {Store} from '../../types/store';
 import type {Core} from '../core';
-import {once} from '../once';
-import {createStore} from '../store';
+import type {CollectionDefinition} from '../storage/collection';
+import {deriveStore} from '../store';
 
 /**
  * The reminders in creation order, or undefined until loaded. A mutation
  * updates the store first, then resolves to whether it reached the database.
  */
 export interface ReminderStore extends Store<readonly Reminder[] | undefined> {
-  load(): Promise<void>;
+  load(): Promise<unknown>;
   add(fields: ReminderFields): Promise<boolean>;
   update(id: string, change: Partial<ReminderFields>): Promise<boolean>;
   remove(id: string): Promise<boolean>;
-  /** Unlike `subscribe`, does not report the initial load. */
-  onChange(listener: () => void): Unsubscribe;
 }
 
-export function openReminderStore({userDb, save, device}: Core): ReminderStore {
-  const table = userDb.get<ReminderRecord>(ReminderRecord.table);
-  const {get, set, subscribe} = createStore<readonly Reminder[] | undefined>(
-    undefined,
-  );
-  const changeCount = createStore(0);
+const reminderCollection: CollectionDefinition<string, Reminder> = {
+  table: ReminderRecord.table,
+  getKey: ({id}) => id,
+  parseRow: ({fixed_time, offset_min, created_at, ...columns}) =>
+    reminderSchema.safeParse({
+      ...columns,
+      fixedTime: fixed_time,
+      offsetMin: offset_min,
+      createdAt: created_at,
+    }).data,
+  buildRow: ({fixedTime, offsetMin, createdAt, ...fields}) => ({
+    ...fields,
+    fixed_time: fixedTime,
+    offset_min: offsetMin,
+    created_at: createdAt,
+  }),
+};
 
-  const load = once(async () => {
-    const records = await table.query(Q.sortBy('created_at')).fetch();
-    // A corrupt row is skipped and left in the table, so that it cannot block the other reminders.
-    set(records.flatMap(record => reminderSchema.safeParse(record).data ?? []));
-  });
-
-  /** Makes the row with `id` match the store. Idempotent, as `save` requires. */
-  const writeRow = (id: string): Promise<void> =>
-    userDb.write(async () => {
-      const record = (await table.query(Q.where('id', id)).fetch()).at(0);
-      const reminder = get()?.find(candidate => candidate.id === id);
-      if (!reminder) {
-        await record?.destroyPermanently();
-      } else if (record) {
-        await record.update(row => row.assignFields(reminder));
-      } else {
-        await table.create(row => {
-          row._raw.id = id;
-          row.assignFields(reminder);
-        });
-      }
-    });
-
-  async function applyMutation(
-    id: string,
-    mutate: (reminders: readonly Reminder[]) => Reminder[],
-  ): Promise<boolean> {
-    await load();
-    set(mutate(get() ?? []));
-    changeCount.set(changeCount.get() + 1);
-    return save(() => writeRow(id));
-  }
-
+export function openReminderStore({storage, device}: Core): ReminderStore {
+  const collection = storage.openCollection(reminderCollection);
   return {
-    get,
-    subscribe,
-    load,
-    onChange: changeCount.subscribe,
-    add(fields) {
+    ...deriveStore(
+      collection,
+      reminders =>
+        reminders &&
+        [...reminders.values()].sort((a, b) => a.createdAt - b.createdAt),
+    ),
+    load: collection.load,
+    async add(fields) {
       const added = {...fields, id: randomId(), createdAt: device.clock.now()};
-      return applyMutation(added.id, reminders => [...reminders, added]);
+      await collection.load();
+      return collection.putItem(added);
     },
-    update: (id, change) =>
-      applyMutation(id, reminders =>
-        reminders.map(reminder =>
-          reminder.id === id ? {...reminder, ...change} : reminder,
-        ),
-      ),
-    remove: id =>
-      applyMutation(id, reminders =>
-        reminders.filter(reminder => reminder.id !== id),
-      ),
+    async update(id, change) {
+      await collection.load();
+      const reminder = collection.get()?.get(id);
+      return reminder ? collection.putItem({...reminder, ...change}) : true;
+    },
+    async remove(id) {
+      await collection.load();
+      return collection.removeItem(id);
+    },
   };
 }

@@ -43,6 +43,7 @@ export function startAlarmScheduler(
   let queue = Promise.resolve();
   let isQueued = false;
   let isClosed = false;
+  let hasReadReminders = false;
 
   /** Returns null before onboarding, which is also the state after an erase. */
   function getPlanSettings(): Pick<PlanInput, 'config' | 'placeName'> | null {
@@ -52,10 +53,12 @@ export function startAlarmScheduler(
   }
 
   async function applyPlan(): Promise<boolean> {
+    // Unreadable reminders must not stop the prayer alarms. The collection logs the cause.
+    await Promise.allSettled([reminders.load()]);
+    hasReadReminders = true;
     const [currentPermissions, pending] = await Promise.all([
       permissions.refresh(),
       notifications.listPending(),
-      reminders.load(),
     ]);
     const planSettings = getPlanSettings();
     if (!planSettings) {
@@ -87,7 +90,10 @@ export function startAlarmScheduler(
     isQueued = false;
     if (!isClosed) {
       const tryApplyPlan = (): Promise<boolean> =>
-        applyPlan().catch(() => false);
+        applyPlan().catch((error: unknown) => {
+          device.logError('Scheduling notifications', error);
+          return false;
+        });
       // One retry covers a transient error, and a trigger that became due while it was being scheduled.
       const didSucceed = (await tryApplyPlan()) || (await tryApplyPlan());
       hasFailed.set(!didSucceed);
@@ -117,9 +123,11 @@ export function startAlarmScheduler(
   }
 
   async function handleDelivery(delivery: Delivery): Promise<void> {
-    await Promise.allSettled([
-      dismissIfStale(delivery),
-      refillSchedule(delivery),
+    const logFailure = (error: unknown): void =>
+      device.logError('Handling a delivered notification', error);
+    await Promise.all([
+      dismissIfStale(delivery).catch(logFailure),
+      refillSchedule(delivery).catch(logFailure),
     ]);
   }
 
@@ -133,10 +141,17 @@ export function startAlarmScheduler(
     }
   }
 
+  // The first load is reported as a change, but the rebuild that started it will plan its result.
+  function handleRemindersChange(): void {
+    if (hasReadReminders) {
+      rebuild();
+    }
+  }
+
   const subscriptions = [
     settings.subscribe(handleSettingsChange),
     alarmSettings.subscribe(rebuild),
-    reminders.onChange(rebuild),
+    reminders.subscribe(handleRemindersChange),
     lifecycle.onForeground(rebuild),
     notifications.onDelivery(handleDelivery),
   ];

@@ -1,5 +1,6 @@
 import {Database} from '@nozbe/watermelondb';
-import type {DatabaseSetup, Device} from '../../types/device';
+import type {Device} from '../../types/device';
+import type {DatabaseSetup} from '../../types/storageDevice';
 
 type ModelClasses = ConstructorParameters<typeof Database>[0]['modelClasses'];
 

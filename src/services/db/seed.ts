@@ -6,6 +6,8 @@ import {
   type Model,
 } from '@nozbe/watermelondb';
 import {SeededPack} from '../../model/SeededPack';
+import {once} from '../once';
+import type {WithContentDb} from './contentDatabase';
 
 /** The bundled rows of one content table. */
 export interface ContentPack {
@@ -22,7 +24,7 @@ const pause = (): Promise<void> =>
   new Promise(resolve => setTimeout(resolve, 0));
 
 /** Brings a table to its pack's version. Rows and version are one transaction, so a kill leaves either. */
-export async function seed<Row extends Model>(
+async function seed<Row extends Model>(
   database: Database,
   {table, version, rows}: ContentPack,
 ): Promise<Collection<Row>> {
@@ -52,4 +54,24 @@ export async function seed<Row extends Model>(
     ]);
   });
   return collection;
+}
+
+/** Runs `read` on a seeded table. See `WithContentDb` for what happens when it throws. */
+export type ReadContent<Row extends Model> = <Result>(
+  read: (table: Collection<Row>) => Promise<Result>,
+) => Promise<Result>;
+
+/** The first read seeds `pack`, and so does the first after the database has been replaced. */
+export function createContentReader<Row extends Model>(
+  withContentDb: WithContentDb,
+  pack: ContentPack,
+): ReadContent<Row> {
+  const seeders = new WeakMap<Database, () => Promise<Collection<Row>>>();
+  return read =>
+    withContentDb(async database => {
+      const seedOnce =
+        seeders.get(database) ?? once(() => seed<Row>(database, pack));
+      seeders.set(database, seedOnce);
+      return read(await seedOnce());
+    });
 }

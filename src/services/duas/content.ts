@@ -3,6 +3,7 @@ import type {DuaRecord} from '../../model/DuaRecord';
 import type {NameRecord} from '../../model/NameRecord';
 import type {DivineName, Dua} from '../../types/duas';
 import type {Core} from '../core';
+import {createContentReader} from '../db/seed';
 import {createCachedList, type CachedList} from './cachedList';
 import {duasPack, namesPack} from './contentPacks';
 
@@ -24,19 +25,19 @@ function convertToDua(record: DuaRecord): Dua {
   };
 }
 
-export function openDuas({content}: Core): CachedList<Dua> {
-  const openTable = content<DuaRecord>(duasPack);
+export function openDuas({withContentDb}: Core): CachedList<Dua> {
+  const readContent = createContentReader<DuaRecord>(withContentDb, duasPack);
   return createCachedList(async () => {
-    const table = await openTable();
-    const records = await table.query(Q.sortBy('position')).fetch();
+    const records = await readContent(table =>
+      table.query(Q.sortBy('position')).fetch(),
+    );
     return records.map(convertToDua);
   });
 }
 
-export function openDivineNames({content}: Core): CachedList<DivineName> {
-  const openTable = content<NameRecord>(namesPack);
-  return createCachedList(async () => {
-    const table = await openTable();
-    return table.query(Q.sortBy('number')).fetch();
-  });
+export function openDivineNames({withContentDb}: Core): CachedList<DivineName> {
+  const readContent = createContentReader<NameRecord>(withContentDb, namesPack);
+  return createCachedList(() =>
+    readContent(table => table.query(Q.sortBy('number')).fetch()),
+  );
 }

@@ -1,64 +1,37 @@
-import {Q} from '@nozbe/watermelondb';
 import {i18n} from '../../locales';
 import {FavouriteDua} from '../../model/FavouriteDua';
-import type {Store} from '../../types/store';
 import type {Core} from '../core';
-import {once} from '../once';
-import {createStore} from '../store';
+import type {
+  CollectionDefinition,
+  PersistedCollection,
+} from '../storage/collection';
 
-/** Undefined until `load` has resolved. */
-type FavouriteIds = ReadonlySet<string> | undefined;
-
-export interface Favourites extends Store<FavouriteIds> {
-  load(): Promise<void>;
+/** Both the key and the item are the dua's id. */
+export interface Favourites extends PersistedCollection<string, string> {
   /** Adds or removes `duaId`. A removal shows a notice with Undo. */
-  toggleFavourite(duaId: string): Promise<void>;
+  toggleFavourite(duaId: string): Promise<boolean>;
 }
 
-export function openFavourites({userDb, save, notices}: Core): Favourites {
-  const table = userDb.get<FavouriteDua>(FavouriteDua.table);
-  const store = createStore<FavouriteIds>(undefined);
+const favouriteCollection: CollectionDefinition<string, string> = {
+  table: FavouriteDua.table,
+  getKey: duaId => duaId,
+  parseRow: ({dua_id}) => String(dua_id) || undefined,
+  buildRow: duaId => ({dua_id: duaId}),
+};
 
-  const load = once(async () => {
-    const records = await table.query().fetch();
-    store.set(new Set(records.map(record => record.duaId)));
-  });
+export function openFavourites({storage, notices}: Core): Favourites {
+  const collection = storage.openCollection(favouriteCollection);
 
-  function isFavourite(duaId: string): boolean {
-    return store.get()?.has(duaId) ?? false;
+  async function toggleFavourite(duaId: string): Promise<boolean> {
+    await collection.load();
+    if (!collection.get()?.has(duaId)) {
+      return collection.putItem(duaId);
+    }
+    notices.showRemoval(i18n.t('duas.favourites.removed'), () =>
+      collection.putItem(duaId),
+    );
+    return collection.removeItem(duaId);
   }
 
-  /** Writes the current in-memory state of `duaId`, so a retry is idempotent. */
-  function writeFavourite(duaId: string): Promise<void> {
-    return userDb.write(async () => {
-      const records = await table.query(Q.where('dua_id', duaId)).fetch();
-      await userDb.batch(
-        ...records.map(record => record.prepareDestroyPermanently()),
-        isFavourite(duaId) && table.prepareCreateFromDirtyRaw({dua_id: duaId}),
-      );
-    });
-  }
-
-  function addFavourite(duaId: string): Promise<boolean> {
-    store.set(new Set(store.get()).add(duaId));
-    return save(() => writeFavourite(duaId));
-  }
-
-  function removeFavourite(duaId: string): Promise<boolean> {
-    const ids = new Set(store.get());
-    ids.delete(duaId);
-    store.set(ids);
-    notices.show({
-      text: i18n.t('duas.favourites.removed'),
-      action: {label: i18n.t('common.undo'), run: () => addFavourite(duaId)},
-    });
-    return save(() => writeFavourite(duaId));
-  }
-
-  async function toggleFavourite(duaId: string): Promise<void> {
-    await load();
-    await (isFavourite(duaId) ? removeFavourite(duaId) : addFavourite(duaId));
-  }
-
-  return {get: store.get, subscribe: store.subscribe, load, toggleFavourite};
+  return {...collection, toggleFavourite};
 }

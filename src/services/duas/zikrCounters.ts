@@ -1,11 +1,14 @@
+import {z} from 'zod';
 import phrases from '../../assets/duas/zikr.json';
 import {i18n} from '../../locales';
 import {ZikrCount} from '../../model/ZikrCount';
-import type {Device} from '../../types/device';
 import type {CounterState, Zikr} from '../../types/duas';
 import type {Store} from '../../types/store';
 import type {Core} from '../core';
-import {createStore} from '../store';
+import type {
+  CollectionDefinition,
+  PersistedCollection,
+} from '../storage/collection';
 import {createCachedList, type CachedList} from './cachedList';
 
 /** Each method updates the state synchronously and queues a database write. */
@@ -18,77 +21,66 @@ export interface ZikrCounter extends Store<CounterState> {
   setTarget(target: number): void;
 }
 
-interface Dependencies extends Pick<Core, 'userDb' | 'save' | 'notices'> {
-  device: Pick<Device, 'vibrate'>;
+interface StoredCount {
+  zikrId: string;
+  state: CounterState;
 }
 
+const stateSchema = z.object({count: z.int().min(0), target: z.int().min(1)});
+
+const zikrCountCollection: CollectionDefinition<string, StoredCount> = {
+  table: ZikrCount.table,
+  getKey: ({zikrId}) => zikrId,
+  parseRow(row) {
+    const state = stateSchema.safeParse(row).data;
+    return state && {zikrId: String(row.zikr_id), state};
+  },
+  buildRow: ({zikrId, state}) => ({zikr_id: zikrId, ...state}),
+  merge: (current, restored) =>
+    restored.state.count > current.state.count ? restored : current,
+};
+
 function createCounter(
-  {userDb, save, notices, device}: Dependencies,
+  {notices, device}: Core,
+  counts: PersistedCollection<string, StoredCount>,
   zikr: Zikr,
-  storedRecord: ZikrCount | undefined,
 ): ZikrCounter {
-  const table = userDb.get<ZikrCount>(ZikrCount.table);
-  const store = createStore<CounterState>({
-    count: storedRecord?.count ?? 0,
-    target: storedRecord?.target ?? zikr.defaultTarget,
-  });
-  let record = storedRecord;
-  let isWriteQueued = false;
+  const defaultState = {count: 0, target: zikr.defaultTarget};
 
-  function assignFields(draft: ZikrCount): void {
-    draft.zikrId = zikr.id;
-    draft.count = store.get().count;
-    draft.target = store.get().target;
-  }
-
-  async function writeState(): Promise<void> {
-    isWriteQueued = false;
-    record = await userDb.write(() =>
-      record ? record.update(assignFields) : table.create(assignFields),
-    );
+  function getState(): CounterState {
+    return counts.get()?.get(zikr.id)?.state ?? defaultState;
   }
 
   function updateState(change: Partial<CounterState>): void {
-    store.set({...store.get(), ...change});
-    // A queued write reads the state when it runs, so fast taps build no backlog.
-    if (!isWriteQueued) {
-      isWriteQueued = true;
-      save(writeState);
-    }
+    counts.putItem({zikrId: zikr.id, state: {...getState(), ...change}});
   }
 
   function addToCount(amount: number): void {
-    updateState({count: store.get().count + amount});
+    updateState({count: getState().count + amount});
   }
 
   function incrementCount(): void {
     addToCount(1);
-    const {count, target} = store.get();
+    const {count, target} = getState();
     if (count === target) {
       device.vibrate();
     }
   }
 
   function resetCount(): void {
-    const previousCount = store.get().count;
-    // A double tap on Reset must not replace the notice that restores the count.
-    if (previousCount === 0) {
-      return;
+    const previousCount = getState().count;
+    if (previousCount > 0) {
+      updateState({count: 0});
+      notices.showRemoval(i18n.t('duas.zikr.resetNotice'), () =>
+        addToCount(previousCount),
+      );
     }
-    updateState({count: 0});
-    notices.show({
-      text: i18n.t('duas.zikr.resetNotice'),
-      action: {
-        label: i18n.t('common.undo'),
-        run: () => addToCount(previousCount),
-      },
-    });
   }
 
   return {
     zikr,
-    get: store.get,
-    subscribe: store.subscribe,
+    get: getState,
+    subscribe: counts.subscribe,
     incrementCount,
     resetCount,
     setTarget: target => updateState({target}),
@@ -96,15 +88,10 @@ function createCounter(
 }
 
 /** Creates one counter for each bundled phrase. */
-export function openZikrCounters(
-  dependencies: Dependencies,
-): CachedList<ZikrCounter> {
+export function openZikrCounters(core: Core): CachedList<ZikrCounter> {
+  const counts = core.storage.openCollection(zikrCountCollection);
   return createCachedList(async () => {
-    const table = dependencies.userDb.get<ZikrCount>(ZikrCount.table);
-    const records = await table.query().fetch();
-    const recordsById = new Map(records.map(record => [record.zikrId, record]));
-    return phrases.map(zikr =>
-      createCounter(dependencies, zikr, recordsById.get(zikr.id)),
-    );
+    await counts.load();
+    return phrases.map(zikr => createCounter(core, counts, zikr));
   });
 }

@@ -34,9 +34,9 @@ function getRecommendedMethod(
 
 export function openMethodSelection({
   settings,
-  openRecord,
+  storage,
 }: Core): MethodSelection {
-  const offer = openRecord('methodOffer', offerSchema);
+  const offer = storage.openRecord({key: 'methodOffer', schema: offerSchema});
   return {
     offeredMethod: {get: () => offer.get().method, subscribe: offer.subscribe},
     selectMethod(method) {

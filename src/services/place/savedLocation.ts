@@ -43,10 +43,13 @@ function isWithinThreshold(from: Coordinates, to: Coordinates | null): boolean {
 }
 
 export function openSavedLocation(
-  {device, settings, openRecord}: Core,
+  {device, settings, storage}: Core,
   methodSelection: MethodSelection,
 ): SavedLocationService {
-  const dismissed = openRecord('dismissedLocation', dismissedLocationSchema);
+  const dismissed = storage.openRecord({
+    key: 'dismissedLocation',
+    schema: dismissedLocationSchema,
+  });
   const pendingChange = createStore<LocationChange | null>(null);
   let lastDeviceLocation: Coordinates | null = null;
 

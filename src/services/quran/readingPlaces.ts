@@ -13,7 +13,8 @@ import {
   LAST_VERSE,
 } from '../../domain/quran/structure';
 import {i18n} from '../../locales';
-import type {ReadingPlace, VerseId} from '../../types/quran';
+import type {VerseId} from '../../types/quran';
+import type {ReadingPlace} from '../../types/reading';
 import type {Store} from '../../types/store';
 import type {Core} from '../core';
 
@@ -54,11 +55,11 @@ export interface ReadingPlaces extends Store<Places> {
 }
 
 export function openReadingPlaces({
-  openRecord,
+  storage,
   notices,
   device: {clock},
 }: Core): ReadingPlaces {
-  const record = openRecord('reading', schema);
+  const record = storage.openRecord({key: 'reading', schema});
   const get = (): Places => record.get().places;
   let lastId = Math.max(0, ...get().map(({id}) => id));
 

@@ -4,7 +4,7 @@ import {FIRST_VERSE, LAST_VERSE} from '../../domain/quran/structure';
 import {Ayah} from '../../model/Ayah';
 import type {Verse, VerseId} from '../../types/quran';
 import type {Core} from '../core';
-import type {ContentPack} from '../db/seed';
+import {createContentReader, type ContentPack} from '../db/seed';
 import {once} from '../once';
 import {bundledText} from './bundledText';
 
@@ -38,17 +38,15 @@ const blockOf = (verse: VerseId): number =>
   Math.floor(Math.min(Math.max(verse, FIRST_VERSE), LAST_VERSE) / BLOCK);
 
 /** Reads verses from the database a block at a time, and keeps them. */
-export function openVerses({content}: Core): Verses {
-  const table = content<Ayah>(quranPack);
+export function openVerses({withContentDb}: Core): Verses {
+  const readContent = createContentReader<Ayah>(withContentDb, quranPack);
   const loaded = new Map<VerseId, Verse>();
   const blocks = Array.from({length: blockOf(LAST_VERSE) + 1}, (_, block) =>
     once(async () => {
       const within = Q.between(block * BLOCK, (block + 1) * BLOCK - 1);
-      const rows = await (
-        await table()
-      )
-        .query(Q.where('position', within))
-        .fetch();
+      const rows = await readContent(table =>
+        table.query(Q.where('position', within)).fetch(),
+      );
       rows.forEach(({position, arabic, itani, pickthall}) =>
         loaded.set(position, {id: position, arabic, itani, pickthall}),
       );

@@ -1,61 +1,60 @@
-import {Q} from '@nozbe/watermelondb';
-import {isSameFastDay, type FastDay} from '../../domain/times/fastLog';
+import {z} from 'zod';
+import type {FastDay} from '../../domain/times/fastLog';
 import {FastLog} from '../../model/FastLog';
 import type {Store} from '../../types/store';
 import type {Core} from '../core';
-import {once} from '../once';
-import {createStore} from '../store';
+import type {CollectionDefinition} from '../storage/collection';
+import {deriveStore} from '../store';
 
 /** The days logged as fasted, in all years; undefined until `loadEntries` resolves. */
 export interface FastLogService extends Store<readonly FastDay[] | undefined> {
-  loadEntries(): Promise<void>;
+  loadEntries(): Promise<unknown>;
   /** Updates the store before the database, and resolves to whether the write succeeded. */
   setFasted(fastDay: FastDay, isFasted: boolean): Promise<boolean>;
 }
 
-export function openFastLog({userDb, save}: Core): FastLogService {
-  const collection = userDb.get<FastLog>(FastLog.table);
-  const store = createStore<readonly FastDay[] | undefined>(undefined);
-  const getFastedDays = (): readonly FastDay[] => store.get() ?? [];
+interface FastEntry extends FastDay {
+  isFasted: boolean;
+}
 
-  const loadEntries = once(async () => {
-    const rows = await collection.query(Q.where('fasted', true)).fetch();
-    store.set(rows.map(({hijriYear, day}) => ({hijriYear, day})));
-  });
+const rowSchema = z
+  .object({
+    hijri_year: z.int(),
+    day: z.int().min(1).max(30),
+    fasted: z.boolean(),
+  })
+  .transform(row => ({
+    hijriYear: row.hijri_year,
+    day: row.day,
+    isFasted: row.fasted,
+  }));
 
-  /** Writes the store's current value for `fastDay`, so a retry never restores a stale one. */
-  function persistDay(fastDay: FastDay): Promise<void> {
-    return userDb.write(async () => {
-      const [existingRow] = await collection
-        .query(
-          Q.where('hijri_year', fastDay.hijriYear),
-          Q.where('day', fastDay.day),
-        )
-        .fetch();
-      const assignFields = (row: FastLog): void => {
-        row.hijriYear = fastDay.hijriYear;
-        row.day = fastDay.day;
-        row.fasted = getFastedDays().some(entry =>
-          isSameFastDay(entry, fastDay),
-        );
-      };
-      await (existingRow
-        ? existingRow.update(assignFields)
-        : collection.create(assignFields));
-    });
-  }
+const fastCollection: CollectionDefinition<string, FastEntry> = {
+  table: FastLog.table,
+  getKey: ({hijriYear, day}) => `${hijriYear}-${day}`,
+  parseRow: row => rowSchema.safeParse(row).data,
+  buildRow: ({hijriYear, day, isFasted}) => ({
+    hijri_year: hijriYear,
+    day,
+    fasted: isFasted,
+  }),
+};
 
-  async function setFasted(
-    fastDay: FastDay,
-    isFasted: boolean,
-  ): Promise<boolean> {
-    await loadEntries();
-    const otherDays = getFastedDays().filter(
-      entry => !isSameFastDay(entry, fastDay),
-    );
-    store.set(isFasted ? [...otherDays, fastDay] : otherDays);
-    return save(() => persistDay(fastDay));
-  }
-
-  return {get: store.get, subscribe: store.subscribe, loadEntries, setFasted};
+export function openFastLog({storage}: Core): FastLogService {
+  const collection = storage.openCollection(fastCollection);
+  return {
+    ...deriveStore(
+      collection,
+      entries =>
+        entries &&
+        [...entries.values()]
+          .filter(({isFasted}) => isFasted)
+          .map(({hijriYear, day}) => ({hijriYear, day})),
+    ),
+    loadEntries: collection.load,
+    async setFasted(fastDay, isFasted) {
+      await collection.load();
+      return collection.putItem({...fastDay, isFasted});
+    },
+  };
 }

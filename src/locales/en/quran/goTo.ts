@@ -1,0 +1,8 @@
+export const goTo = {
+  goTo: {
+    title: 'Go to',
+    verses: 'Verses of {{name}}',
+    label: 'Verse, page, juz or words',
+    open: 'Go to a verse or page',
+  },
+} as const;
