@@ -7,12 +7,15 @@ import {
 import {
   citationOf,
   endOfDivision,
+  HIZB_STARTS,
+  HIZBS_PER_JUZ,
   isSajdah,
   JUZ_STARTS,
   juzOf,
   LAST_VERSE,
   PAGE_STARTS,
   pageOf,
+  QUARTER_STARTS,
   referenceOf,
   surahOf,
   SURAHS,
@@ -29,6 +32,8 @@ test.each([
   [114, 'surahs', SURAHS],
   [86, 'Meccan surahs', SURAHS.filter(surah => surah.meccan)],
   [30, 'juz', JUZ_STARTS],
+  [60, 'hizbs', HIZB_STARTS],
+  [240, 'quarters', QUARTER_STARTS],
   [604, 'pages', PAGE_STARTS],
   [15, 'sajdahs', VERSE_IDS.filter(isSajdah)],
 ])('there are %i %s', (expectedCount, _name, items) => {
@@ -55,15 +60,36 @@ test.each([
   [4, '3:93'],
   [11, '9:93'],
   [23, '36:28'],
-])('R9: juz %i starts at %s', (juz, expectedCitation) => {
+])('juz %i starts at %s', (juz, expectedCitation) => {
   expect(citationOf(JUZ_STARTS[juz - 1])).toBe(expectedCitation);
 });
 
-test('R9: the 30 juz contain every verse once', () => {
+test('the 30 juz contain every verse once', () => {
   const verseIds = JUZ_STARTS.flatMap((first, index) =>
     createRange(first, endOfDivision(JUZ_STARTS, index + 1)),
   );
   expect(verseIds).toEqual(VERSE_IDS);
+});
+
+test('every juz starts with a hizb', () => {
+  expect(HIZB_STARTS.filter((_, index) => index % HIZBS_PER_JUZ === 0)).toEqual(
+    JUZ_STARTS,
+  );
+});
+
+test('quarter 106 starts at 15:49, where the text prints its sign', () => {
+  expect(citationOf(QUARTER_STARTS[106 - 1])).toBe('15:49');
+});
+
+test.each([
+  [1, 'Al-Fatihah', 'The Opening'],
+  [3, "Ali 'Imran", 'The Family of Imran'],
+  [10, 'Yunus', 'Jonah'],
+  [24, 'An-Nur', 'The Light'],
+  [97, 'Al-Qadr', 'The Night of Decree'],
+  [114, 'An-Nas', 'Mankind'],
+])('surah %i is named %s, %s', (number, nameEn, meaning) => {
+  expect(SURAHS[number - 1]).toMatchObject({nameEn, meaning});
 });
 
 describe('passages', () => {

@@ -3,12 +3,23 @@ import type {Reference, Surah, VerseId} from '../../types/quran';
 
 export const SURAHS: readonly Surah[] = index.surahs;
 export const JUZ_STARTS: readonly VerseId[] = index.juzStarts;
+export const HIZBS_PER_JUZ = 2;
+export const QUARTERS_PER_HIZB = 4;
+/** The 240 quarters of a hizb, which the text marks with ۞ except at the start of a surah. */
+export const QUARTER_STARTS: readonly VerseId[] = index.quarterStarts;
+export const HIZB_STARTS: readonly VerseId[] = QUARTER_STARTS.filter(
+  (_, quarterIndex) => quarterIndex % QUARTERS_PER_HIZB === 0,
+);
 /** Pages are those of the 604-page Madani print. */
 export const PAGE_STARTS: readonly VerseId[] = index.pageStarts;
 export const FIRST_VERSE: VerseId = 1;
 export const LAST_VERSE: VerseId = 6236;
 
-export const DIVISION_STARTS = {juz: JUZ_STARTS, page: PAGE_STARTS};
+export const DIVISION_STARTS = {
+  juz: JUZ_STARTS,
+  hizb: HIZB_STARTS,
+  page: PAGE_STARTS,
+};
 export type Division = keyof typeof DIVISION_STARTS;
 
 const SURAH_STARTS = SURAHS.map(surah => surah.firstVerse);
@@ -31,11 +42,18 @@ export function divisionOf(starts: readonly VerseId[], verse: VerseId): number {
 export const surahOf = (verse: VerseId): Surah =>
   SURAHS[divisionOf(SURAH_STARTS, verse) - 1];
 export const juzOf = (verse: VerseId): number => divisionOf(JUZ_STARTS, verse);
+export const hizbOf = (verse: VerseId): number =>
+  divisionOf(HIZB_STARTS, verse);
+/** From 1 to 240. */
+export const quarterOf = (verse: VerseId): number =>
+  divisionOf(QUARTER_STARTS, verse);
 export const pageOf = (verse: VerseId): number =>
   divisionOf(PAGE_STARTS, verse);
 
 export const startsJuz = (verse: VerseId): boolean =>
   JUZ_STARTS[juzOf(verse) - 1] === verse;
+export const startsQuarter = (verse: VerseId): boolean =>
+  QUARTER_STARTS[quarterOf(verse) - 1] === verse;
 export const startsPage = (verse: VerseId): boolean =>
   PAGE_STARTS[pageOf(verse) - 1] === verse;
 export const isSajdah = (verse: VerseId): boolean =>

@@ -1,4 +1,6 @@
 export const goTo = {
+  hizb: 'Hizb {{number}}',
+  hizbQuarter: '{{fraction}} Hizb {{number}}',
   goTo: {
     title: 'Go to',
     verses: 'Verses of {{name}}',
