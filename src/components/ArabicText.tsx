@@ -2,18 +2,19 @@ import type {ReactElement} from 'react';
 import {StyleSheet, type TextProps} from 'react-native';
 import {useServices} from '../contexts/ServicesContext';
 import {useTheme} from '../contexts/ThemeContext';
-import {fonts, space, type ColorName} from '../theme';
+import {fonts, MAX_FONT_SIZE, space, type ColorName} from '../theme';
 
 interface Props extends TextProps {
+  /** Points, at the default system text size. */
   size: number;
-  /** `quran` is for the bundled Quran text, and only for it. */
-  font?: 'arabic' | 'quran';
+  /** Each script of the bundled Quran text takes its own font, which serves no other text. */
+  font?: keyof typeof fonts;
   color?: ColorName;
   align?: 'right' | 'center';
 }
 
 /** Room for vowels and pause marks stacked above and below a line. */
-const LINE_HEIGHT = 2.1;
+export const ARABIC_LINE_SPACING = 2.1;
 
 export function ArabicText({
   size,
@@ -24,13 +25,19 @@ export function ArabicText({
   ...rest
 }: Props): ReactElement {
   const {MeasuredText} = useServices().device;
-  const {colors, face} = useTheme();
+  const {colors, scaleFont} = useTheme();
   return (
     <MeasuredText
       accessibilityLanguage="ar"
+      allowFontScaling={false}
       style={[
         styles.text,
-        face(fonts[font], size, size * LINE_HEIGHT),
+        scaleFont({
+          fontFamily: fonts[font],
+          size,
+          lineSpacing: ARABIC_LINE_SPACING,
+          maxSize: MAX_FONT_SIZE.arabic,
+        }),
         {color: colors[color], textAlign: align},
         style,
       ]}

@@ -11,6 +11,9 @@ export const lightColors = {
   onPrimary: '#FFFFFF',
   /** Green for artwork and rings: too light for text. */
   artwork: '#2C9B28',
+  /** The lines of the reader's ornaments, quieter than `artwork`. */
+  ornament: '#7FA67C',
+  ornamentFill: '#F3F7EC',
   deep: '#135719',
   onDeep: '#FFFFFF',
   onDeepMuted: '#CDEBC4',
@@ -43,6 +46,8 @@ export const darkColors: Colors = {
   primary: '#82D47F',
   onPrimary: '#07240B',
   artwork: '#4DB748',
+  ornament: '#557F57',
+  ornamentFill: '#16201A',
   deep: '#14471A',
   onDeep: '#FFFFFF',
   onDeepMuted: '#CDEBC4',

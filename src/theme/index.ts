@@ -1,4 +1,9 @@
 export type {ColorName, Colors} from './colors';
 export {column, radius, shadow, space, TOUCH_TARGET} from './metrics';
-export {CAPPED_FONT_SCALE, createTheme, type Theme} from './theme';
+export {
+  CAPPED_FONT_SCALE,
+  createTheme,
+  MAX_FONT_SIZE,
+  type Theme,
+} from './theme';
 export {fonts, type TextVariant} from './type';

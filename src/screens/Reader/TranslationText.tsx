@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, Text} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {themedStyles} from '../../hooks/themedStyles';
-import {fonts, space} from '../../theme';
+import {fonts, MAX_FONT_SIZE, space} from '../../theme';
 
 const LINE_HEIGHT = 1.6;
 
@@ -13,10 +13,19 @@ export function TranslationText({
   size: number;
   children: string;
 }): ReactElement {
-  const {face} = useTheme();
+  const {scaleFont} = useTheme();
   return (
     <Text
-      style={[useStyles().text, face(fonts.regular, size, size * LINE_HEIGHT)]}
+      allowFontScaling={false}
+      style={[
+        useStyles().text,
+        scaleFont({
+          fontFamily: fonts.regular,
+          size,
+          lineSpacing: LINE_HEIGHT,
+          maxSize: MAX_FONT_SIZE.translation,
+        }),
+      ]}
     >
       {children}
     </Text>

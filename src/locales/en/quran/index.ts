@@ -11,6 +11,7 @@ export const quran = {
   juz: 'Juz {{number}}',
   page: 'Page {{number}}',
   sajdah: 'Sajdah',
+  surahNamed: 'Surah {{name}}',
   surahInArabic: 'سُورَة {{name}}',
   meccan: 'Meccan',
   medinan: 'Medinan',
