@@ -1,15 +1,22 @@
 import {
   useDeferredValue,
+  useImperativeHandle,
   useState,
   type ReactElement,
   type ReactNode,
+  type Ref,
 } from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../theme';
 import {SearchBox} from '../SearchBox';
 import {SearchResults} from './SearchResults';
 
+export interface QuranSearchHandle {
+  clear(): void;
+}
+
 interface Props {
+  ref?: Ref<QuranSearchHandle>;
   label: string;
   /** The surah being read, whose verses a bare number then means. */
   openSurah?: number;
@@ -19,12 +26,14 @@ interface Props {
 }
 
 export function QuranSearch({
+  ref,
   openSurah,
   children,
   ...box
 }: Props): ReactElement {
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
+  useImperativeHandle(ref, () => ({clear: () => setTyped('')}), []);
   return (
     <>
       <View style={styles.box}>

@@ -8,6 +8,7 @@ export const search = {
       tooLong: 'That is too long. Search takes up to {{max}} characters.',
       surah: 'The Quran has {{max}} surahs.',
       juz: 'The Quran has {{max}} juz.',
+      hizb: 'The Quran has {{max}} hizbs.',
       page: 'This edition has {{max}} pages.',
       ayah: '{{name}} has {{max}} verses.',
     },
