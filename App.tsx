@@ -6,13 +6,16 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import {ServicesContext} from './src/contexts/ServicesContext';
+import {TapGuard} from './src/components/TapGuard';
+import {ServicesContext, useServices} from './src/contexts/ServicesContext';
 import {ThemeProvider} from './src/contexts/ThemeContext';
+import {useNoticeTimeout} from './src/hooks/useNoticeTimeout';
 import {useSetting} from './src/hooks/useSetting';
 import {useStore} from './src/hooks/useStore';
 import {i18n} from './src/locales';
 import {Navigation, type NavigationProps} from './src/navigation/Navigation';
 import {FaultScreen} from './src/screens/Fault/FaultScreen';
+import {RecoveryScreen} from './src/screens/Fault/RecoveryScreen';
 import {runtimeOf} from './src/services/runtime';
 import type {Device} from './src/types/device';
 
@@ -20,18 +23,32 @@ interface Props extends NavigationProps {
   device: Device;
 }
 
-function AppFault({resetErrorBoundary}: FallbackProps): ReactElement {
-  return <FaultScreen fault="screen" onRetry={resetErrorBoundary} />;
+function AppFault({error, resetErrorBoundary}: FallbackProps): ReactElement {
+  const {device} = useServices();
+  return (
+    <FaultScreen
+      device={device}
+      fault="screen"
+      error={error}
+      onRetry={resetErrorBoundary}
+    />
+  );
 }
 
 function OpenApp({device, onReady}: Props): ReactElement {
+  const databaseFault = useStore(useServices().storage.userDb.fault);
+  useNoticeTimeout();
   return (
     <ThemeProvider
       appearance={useSetting('appearance')}
       fontScale={device.useFontScale()}
     >
       <ErrorBoundary FallbackComponent={AppFault}>
-        <Navigation onReady={onReady} />
+        {databaseFault ? (
+          <RecoveryScreen {...databaseFault} />
+        ) : (
+          <Navigation onReady={onReady} />
+        )}
       </ErrorBoundary>
     </ThemeProvider>
   );
@@ -48,16 +65,25 @@ export function App({device, onReady}: Props): ReactElement {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <I18nextProvider i18n={i18n}>
-          {state.status === 'ready' && (
-            <ServicesContext value={state.services}>
-              <OpenApp device={device} onReady={onReady} />
-            </ServicesContext>
-          )}
-          {state.status === 'failed' && (
-            <ThemeProvider appearance="system" fontScale={fontScale}>
-              <FaultScreen fault={state.fault} onRetry={runtime.start} />
-            </ThemeProvider>
-          )}
+          <TapGuard>
+            {state.status === 'ready' && (
+              <ServicesContext value={state.services}>
+                <OpenApp device={device} onReady={onReady} />
+              </ServicesContext>
+            )}
+            {state.status === 'failed' && (
+              <ThemeProvider appearance="system" fontScale={fontScale}>
+                <FaultScreen
+                  device={device}
+                  fault={state.fault}
+                  error={state.error}
+                  onRetry={
+                    state.fault === 'newerFormat' ? undefined : runtime.start
+                  }
+                />
+              </ThemeProvider>
+            )}
+          </TapGuard>
         </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

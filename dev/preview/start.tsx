@@ -17,6 +17,9 @@ export interface PreviewHandle {
   openVerse(surah: number, ayah: number): void;
   pending(): Promise<{title: string; body: string; at: number}[]>;
   vibrations(): number;
+  exportBackup(): Promise<string>;
+  /** Rejects if the file is refused. */
+  restoreBackup(text: string): Promise<void>;
   device: BrowserDevice;
   services: Services;
   navigation: NavigationContainerRef<StackRoutes>;
@@ -46,6 +49,8 @@ export async function startPreview(
   const exposePreviewHandle = async (
     navigation: PreviewHandle['navigation'],
   ): Promise<void> => {
+    const currentServices = (await runtimeOf(device).start()) as Services;
+    const {backups} = currentServices;
     window.preview = {
       openVerse(surah, ayah) {
         const verse = verseAt({surah, ayah});
@@ -57,8 +62,16 @@ export async function startPreview(
       pending: () => pendingNotifications(device),
       vibrations: () =>
         device.effects.get().filter(({kind}) => kind === 'vibrate').length,
+      exportBackup: async () => (await backups.exportBackup()).text,
+      async restoreBackup(text) {
+        const file = {
+          byteCount: new Blob([text]).size,
+          readText: async () => text,
+        };
+        await backups.restoreBackup(await backups.readBackup(file));
+      },
       device,
-      services: (await runtimeOf(device).start()) as Services,
+      services: currentServices,
       navigation,
     };
   };

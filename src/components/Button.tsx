@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
-import {ActivityIndicator} from 'react-native-paper';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 import {useTheme} from '../contexts/ThemeContext';
 import {radius, space, type ColorName} from '../theme';
 import {AppText} from './AppText';
@@ -12,6 +11,7 @@ const KINDS = {
   tonal: {ground: 'tint', ink: 'primary'},
   danger: {ground: 'danger', ink: 'onDanger'},
   text: {ground: undefined, ink: 'primary'},
+  textOnDark: {ground: undefined, ink: 'lime'},
 } satisfies Record<string, {ground?: ColorName; ink: ColorName}>;
 
 interface Props extends TappableProps {
@@ -46,7 +46,7 @@ export function Button({
       ]}
       {...rest}
     >
-      {busy && <ActivityIndicator aria-hidden size={20} color={colors[ink]} />}
+      {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
       {icon && !busy && <Icon name={icon} size={20} color={ink} />}
       <AppText
         variant={kind === 'primary' ? 'strong' : 'smallStrong'}

@@ -1,43 +1,79 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {Snackbar} from 'react-native-paper';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useServices} from '../contexts/ServicesContext';
+import {themedStyles} from '../hooks/themedStyles';
 import {useStore} from '../hooks/useStore';
-import {column, radius} from '../theme';
-import {Icon} from './Icon';
+import {column, radius, space, TOUCH_TARGET} from '../theme';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+import {Tappable} from './Tappable';
 
-const SHOWN_MS = 5000;
+/** The height of a one-line notice, with its margins. */
+export const NOTICE_BAR_HEIGHT = TOUCH_TARGET + 2 * space.s;
 
-const closeIcon = (): ReactElement => <Icon name="close" color="surface" />;
-
-/** Shows the current notice, `lift` points above the foot of the screen. */
-export function NoticeBar({lift}: {lift: number}): ReactElement | null {
+/** Shows the current notice, if there is one. */
+export function NoticeBar({
+  style,
+}: {
+  style?: StyleProp<ViewStyle>;
+}): ReactElement | null {
   const {t} = useTranslation();
   const {notices} = useServices();
   const notice = useStore(notices);
+  const styles = useStyles();
   if (!notice) {
     return null;
   }
   const {id, text, action, sticky} = notice;
-  const dismiss = (): void => notices.dismiss(id);
   return (
-    <Snackbar
-      key={id}
-      visible
-      testID="notice"
-      duration={sticky ? Infinity : SHOWN_MS}
-      action={action && {label: action.label, onPress: () => action.run()}}
-      icon={closeIcon}
-      iconAccessibilityLabel={t('common.close')}
-      onIconPress={sticky ? dismiss : undefined}
-      onDismiss={dismiss}
-      wrapperStyle={[column, {bottom: lift}]}
-      style={styles.bar}
-    >
-      {text}
-    </Snackbar>
+    <View style={[styles.container, style]}>
+      <View key={id} testID="notice" aria-live="polite" style={styles.bar}>
+        <AppText capped variant="small" color="onDeep" style={styles.text}>
+          {text}
+        </AppText>
+        {action && (
+          <Tappable
+            style={styles.action}
+            onPress={() => {
+              notices.dismiss(id);
+              action.run();
+            }}
+          >
+            <AppText capped variant="smallStrong" color="lime" align="center">
+              {action.label}
+            </AppText>
+          </Tappable>
+        )}
+        {sticky && (
+          <IconButton
+            icon="close"
+            color="onDeep"
+            label={t('common.close')}
+            onPress={() => notices.dismiss(id)}
+          />
+        )}
+      </View>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({bar: {borderRadius: radius.m}});
+const useStyles = themedStyles(({colors, dark}) =>
+  StyleSheet.create({
+    container: {...column, padding: space.s},
+    bar: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      minHeight: TOUCH_TARGET,
+      paddingHorizontal: space.s,
+      borderRadius: radius.m,
+      backgroundColor: dark ? colors.deep : colors.night,
+    },
+    text: {flex: 1, padding: space.s},
+    action: {
+      justifyContent: 'center',
+      maxWidth: '45%',
+      paddingHorizontal: space.s,
+    },
+  }),
+);

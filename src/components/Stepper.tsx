@@ -35,6 +35,7 @@ export function Stepper({
       </AppText>
       <View style={styles.control}>
         <IconButton
+          isRepeatable
           icon="minus"
           color="primary"
           label={t('common.decrease', {label})}
@@ -51,6 +52,7 @@ export function Stepper({
           {text ?? value}
         </AppText>
         <IconButton
+          isRepeatable
           icon="plus"
           color="primary"
           label={t('common.increase', {label})}

@@ -6,14 +6,23 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {useGuardedPress} from '../contexts/TapGuardContext';
 import {TOUCH_TARGET} from '../theme';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Accepts taps in quick succession. Only for a control that stays where it is, such as a stepper. */
+  isRepeatable?: boolean;
 }
 
-/** A button of any shape: thumb-sized, and dimmed while pressed. */
-export function Tappable({style, ...rest}: TappableProps): ReactElement {
+/** A button of any shape: thumb-sized, dimmed while pressed, and pressed once by a double tap. */
+export function Tappable({
+  style,
+  isRepeatable,
+  onPress,
+  ...rest
+}: TappableProps): ReactElement {
+  const onGuardedPress = useGuardedPress(onPress);
   return (
     <Pressable
       role="button"
@@ -23,6 +32,7 @@ export function Tappable({style, ...rest}: TappableProps): ReactElement {
         pressed && styles.pressed,
         rest.disabled && styles.disabled,
       ]}
+      onPress={isRepeatable ? onPress : onGuardedPress}
       {...rest}
     />
   );

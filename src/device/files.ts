@@ -6,6 +6,7 @@ import {
   saveDocuments,
 } from '@react-native-documents/picker';
 import BlobUtil from 'react-native-blob-util';
+import {once} from '../services/once';
 import type {Files, PickedFile} from '../types/filesDevice';
 
 const {fs} = BlobUtil;
@@ -37,7 +38,8 @@ async function saveJsonFile(fileName: string, text: string): Promise<boolean> {
   }
 }
 
-async function readPickedText(uri: string): Promise<string> {
+/** Returns the path of the copy. */
+async function copyToCache(uri: string): Promise<string> {
   const [copy] = await keepLocalCopy({
     files: [{uri, fileName: 'picked'}],
     destination: 'cachesDirectory',
@@ -45,11 +47,14 @@ async function readPickedText(uri: string): Promise<string> {
   if (copy.status === 'error') {
     throw new Error(copy.copyError);
   }
-  const cachePath = decodeURIComponent(copy.localUri.replace('file://', ''));
+  return decodeURIComponent(copy.localUri.replace('file://', ''));
+}
+
+async function readAndDelete(path: string): Promise<string> {
   try {
-    return await fs.readFile(cachePath, 'utf8');
+    return await fs.readFile(path, 'utf8');
   } finally {
-    await fs.unlink(cachePath);
+    await fs.unlink(path);
   }
 }
 
@@ -60,7 +65,12 @@ async function pickFile(): Promise<PickedFile | null> {
     return null;
   }
   const [{uri, size}] = results;
-  return {byteCount: size, readText: () => readPickedText(uri)};
+  const getCachePath = once(() => copyToCache(uri));
+  return {
+    // An Android document provider need not report a size.
+    byteCount: size ?? (await fs.stat(await getCachePath())).size,
+    readText: async () => readAndDelete(await getCachePath()),
+  };
 }
 
 export const files: Files = {saveJsonFile, pickFile};

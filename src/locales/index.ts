@@ -1,6 +1,7 @@
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import {alarms} from './en/alarms';
+import {backup} from './en/backup';
 import {common} from './en/common';
 import {duas} from './en/duas';
 import {place} from './en/place';
@@ -18,6 +19,7 @@ const translation = {
   alarms,
   duas,
   qibla,
+  backup,
 };
 
 declare module 'i18next' {

@@ -18,7 +18,7 @@ import {RemindersScreen} from '../screens/Reminders/RemindersScreen';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen';
 import {ZikrScreen} from '../screens/Zikr/ZikrScreen';
 import type {StackRoutes} from '../types/routes';
-import {guardScreen} from './guardScreen';
+import {renderScreenLayout} from './screenLayout';
 import {Tabs} from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -32,7 +32,7 @@ export function RootStack(): ReactElement {
   );
   return (
     <Stack.Navigator
-      screenLayout={guardScreen}
+      screenLayout={renderScreenLayout}
       screenOptions={{headerShown: false, animation: 'slide_from_right'}}
     >
       {isOnboarded ? (

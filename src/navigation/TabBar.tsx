@@ -9,7 +9,7 @@ import {themedStyles} from '../hooks/themedStyles';
 import {column, shadow, space} from '../theme';
 import type {TabRoutes} from '../types/routes';
 
-export const TAB_BAR_HEIGHT = 64;
+const TAB_BAR_HEIGHT = 64;
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
   Today: 'mosque',
@@ -35,6 +35,7 @@ export function TabBar({
           return (
             <Tappable
               key={route.key}
+              isRepeatable
               role="tab"
               aria-selected={active}
               testID={`tab-${name.toLowerCase()}`}

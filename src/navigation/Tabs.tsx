@@ -8,7 +8,7 @@ import {QuranScreen} from '../screens/Quran/QuranScreen';
 import {RamadanScreen} from '../screens/Ramadan/RamadanScreen';
 import {TodayScreen} from '../screens/Today/TodayScreen';
 import type {TabRoutes} from '../types/routes';
-import {guardScreen} from './guardScreen';
+import {renderScreenLayout} from './screenLayout';
 import {TabBar} from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -21,7 +21,7 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={tabBar}
-      screenLayout={guardScreen}
+      screenLayout={renderScreenLayout}
       screenOptions={{headerShown: false}}
     >
       <Tab.Screen name="Today" getComponent={() => TodayScreen} />

@@ -3,7 +3,7 @@ import type {Device} from '../types/device';
 import type {Store} from '../types/store';
 import {openCore} from './core';
 import {createContentDatabase} from './db/contentDatabase';
-import {formatFailure} from './failureText';
+import {reportFailure} from './failures';
 import {openServices, type Services} from './services';
 import {NewerFormatError} from './storage/formatVersion';
 import {deleteUserDatabase} from './storage/userDatabase';
@@ -66,19 +66,18 @@ function createRuntime(device: Device): Runtime {
     if (state.status !== 'ready') {
       return;
     }
-    const {notices, close} = state.services;
+    const {services} = state;
     // Not written through `save`, which would retry it later without a confirmation.
     try {
       await keyValue.setItem(ERASING, 'true');
     } catch (error) {
-      device.logError('Starting to erase', error);
-      const text = formatFailure(i18n.t('common.eraseFailed'), error);
-      notices.show({text, sticky: true});
+      const text = i18n.t('common.eraseFailed');
+      reportFailure(services, {operation: 'Starting to erase', error, text});
       return;
     }
     if (get() === state) {
       set({status: 'opening'});
-      starting = close().then(openStorage);
+      starting = services.close().then(openStorage);
     }
     await starting;
   }

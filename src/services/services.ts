@@ -1,4 +1,5 @@
 import {openAlarmsServices, type AlarmsServices} from './alarms';
+import {createBackupService, type BackupService} from './backup';
 import type {Core} from './core';
 import {openDuasServices, type DuasServices} from './duas';
 import {openPlaceServices, type PlaceServices} from './place';
@@ -12,7 +13,7 @@ export type Services = Core &
   PlaceServices &
   AlarmsServices &
   DuasServices &
-  QiblaServices;
+  QiblaServices & {backups: BackupService};
 
 /** Runs before the first screen and in background tasks, so no feature may do heavy work here. */
 export function openServices(core: Core): Services {
@@ -24,5 +25,6 @@ export function openServices(core: Core): Services {
     ...openAlarmsServices(core),
     ...openDuasServices(core),
     ...openQiblaServices(core),
+    backups: createBackupService(core),
   };
 }

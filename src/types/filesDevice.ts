@@ -1,6 +1,5 @@
 export interface PickedFile {
-  /** Null if the file's provider does not report a size. */
-  byteCount: number | null;
+  byteCount: number;
   readText(): Promise<string>;
 }
 

@@ -32,6 +32,8 @@ export const common = {
   },
   fault: {
     tryAgain: 'Try again',
+    copy: 'Copy details',
+    copied: 'Details copied',
     storage: {
       title: 'Fanous could not open its storage',
       hint: 'Nothing has been deleted. If trying again does not help, restart your phone.',
@@ -41,8 +43,16 @@ export const common = {
       hint: 'Fanous could not finish. If trying again does not help, restart your phone.',
     },
     newerFormat: {
-      title: 'Update Fanous to go on',
+      title: 'Please update Fanous',
       hint: 'Your data was saved by a newer version of Fanous. It is untouched, and will be here when you have updated the app.',
+    },
+    unreadable: {
+      title: 'Your saved data is damaged',
+      hint: 'Fanous cannot read the file with your bookmarks, reminders and fasts. Your settings, prayer alarms and reading progress are safe.',
+    },
+    lost: {
+      title: 'Some of your data was lost',
+      hint: 'The file with your bookmarks, reminders and fasts was damaged, and your phone emptied it. Your settings, prayer alarms and reading progress are safe.',
     },
     screen: {
       title: 'This screen could not be shown',

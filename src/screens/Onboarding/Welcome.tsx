@@ -10,8 +10,10 @@ import {
 } from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
+import {useRestoreFlow} from '../../components/backup/useRestoreFlow';
 import {LanternEmblem} from '../../components/brand/LanternEmblem';
 import {Button} from '../../components/Button';
+import {useServices} from '../../contexts/ServicesContext';
 import {themedStyles} from '../../hooks/themedStyles';
 import {column, space} from '../../theme';
 import {NightSky} from './NightSky';
@@ -25,6 +27,11 @@ export function Welcome({navigation}: StepProps<'Welcome'>): ReactElement {
   const {height} = useWindowDimensions();
   const isFocused = useIsFocused();
   const styles = useStyles();
+  const {settings, requestNotificationPermission} = useServices();
+  // Restored settings complete the onboarding, so its permission step is never shown.
+  const restoreFlow = useRestoreFlow(
+    () => settings.get().onboarded && requestNotificationPermission(),
+  );
   return (
     <SafeAreaView style={styles.screen}>
       {isFocused && <StatusBar barStyle="light-content" />}
@@ -56,12 +63,18 @@ export function Welcome({navigation}: StepProps<'Welcome'>): ReactElement {
           </AppText>
         </View>
       </ScrollView>
-      <View style={styles.section}>
+      <View style={[styles.section, styles.actions]}>
         <Button
           label={t('place.onboarding.start')}
           onPress={() => navigation.navigate('LocationStep')}
         />
+        <Button
+          kind="textOnDark"
+          label={t('backup.restore.label')}
+          onPress={restoreFlow.pickBackup}
+        />
       </View>
+      {restoreFlow.dialog}
     </SafeAreaView>
   );
 }
@@ -77,5 +90,6 @@ const useStyles = themedStyles(({colors}) =>
       paddingTop: space.xxl,
     },
     section: {...column, gap: space.s, padding: space.l},
+    actions: {paddingVertical: space.s},
   }),
 );

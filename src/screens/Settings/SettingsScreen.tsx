@@ -10,6 +10,7 @@ import {useServices} from '../../contexts/ServicesContext';
 import {useStore} from '../../hooks/useStore';
 import {useTimesConfig} from '../../hooks/useTimesConfig';
 import type {ScreenProps} from '../../types/routes';
+import {BackupRows} from './BackupRows';
 import {DeleteDataRow} from './DeleteDataRow';
 import {DisplaySettings} from './DisplaySettings';
 import {HijriAdjustmentSetting} from './HijriAdjustmentSetting';
@@ -63,6 +64,12 @@ export function SettingsScreen({
       <SectionTitle>{t('settings.sections.display')}</SectionTitle>
       <DisplaySettings />
 
+      <SectionTitle>{t('backup.section')}</SectionTitle>
+      <Card flush>
+        <BackupRows />
+        <DeleteDataRow />
+      </Card>
+
       <SectionTitle>{t('common.appName')}</SectionTitle>
       <Card flush>
         <MenuRow
@@ -72,7 +79,6 @@ export function SettingsScreen({
           detail={t('settings.about.summary')}
           onPress={() => navigation.navigate('About')}
         />
-        <DeleteDataRow />
       </Card>
     </Screen>
   );

@@ -65,6 +65,16 @@ interface Dependencies {
   saver: Saver;
 }
 
+export function mergeItem<Key, Item>(
+  {merge}: CollectionDefinition<Key, Item>,
+  current: Item | undefined,
+  restored: Item,
+): Item {
+  return current === undefined
+    ? restored
+    : (merge?.(current, restored) ?? current);
+}
+
 function applyChanges<Key, Item>(
   items: ReadonlyMap<Key, Item> | undefined,
   changes: Changes<Key, Item>,

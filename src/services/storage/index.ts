@@ -30,10 +30,14 @@ export interface UserStorage {
   openCollection<Key, Item>(
     definition: CollectionDefinition<Key, Item>,
   ): PersistedCollection<Key, Item>;
-  records: readonly OpenedRecord<object>[];
-  collections: readonly OpenedCollection<unknown, unknown>[];
+  /** By key. */
+  records: ReadonlyMap<string, OpenedRecord<object>>;
+  /** By table name. */
+  collections: ReadonlyMap<string, OpenedCollection<unknown, unknown>>;
   userDb: UserDatabase;
   saver: Saver;
+  /** Loads every readable collection, and resolves to the table names of the others. */
+  loadCollections(): Promise<string[]>;
   /** Writes every record to AsyncStorage, then clears the pending ones. Retried like any write. */
   flushPendingRecords(): Promise<boolean>;
   /** Discards the unreadable tables, so that they can be written again, and reloads every collection. */
@@ -61,12 +65,12 @@ export async function openUserStorage(
     });
   const pendingRecords = parseRecords(device, pendingTexts);
   const saver = createSaver(device, notices);
-  const records: OpenedRecord<object>[] = [];
-  const collections: OpenedCollection<unknown, unknown>[] = [];
+  const records = new Map<string, OpenedRecord<object>>();
+  const collections = new Map<string, OpenedCollection<unknown, unknown>>();
 
   async function flushPendingRecords(): Promise<void> {
-    for (const {definition, record} of records) {
-      await keyValue.setItem(definition.key, serializeRecord(record.get()));
+    for (const [key, {record}] of records) {
+      await keyValue.setItem(key, serializeRecord(record.get()));
     }
     await clearPendingRecords(await userDb.open());
   }
@@ -85,7 +89,7 @@ export async function openUserStorage(
         definition,
         stored,
       );
-      records.push(opened);
+      records.set(definition.key, opened);
       if (pending) {
         saver.save(flushPendingRecords);
       }
@@ -93,12 +97,22 @@ export async function openUserStorage(
     },
     openCollection(definition) {
       const opened = createCollection({device, userDb, saver}, definition);
-      collections.push(opened);
+      collections.set(definition.table, opened);
       return opened.collection;
+    },
+    async loadCollections() {
+      const results = await Promise.allSettled(
+        [...collections.values()].map(({collection}) => collection.load()),
+      );
+      return [...collections.keys()].filter(
+        (_, index) => results[index].status === 'rejected',
+      );
     },
     async repairDatabase() {
       await saver.runExclusively(userDb.rebuild);
-      await Promise.all(collections.map(({collection}) => collection.reload()));
+      await Promise.all(
+        [...collections.values()].map(({collection}) => collection.reload()),
+      );
     },
   };
 }

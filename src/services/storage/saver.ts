@@ -1,6 +1,6 @@
 import {i18n} from '../../locales';
 import type {Device} from '../../types/device';
-import {formatFailure} from '../failureText';
+import {reportFailure} from '../failures';
 import type {Notices} from '../notices';
 
 type Write = () => Promise<unknown>;
@@ -50,13 +50,16 @@ export function createSaver(
     try {
       await write();
     } catch (error) {
-      device.logError('Saving user data', error);
       failedWrites.add(write);
-      failureNoticeId = notices.show({
-        text: formatFailure(i18n.t('common.saveFailed'), error),
-        sticky: true,
-        action: {label: i18n.t('common.retry'), run: retryFailedWrites},
-      });
+      failureNoticeId = reportFailure(
+        {device, notices},
+        {
+          operation: 'Saving user data',
+          error,
+          text: i18n.t('common.saveFailed'),
+          action: {label: i18n.t('common.retry'), run: retryFailedWrites},
+        },
+      );
       return false;
     }
     failedWrites.delete(write);

@@ -1,4 +1,4 @@
-<!-- On Android 12 and later, allowBackup="false" does not disable device-to-device transfer -->
+<!-- Android 12 and later. Cloud backup is off; a phone-to-phone transfer carries the user's data and nothing else -->
 <data-extraction-rules>
     <cloud-backup>
         <exclude domain="root" path="." />
@@ -7,9 +7,8 @@
         <exclude domain="sharedpref" path="." />
     </cloud-backup>
     <device-transfer>
-        <exclude domain="root" path="." />
-        <exclude domain="database" path="." />
-        <exclude domain="file" path="." />
-        <exclude domain="sharedpref" path="." />
+        <include domain="root" path="fanous-user.db" />
+        <include domain="root" path="fanous-user.db-wal" />
+        <include domain="database" path="async-storage" />
     </device-transfer>
 </data-extraction-rules>
