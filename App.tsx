@@ -37,12 +37,13 @@ function AppFault({error, resetErrorBoundary}: FallbackProps): ReactElement {
 
 function OpenApp({device, onReady}: Props): ReactElement {
   const databaseFault = useStore(useServices().storage.userDb.fault);
+  const appearance = useSetting('appearance');
   useNoticeTimeout();
+  useEffect(() => {
+    device.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [device, appearance]);
   return (
-    <ThemeProvider
-      appearance={useSetting('appearance')}
-      fontScale={device.useFontScale()}
-    >
+    <ThemeProvider appearance={appearance} fontScale={device.useFontScale()}>
       <ErrorBoundary FallbackComponent={AppFault}>
         {databaseFault ? (
           <RecoveryScreen {...databaseFault} />

@@ -1,7 +1,7 @@
 import {version} from '../../package.json';
 import {useStorePart} from '../../src/hooks/useStore';
 import {createStore} from '../../src/services/store';
-import type {Device} from '../../src/types/device';
+import type {ColorScheme, Device} from '../../src/types/device';
 import type {StorageDevice} from '../../src/types/storageDevice';
 import type {Store} from '../../src/types/store';
 import {createAlarmsStandIns, type AlarmsStandIns} from './alarmsStandIns';
@@ -33,6 +33,7 @@ export type StandIns = World &
   QiblaStandIns &
   Omit<Device, HostParts> & {
     effects: Store<Effect[]>;
+    colorScheme: Store<ColorScheme>;
     files: FilesStandIn;
     loggedErrors: LoggedError[];
     isKeptAwake(): boolean;
@@ -49,6 +50,7 @@ export function createStandIns(initial: Switches): StandIns {
   const record = async (effect: Effect): Promise<void> =>
     effects.set([...effects.get(), effect]);
   const loggedErrors: LoggedError[] = [];
+  const colorScheme = createStore<ColorScheme>('unspecified');
   let keptAwake = false;
   return {
     ...world,
@@ -57,6 +59,8 @@ export function createStandIns(initial: Switches): StandIns {
     ...createQiblaStandIns(world),
     effects,
     loggedErrors,
+    colorScheme,
+    setColorScheme: colorScheme.set,
     appVersion: version,
     files: createFilesStandIn(),
     getLanguageCodes: () => ['en'],

@@ -4,6 +4,7 @@ import {
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
 import {
+  Appearance,
   Linking,
   ScrollView,
   Share,
@@ -52,6 +53,7 @@ export function createDevice(): Device {
       activateKeepAwake();
       return deactivateKeepAwake;
     },
+    setColorScheme: scheme => Appearance.setColorScheme(scheme),
     useFontScale: () => useWindowDimensions().fontScale,
     SteadyScrollView: ScrollView,
     MeasuredText: Text,

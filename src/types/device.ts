@@ -22,6 +22,8 @@ export interface Lifecycle {
   onBack(listener: () => void): Unsubscribe;
 }
 
+export type ColorScheme = 'light' | 'dark' | 'unspecified';
+
 /** Everything the app needs from the phone it runs on. */
 export interface Device
   extends StorageDevice, PlaceDevice, AlarmsDevice, QiblaDevice {
@@ -42,6 +44,8 @@ export interface Device
   vibrate(): void;
   /** Keeps the screen on until the returned function is called. */
   keepAwake(): Unsubscribe;
+  /** Applies the chosen theme to what the system draws: Android's navigation bar, pickers and the keyboard. */
+  setColorScheme(scheme: ColorScheme): void;
   /** The system text size; 1 is the default. */
   useFontScale(): number;
   /** A ScrollView that honours `maintainVisibleContentPosition`. */
