@@ -1,6 +1,6 @@
 import type {Services} from '../../src/services/services';
 import type {StandIns} from '../standins';
-import {parseLocationSwitch} from '../standins/placeStandIns';
+import {parseLocationSwitch} from '../standins/locationStandIns';
 
 /** Completes onboarding with the default settings if the `place` switch is set and no profile is stored. */
 export async function onboardAtPlace(
@@ -10,7 +10,7 @@ export async function onboardAtPlace(
   const coordinates = parseLocationSwitch(switches.get().place ?? '');
   if (coordinates && !settings.get().onboarded) {
     await settings.update({
-      ...geocoder.resolveLocation(coordinates, 'gps'),
+      ...(await geocoder.resolveLocation(coordinates, 'gps')),
       onboarded: true,
     });
   }

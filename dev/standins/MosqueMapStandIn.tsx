@@ -6,8 +6,8 @@ import {Tappable} from '../../src/components/Tappable';
 import {useTheme} from '../../src/contexts/ThemeContext';
 import {getMapRegion} from '../../src/domain/mosques/mapRegion';
 import {TOUCH_TARGET} from '../../src/theme';
-import type {Coordinates} from '../../src/types/place';
-import type {MosqueMapProps} from '../../src/types/qiblaDevice';
+import type {Coordinates} from '../../src/types/location';
+import type {MosqueMapProps} from '../../src/types/mosquesDevice';
 
 /** Plots the markers on a grid, without map tiles. */
 export function MosqueMapStandIn({

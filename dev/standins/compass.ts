@@ -1,4 +1,4 @@
-import type {Compass, CompassReading} from '../../src/types/qiblaDevice';
+import type {Compass, CompassReading} from '../../src/types/locationDevice';
 import type {World} from './world';
 
 export interface CompassStandIn extends Compass {

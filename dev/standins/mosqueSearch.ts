@@ -1,6 +1,6 @@
-import {parseOverpassResponse} from '../../src/services/qibla/overpassResponse';
+import {parseOverpassResponse} from '../../src/services/mosques/overpassResponse';
 import {SEARCH_RADIUS_M, type MosqueSearch} from '../../src/types/mosque';
-import type {Coordinates} from '../../src/types/place';
+import type {Coordinates} from '../../src/types/location';
 import type {World} from './world';
 
 export interface MosqueSearchStandIn extends MosqueSearch {

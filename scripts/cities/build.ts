@@ -1,8 +1,10 @@
-/** Generates `src/assets/cities/cities.json` from the pinned GeoNames packages. */
+/** Generates `assets/data/cities` from the pinned GeoNames packages. */
 import {writeFileSync} from 'node:fs';
 import {
+  CITY_ASSETS,
   COORDINATE_SCALE,
   type Area,
+  type CitySearchIndex,
   type CityTable,
 } from '../../src/domain/cities/cityTable';
 import {buildKeyIndex} from '../../src/domain/cities/keyIndex';
@@ -16,6 +18,10 @@ function createArea(city: GeoName): Area {
   return {region, country, countryName, zone, searchTerms};
 }
 
+function writeAsset(path: string, content: object): void {
+  writeFileSync(`assets/data/${path}`, `${JSON.stringify(content)}\n`);
+}
+
 const cities = readGeoNames();
 const serializedAreas = cities.map(city => JSON.stringify(createArea(city)));
 const uniqueAreas = [...new Set(serializedAreas)];
@@ -24,10 +30,15 @@ const table: CityTable = {
   names: cities.map(({name}) => name),
   lats: cities.map(({lat}) => Math.round(lat * COORDINATE_SCALE)),
   lngs: cities.map(({lng}) => Math.round(lng * COORDINATE_SCALE)),
+  elevationsM: cities.map(({elevationM}) => elevationM),
+  populations: cities.map(({population}) => Math.round(population / 1000)),
   areaIds: serializedAreas.map(area => uniqueAreas.indexOf(area)),
   areas: uniqueAreas.map(area => JSON.parse(area)),
+};
+const searchIndex: CitySearchIndex = {
   primaryKeys: buildKeyIndex(cities.map(({name}) => [createSearchKey(name)])),
   alternateKeys: buildKeyIndex(cities.map(getAlternateKeys)),
 };
 
-writeFileSync('src/assets/cities/cities.json', `${JSON.stringify(table)}\n`);
+writeAsset(CITY_ASSETS.table, table);
+writeAsset(CITY_ASSETS.searchIndex, searchIndex);

@@ -3,8 +3,8 @@ import {StyleSheet} from 'react-native';
 import MapView, {Marker, PROVIDER_GOOGLE, type LatLng} from 'react-native-maps';
 import {getMapRegion} from '../domain/mosques/mapRegion';
 import {lightColors} from '../theme/colors';
-import type {Coordinates} from '../types/place';
-import type {MosqueMapProps} from '../types/qiblaDevice';
+import type {Coordinates} from '../types/location';
+import type {MosqueMapProps} from '../types/mosquesDevice';
 
 function toLatLng({lat, lng}: Coordinates): LatLng {
   return {latitude: lat, longitude: lng};

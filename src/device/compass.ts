@@ -1,7 +1,7 @@
 import {Platform} from 'react-native';
 import CompassHeading from 'react-native-compass-heading';
 import {hasSystemFeatureSync} from 'react-native-device-info';
-import type {Compass} from '../types/qiblaDevice';
+import type {Compass} from '../types/locationDevice';
 
 interface HeadingEvent {
   heading: number;

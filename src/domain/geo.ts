@@ -1,4 +1,4 @@
-import type {Coordinates} from '../types/place';
+import type {Coordinates} from '../types/location';
 
 /** The IUGG's mean radius. */
 const EARTH_RADIUS_M = 6_371_008.8;

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Coordinates} from '../types/place';
+import type {Coordinates} from '../types/location';
 import {useSetting} from './useSetting';
 
 /** The point from which bearings and distances are measured. */

@@ -1,4 +1,4 @@
-import type {Coordinates} from './place';
+import type {Coordinates} from './location';
 
 export const SEARCH_RADIUS_M = 5000;
 export const MAX_MOSQUE_COUNT = 20;

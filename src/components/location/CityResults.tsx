@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {describeCity} from '../../domain/cities/describeCity';
 import {MAX_CITY_QUERY_LENGTH} from '../../domain/cities/cityQuery';
-import type {City} from '../../types/place';
+import type {City} from '../../types/location';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
 import {MenuRow} from '../MenuRow';

@@ -1,13 +1,16 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../contexts/ServicesContext';
+import {findNearestCity} from '../../domain/cities/nearestCity';
 import {formatCoordinates} from '../../domain/location/formatCoordinates';
 import {
   MAX_COORDINATE_LENGTH,
   parseCoordinates,
   type Axis,
 } from '../../domain/location/parseCoordinates';
-import type {Coordinates} from '../../types/place';
+import {CITY_RADIUS_M} from '../../domain/location/resolveLocation';
+import {useLoaded} from '../../hooks/useLoaded';
+import type {Coordinates} from '../../types/location';
 import {AppText} from '../AppText';
 import {Banner} from '../Banner';
 import {Button} from '../Button';
@@ -20,9 +23,13 @@ interface Props {
 }
 
 /** Names the nearby city, which exposes swapped axes or a missing sign before submission. */
-function CoordinatePreview(coordinates: Coordinates): ReactElement {
+function CoordinatePreview(coordinates: Coordinates): ReactElement | null {
   const {t} = useTranslation();
-  const city = useServices().geocoder.findNearbyCity(coordinates);
+  const table = useLoaded(useServices().geocoder.loadTable);
+  if (!table) {
+    return null;
+  }
+  const city = findNearestCity(table, coordinates, CITY_RADIUS_M);
   const formatted = formatCoordinates(coordinates);
   return city ? (
     <Banner

@@ -1,10 +1,11 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
+import {useErrorBoundary} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {useServices} from '../../contexts/ServicesContext';
 import {convertCityToLocation} from '../../domain/location/resolveLocation';
-import type {SavedLocation} from '../../types/place';
-import type {LocationError} from '../../types/placeDevice';
+import type {SavedLocation} from '../../types/location';
+import type {LocationError} from '../../types/locationDevice';
 import {AppText} from '../AppText';
 import {Banner} from '../Banner';
 import {SearchBox} from '../SearchBox';
@@ -49,6 +50,7 @@ export function LocationPicker({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const {geocoder} = useServices();
+  const {showBoundary} = useErrorBoundary();
   const [entryMode, setEntryMode] =
     useState<(typeof ENTRY_MODES)[number]>('city');
   const [query, setQuery] = useState('');
@@ -110,7 +112,9 @@ export function LocationPicker({
           fields={coordinateFields}
           onChange={setCoordinateFields}
           onSubmit={coordinates =>
-            selectLocation(geocoder.resolveLocation(coordinates, 'manual'))
+            geocoder
+              .resolveLocation(coordinates, 'manual')
+              .then(selectLocation, showBoundary)
           }
         />
       )}

@@ -1,19 +1,28 @@
 import {useEffect, useMemo, useState} from 'react';
 import {useServices} from '../../contexts/ServicesContext';
 import {MAX_CITY_QUERY_LENGTH} from '../../domain/cities/cityQuery';
-import type {City} from '../../types/place';
+import {searchCitiesByPrefix} from '../../domain/cities/prefixSearch';
+import {useLoaded} from '../../hooks/useLoaded';
+import {suggestCities} from '../../services/location/suggestCities';
+import type {City} from '../../types/location';
 
 interface CitySearchState {
-  status: 'matches' | 'suggesting' | 'suggestions' | 'noResults' | 'tooLong';
+  status:
+    | 'loading'
+    | 'matches'
+    | 'suggesting'
+    | 'suggestions'
+    | 'noResults'
+    | 'tooLong';
   cities: City[];
 }
 
-/** Returns prefix matches synchronously; if there are none, typo suggestions follow asynchronously. */
+/** Returns prefix matches synchronously once the table is loaded; if there are none, typo suggestions follow. */
 export function useCitySearch(query: string): CitySearchState {
-  const {geocoder} = useServices();
+  const table = useLoaded(useServices().geocoder.loadSearchableTable);
   const matches = useMemo(
-    () => geocoder.searchCities(query),
-    [geocoder, query],
+    () => table && searchCitiesByPrefix(table, query),
+    [table, query],
   );
   const [suggestions, setSuggestions] = useState<{
     query: string;
@@ -21,15 +30,18 @@ export function useCitySearch(query: string): CitySearchState {
   }>();
 
   useEffect(() => {
-    if (matches.length === 0) {
-      return geocoder.suggestCities(query, cities =>
+    if (table && matches?.length === 0) {
+      return suggestCities(table, query, cities =>
         setSuggestions({query, cities}),
       );
     }
-  }, [geocoder, query, matches]);
+  }, [table, query, matches]);
 
   if (query.length > MAX_CITY_QUERY_LENGTH) {
     return {status: 'tooLong', cities: []};
+  }
+  if (!matches) {
+    return {status: 'loading', cities: []};
   }
   if (matches.length > 0) {
     return {status: 'matches', cities: matches};

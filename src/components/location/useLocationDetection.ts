@@ -1,8 +1,8 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useRef, useState} from 'react';
 import {useServices} from '../../contexts/ServicesContext';
-import type {SavedLocation} from '../../types/place';
-import type {LocationError} from '../../types/placeDevice';
+import type {SavedLocation} from '../../types/location';
+import type {LocationError} from '../../types/locationDevice';
 
 export interface DetectionCallbacks {
   onDetect(location: SavedLocation): void;

@@ -1,4 +1,4 @@
-import type {City} from '../../types/place';
+import type {City} from '../../types/location';
 import {formatCoordinates} from '../location/formatCoordinates';
 
 function formatArea({region, countryName}: City): string {

@@ -1,7 +1,7 @@
 import Fuse from 'fuse.js';
-import type {City} from '../../types/place';
+import type {City} from '../../types/location';
 import {matchesArea, splitQuery, type QuerySplit} from './cityQuery';
-import {getCity, type CityTable} from './cityTable';
+import {getCity, type SearchableCityTable} from './cityTable';
 import {getBucket, scanBucket, type KeyMatch} from './keyIndex';
 
 /** Shorter keys match almost everything, and Fuse splits longer ones. */
@@ -76,7 +76,7 @@ function scoreCandidates(
 }
 
 function* scoreSplit(
-  table: CityTable,
+  table: SearchableCityTable,
   {nameKey, areaTerms}: QuerySplit,
 ): Generator<void, ScoredCity[]> {
   const candidates = [
@@ -105,7 +105,7 @@ function* scoreSplit(
  * between batches, so that the caller can process input events.
  */
 export function* searchCitiesFuzzily(
-  table: CityTable,
+  table: SearchableCityTable,
   query: string,
 ): Generator<void, City[]> {
   const scoredCities: ScoredCity[] = [];

@@ -1,4 +1,4 @@
-import type {City, Coordinates} from '../../types/place';
+import type {City, Coordinates} from '../../types/location';
 import {distanceM, getLatitudeBounds} from '../geo';
 import {COORDINATE_SCALE, getCity, type CityTable} from './cityTable';
 
@@ -30,6 +30,18 @@ function findCitiesInRadius(
     }
   }
   return candidates.filter(({distance}) => distance < radiusM);
+}
+
+/** Returns the elevation of the nearest entry within `radiusM`, districts included; 0 if there is none. */
+export function findNearestElevationM(
+  table: CityTable,
+  coordinates: Coordinates,
+  radiusM: number,
+): number {
+  const [nearest] = findCitiesInRadius(table, coordinates, radiusM).sort(
+    (a, b) => a.distance - b.distance,
+  );
+  return nearest ? table.elevationsM[nearest.id] : 0;
 }
 
 /** Returns the nearest city within `radiusM`, or its parent city if it is a district. */

@@ -1,13 +1,13 @@
-import type {City} from '../../types/place';
+import type {City} from '../../types/location';
 import {matchesArea, splitQuery, type QuerySplit} from './cityQuery';
-import {getCity, type CityTable} from './cityTable';
+import {getCity, type SearchableCityTable} from './cityTable';
 import {getBucket, scanBucket, type KeyIndex} from './keyIndex';
 
 const MAX_RESULTS = 20;
 
 /** Returns ranked ids of the cities that have a key starting with `nameKey` and an area matching all `areaTerms`. */
 function findCityIds(
-  table: CityTable,
+  table: SearchableCityTable,
   {nameKey, areaTerms}: QuerySplit,
 ): number[] {
   function findMatches(index: KeyIndex, pattern: string): number[] {
@@ -43,7 +43,10 @@ function findCityIds(
  * Returns the cities with a name that starts with `query`, best match first.
  * Trailing words may name a region or country: "hyderabad pakistan", "London, ON".
  */
-export function searchCitiesByPrefix(table: CityTable, query: string): City[] {
+export function searchCitiesByPrefix(
+  table: SearchableCityTable,
+  query: string,
+): City[] {
   for (const split of splitQuery(query)) {
     const cityIds = findCityIds(table, split);
     if (cityIds.length > 0) {

@@ -1,7 +1,5 @@
-import {foldArabic, foldEnglish} from '../quran/search/fold';
-
-/** Latin letters that have no Unicode decomposition into a base letter and a mark. */
-const ASCII_EQUIVALENTS: Record<string, string> = {
+/** Letters that have no Unicode decomposition, or that Arabic, Persian and Urdu keyboards type differently. */
+const LETTER_EQUIVALENTS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
   œ: 'oe',
@@ -13,14 +11,29 @@ const ASCII_EQUIVALENTS: Record<string, string> = {
   ħ: 'h',
   ı: 'i',
   ə: 'a',
+  ء: '',
+  ى: 'ي',
+  ی: 'ي',
+  ے: 'ي',
+  ې: 'ي',
+  ة: 'ه',
+  ہ: 'ه',
+  ھ: 'ه',
+  ۃ: 'ه',
+  ە: 'ه',
+  ک: 'ك',
+  ڪ: 'ك',
+  ں: 'ن',
+  ٱ: 'ا',
 };
 
 /** Splits `name` into lower-case words without diacritics or punctuation. */
 export function tokenizeName(name: string): string[] {
-  return foldArabic(foldEnglish(name))
+  return name
     .normalize('NFKD')
-    .replace(/[\p{M}\p{Lm}\p{Cf}]/gu, '')
-    .replace(/[^ -~]/g, letter => ASCII_EQUIVALENTS[letter] ?? letter)
+    .toLowerCase()
+    .replace(/[\p{M}\p{Lm}\p{Cf}'‘’`]/gu, '')
+    .replace(/[^ -~]/g, letter => LETTER_EQUIVALENTS[letter] ?? letter)
     .split(/[^\p{L}\p{N}]+/u)
     .filter(word => word !== '');
 }

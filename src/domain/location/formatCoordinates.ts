@@ -1,4 +1,4 @@
-import type {Coordinates} from '../../types/place';
+import type {Coordinates} from '../../types/location';
 import {AXES} from './parseCoordinates';
 
 /** Formats as "51.5074° N, 0.1278° W". */

@@ -1,4 +1,4 @@
-import type {Coordinates} from '../../types/place';
+import type {Coordinates} from '../../types/location';
 import {toLatinDigits} from '../digits';
 
 export type Axis = keyof Coordinates;

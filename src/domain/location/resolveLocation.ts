@@ -1,6 +1,6 @@
-import type {City, Coordinates, SavedLocation} from '../../types/place';
+import type {City, Coordinates, SavedLocation} from '../../types/location';
 import type {CityTable} from '../cities/cityTable';
-import {findNearestCity} from '../cities/nearestCity';
+import {findNearestCity, findNearestElevationM} from '../cities/nearestCity';
 import {formatCoordinates} from './formatCoordinates';
 
 /** A location takes the name and time zone of a city within this distance. */
@@ -23,6 +23,11 @@ export function resolveLocation(
     placeName: city?.name ?? formatCoordinates(coordinates, 2),
     placeZone: city?.zone ?? null,
     placeCountry: regionalCity?.country ?? null,
+    placeElevationM: findNearestElevationM(
+      table,
+      coordinates,
+      COUNTRY_RADIUS_M,
+    ),
     locationSource,
   };
 }
@@ -34,6 +39,7 @@ export function convertCityToLocation(city: City): SavedLocation {
     placeName: city.name,
     placeZone: city.zone,
     placeCountry: city.country,
+    placeElevationM: city.elevationM,
     locationSource: 'manual',
   };
 }

@@ -1,5 +1,5 @@
 import type {Mosque} from '../../types/mosque';
-import type {DirectionsUrlFormat} from '../../types/qiblaDevice';
+import type {DirectionsUrlFormat} from '../../types/mosquesDevice';
 
 /** Also encodes parentheses, which delimit the label in a `geo:` URI. */
 function encodeLabel(label: string): string {

@@ -1,4 +1,4 @@
-import type {Coordinates} from '../../types/place';
+import type {Coordinates} from '../../types/location';
 import {getShortestRotation} from '../qibla/angles';
 import {roundCoordinates} from './roundCoordinates';
 

@@ -1,4 +1,4 @@
-import type {Coordinates} from '../../types/place';
+import type {Coordinates} from '../../types/location';
 
 /** Upper bound on the displacement that `roundCoordinates` causes. */
 export const MAX_ROUNDING_ERROR_M = 80;

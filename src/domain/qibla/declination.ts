@@ -1,5 +1,5 @@
 import {magvar} from 'magvar';
-import type {Coordinates} from '../../types/place';
+import type {Coordinates} from '../../types/location';
 
 const SEA_LEVEL_KM = 0;
 

@@ -1,4 +1,4 @@
-import type {Coordinates} from '../../types/place';
+import type {Coordinates} from '../../types/location';
 import {distanceM, toRadians} from '../geo';
 import {normalizeBearing} from './angles';
 

@@ -23,6 +23,7 @@ export const place = {
   search: {
     label: 'Search for a city',
     hint: 'In your own spelling, such as Mecca, Makkah or مكة. Add the country or region to narrow it down.',
+    loading: 'Searching',
     suggesting: 'Looking for similar names',
     suggestions: 'Did you mean',
     noResults:

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {LocationPicker} from '../../components/location/LocationPicker';
 import {Screen} from '../../components/Screen';
 import {useServices} from '../../contexts/ServicesContext';
-import type {SavedLocation} from '../../types/place';
+import type {SavedLocation} from '../../types/location';
 import type {ScreenProps} from '../../types/routes';
 import {SavedLocationCard} from './SavedLocationCard';
 

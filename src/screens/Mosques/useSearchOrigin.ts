@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {useServices} from '../../contexts/ServicesContext';
 import {useOrigin, type Origin} from '../../hooks/useOrigin';
 import {useSetting} from '../../hooks/useSetting';
-import type {LocationError, LocationResult} from '../../types/placeDevice';
+import type {LocationError, LocationResult} from '../../types/locationDevice';
 
 interface SearchOrigin {
   /** `origin` is the current position if this is `located`, otherwise the saved location. */

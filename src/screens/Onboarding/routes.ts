@@ -1,6 +1,6 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {SavedLocation} from '../../types/place';
-import type {LocationError} from '../../types/placeDevice';
+import type {SavedLocation} from '../../types/location';
+import type {LocationError} from '../../types/locationDevice';
 import type {Settings} from '../../types/settings';
 
 /** The selections are passed as route params and saved in one write by the last step. */

@@ -7,7 +7,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {useServices} from '../../contexts/ServicesContext';
 import {roundBearing} from '../../domain/qibla/angles';
 import {getDeclination} from '../../domain/qibla/declination';
-import type {Coordinates} from '../../types/place';
+import type {Coordinates} from '../../types/location';
 import {Dial} from './Dial';
 import {GuidancePill} from './GuidancePill';
 import {useCompass} from './useCompass';

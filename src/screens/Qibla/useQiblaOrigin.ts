@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../contexts/ServicesContext';
 import {useOrigin, type Origin} from '../../hooks/useOrigin';
 import {useSetting} from '../../hooks/useSetting';
-import type {Coordinates} from '../../types/place';
+import type {Coordinates} from '../../types/location';
 import {useVisibleEffect} from './useVisibleEffect';
 
 interface QiblaOrigin {

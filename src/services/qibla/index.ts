@@ -1,10 +1,4 @@
-import type {Core} from '../core';
-import {createMosqueService, type MosqueService} from './mosques';
-
-export interface QiblaServices {
-  mosques: MosqueService;
-}
-
-export function openQiblaServices(core: Core): QiblaServices {
-  return {mosques: createMosqueService(core)};
-}
+export {
+  openMosquesServices as openQiblaServices,
+  type MosquesServices as QiblaServices,
+} from '../mosques';

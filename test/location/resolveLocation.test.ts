@@ -1,10 +1,12 @@
 import fc from 'fast-check';
+import {readCityTable} from '../../scripts/cities/readCityTable';
 import {getCity} from '../../src/domain/cities/cityTable';
 import {distanceM} from '../../src/domain/geo';
-import {geocoder} from '../../src/services/place/geocoder';
+import {findNearestCity} from '../../src/domain/cities/nearestCity';
+import {resolveLocation} from '../../src/domain/location/resolveLocation';
 import {LONDON, MID_ATLANTIC, PARIS, PROPERTY_OPTIONS} from './fixtures';
 
-const table = require('../../src/assets/cities/cities.json');
+const table = readCityTable();
 
 test('London is 343.6 km from Paris', () => {
   expect(distanceM(LONDON, PARIS) / 1000).toBeCloseTo(343.6, 0);
@@ -17,11 +19,12 @@ test('distances are continuous across the antimeridian', () => {
 });
 
 test('a location keeps its coordinates and takes the name, zone and country of the nearest city', () => {
-  expect(geocoder.resolveLocation(LONDON, 'gps')).toEqual({
+  expect(resolveLocation(table, LONDON, 'gps')).toEqual({
     ...LONDON,
     placeName: 'London',
     placeZone: 'Europe/London',
     placeCountry: 'GB',
+    placeElevationM: 25,
     locationSource: 'gps',
   });
 });
@@ -32,7 +35,7 @@ test.each([
 ])(
   'a location in a district of %s takes the name of the city',
   (expectedName, lat, lng) => {
-    expect(geocoder.resolveLocation({lat, lng}, 'gps').placeName).toBe(
+    expect(resolveLocation(table, {lat, lng}, 'gps').placeName).toBe(
       expectedName,
     );
   },
@@ -40,22 +43,20 @@ test.each([
 
 test('a city next to a larger city keeps its own name', () => {
   expect(
-    geocoder.resolveLocation({lat: 42.3223, lng: -83.1763}, 'gps').placeName,
+    resolveLocation(table, {lat: 42.3223, lng: -83.1763}, 'gps').placeName,
   ).toBe('Dearborn');
 });
 
 test('a rural location is named by its coordinates and still has a country', () => {
-  expect(geocoder.resolveLocation({lat: 25.5, lng: 47.5}, 'gps')).toMatchObject(
-    {
-      placeName: '25.50°\u00a0N, 47.50°\u00a0E',
-      placeZone: null,
-      placeCountry: 'SA',
-    },
-  );
+  expect(resolveLocation(table, {lat: 25.5, lng: 47.5}, 'gps')).toMatchObject({
+    placeName: '25.50°\u00a0N, 47.50°\u00a0E',
+    placeZone: null,
+    placeCountry: 'SA',
+  });
 });
 
 test('a location in the ocean has no country', () => {
-  expect(geocoder.resolveLocation(MID_ATLANTIC, 'gps').placeCountry).toBeNull();
+  expect(resolveLocation(table, MID_ATLANTIC, 'gps').placeCountry).toBeNull();
 });
 
 test('any location within 25 km of a city resolves to a city within 30 km', () => {
@@ -69,7 +70,7 @@ test('any location within 25 km of a city resolves to a city within 30 km', () =
         const {lat, lng} = getCity(table, id);
         const location = {lat: lat + latOffset, lng: lng + lngOffset};
         expect(
-          distanceM(location, geocoder.findNearbyCity(location)),
+          distanceM(location, findNearestCity(table, location, 30_000)),
         ).toBeLessThan(30_000);
       },
     ),

@@ -64,7 +64,7 @@ test.each(['denied', 'off', 'timeout'])(
 test('an accepted offer is saved across a restart', async () => {
   const {phone, checkAt, savedLocation} = await startServices();
   await checkAt(BIRMINGHAM);
-  savedLocation.acceptChange();
+  await savedLocation.acceptChange();
   await phone.saved();
 
   const {settings} = await startServices(phone);
@@ -104,7 +104,9 @@ describe('after "Not now" in Birmingham and a restart', () => {
 test('selecting a distant city does not trigger an offer', async () => {
   const {checkAt, savedLocation, geocoder} = await startServices();
   await checkAt(LONDON);
-  await savedLocation.saveLocation(geocoder.resolveLocation(MAKKAH, 'manual'));
+  await savedLocation.saveLocation(
+    await geocoder.resolveLocation(MAKKAH, 'manual'),
+  );
   expect(await checkAt(LONDON)).toBeNull();
 });
 

@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {openScreen, pressText} from './screenHelpers';
+import {openScreen, pressText} from '../qibla/screenHelpers';
 
 const LONDON = {lat: 51.5074, lng: -0.1278};
 const CAIRO = {lat: 30.0444, lng: 31.2357};

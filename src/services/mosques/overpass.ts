@@ -3,7 +3,7 @@ import {
   roundCoordinates,
 } from '../../domain/mosques/roundCoordinates';
 import {SEARCH_RADIUS_M, type MosqueSearch} from '../../types/mosque';
-import type {Coordinates} from '../../types/place';
+import type {Coordinates} from '../../types/location';
 import {parseOverpassResponse} from './overpassResponse';
 
 const TIMEOUT_SECONDS = 10;

@@ -9,9 +9,9 @@ async function startServices(phone = createPhone()) {
     phone,
     settings,
     ...methodSelection,
-    saveCoordinates: coordinates =>
+    saveCoordinates: async coordinates =>
       savedLocation.saveLocation(
-        geocoder.resolveLocation(coordinates, 'manual'),
+        await geocoder.resolveLocation(coordinates, 'manual'),
       ),
   };
 }

@@ -4,7 +4,7 @@ import {
   selectNearestMosques,
 } from '../../domain/mosques/nearestMosques';
 import {MAX_MOSQUE_COUNT, type Mosque} from '../../types/mosque';
-import type {Coordinates} from '../../types/place';
+import type {Coordinates} from '../../types/location';
 
 type Tags = Partial<Record<string, string>>;
 

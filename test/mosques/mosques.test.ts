@@ -6,13 +6,13 @@ import {
   MAX_ROUNDING_ERROR_M,
   roundCoordinates,
 } from '../../src/domain/mosques/roundCoordinates';
-import {parseOverpassResponse} from '../../src/services/qibla/overpassResponse';
+import {parseOverpassResponse} from '../../src/services/mosques/overpassResponse';
 import {
   anyCoordinates,
   generateDegrees,
   LAT_DEGREES_PER_METER,
   PROPERTY_OPTIONS,
-} from './fixtures';
+} from '../qibla/fixtures';
 
 const ORIGIN = {lat: 30.04442, lng: 31.23571};
 

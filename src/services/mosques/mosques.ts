@@ -1,7 +1,7 @@
 import {buildDirectionsUrl} from '../../domain/mosques/directions';
 import {i18n} from '../../locales';
 import type {Mosque} from '../../types/mosque';
-import type {Coordinates} from '../../types/place';
+import type {Coordinates} from '../../types/location';
 import type {Core} from '../core';
 
 export type MosqueSearchResult = Mosque[] | 'offline' | 'unavailable';

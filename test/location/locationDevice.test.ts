@@ -1,4 +1,4 @@
-import {createPlaceDevice} from '../../src/device/placeDevice';
+import {createLocationDevice} from '../../src/device/locationDevice';
 import {LONDON} from './fixtures';
 
 let mockSystem;
@@ -30,7 +30,7 @@ jest.mock('react-native-geolocation-service', () => ({
   },
 }));
 
-const {location} = createPlaceDevice();
+const {location} = createLocationDevice();
 
 test('requestLocation prompts and returns the coordinates', async () => {
   mockSystem = {status: 'denied', promptResponse: 'granted'};

@@ -1,11 +1,11 @@
 import {z} from 'zod';
 import {distanceM} from '../../domain/geo';
-import type {Coordinates, SavedLocation} from '../../types/place';
-import type {LocationError} from '../../types/placeDevice';
+import type {Coordinates, SavedLocation} from '../../types/location';
+import type {LocationError} from '../../types/locationDevice';
 import type {Store} from '../../types/store';
 import type {Core} from '../core';
 import {createStore} from '../store';
-import {geocoder} from './geocoder';
+import type {Geocoder} from './geocoder';
 import type {MethodSelection} from './methodSelection';
 
 export interface LocationChange {
@@ -24,7 +24,7 @@ export interface SavedLocationService {
   pendingChange: Store<LocationChange | null>;
   /** Updates `pendingChange`. Never prompts, and never loads the city table. */
   checkForChange(): Promise<void>;
-  acceptChange(): void;
+  acceptChange(): Promise<void>;
   /** Suppresses offers while the device stays within `CHANGE_THRESHOLD_M` of its current location. */
   dismissChange(): void;
 }
@@ -44,6 +44,7 @@ function isWithinThreshold(from: Coordinates, to: Coordinates | null): boolean {
 
 export function openSavedLocation(
   {device, settings, storage}: Core,
+  geocoder: Geocoder,
   methodSelection: MethodSelection,
 ): SavedLocationService {
   const dismissed = storage.openRecord({
@@ -109,10 +110,10 @@ export function openSavedLocation(
     saveLocation,
     pendingChange,
     checkForChange,
-    acceptChange() {
+    async acceptChange() {
       const change = pendingChange.get();
       if (change) {
-        saveLocation(geocoder.resolveLocation(change.coordinates, 'gps'));
+        saveLocation(await geocoder.resolveLocation(change.coordinates, 'gps'));
       }
     },
     dismissChange: () => setDismissedLocation(lastDeviceLocation),

@@ -6,8 +6,8 @@ import {
 import type {AddressInfo} from 'node:net';
 import {text} from 'node:stream/consumers';
 import {buildDirectionsUrl} from '../../src/domain/mosques/directions';
-import {createOverpassSearch} from '../../src/services/qibla/overpass';
-import {LAT_DEGREES_PER_METER} from './fixtures';
+import {createOverpassSearch} from '../../src/services/mosques/overpass';
+import {LAT_DEGREES_PER_METER} from '../qibla/fixtures';
 
 const LAT = 51.50741;
 const LNG = -0.12784;

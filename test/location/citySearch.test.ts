@@ -1,17 +1,20 @@
 import fc from 'fast-check';
+import {readSearchableCityTable} from '../../scripts/cities/readCityTable';
 import {getCity} from '../../src/domain/cities/cityTable';
 import {describeCity} from '../../src/domain/cities/describeCity';
-import {geocoder} from '../../src/services/place/geocoder';
+import {searchCitiesByPrefix} from '../../src/domain/cities/prefixSearch';
+import {suggestCities} from '../../src/services/location/suggestCities';
 import {PROPERTY_OPTIONS} from './fixtures';
 
-const table = require('../../src/assets/cities/cities.json');
+const table = readSearchableCityTable();
 const cityArbitrary = fc
   .nat(table.names.length - 1)
   .map(id => getCity(table, id));
 
 const formatCity = ({name, country}) => `${name}, ${country}`;
-const suggestCities = query =>
-  new Promise(resolve => geocoder.suggestCities(query, resolve));
+const searchCities = query => searchCitiesByPrefix(table, query);
+const getSuggestions = query =>
+  new Promise(resolve => suggestCities(table, query, resolve));
 
 describe('spellings', () => {
   test.each([
@@ -38,18 +41,18 @@ describe('spellings', () => {
     ['jak', 'Jakarta, ID'],
     ['Qatar', 'Doha, QA'],
   ])('%p ranks %s first', (query, expected) => {
-    expect(formatCity(geocoder.searchCities(query)[0])).toBe(expected);
+    expect(formatCity(searchCities(query)[0])).toBe(expected);
   });
 
   test.each(['', '  ', '|', '.*', '\n', '😀', '26000', '__proto__'])(
     '%p matches no city',
     query => {
-      expect(geocoder.searchCities(query)).toEqual([]);
+      expect(searchCities(query)).toEqual([]);
     },
   );
 
   test('a query above the length limit matches no city', () => {
-    expect(geocoder.searchCities('London'.padEnd(101))).toEqual([]);
+    expect(searchCities('London'.padEnd(101))).toEqual([]);
   });
 });
 
@@ -63,12 +66,12 @@ describe('namesakes', () => {
     ['birmingham usa', 'Alabama, United States'],
     ['tripoli leb', 'North Lebanon, Lebanon'],
   ])('%p ranks the city in %s first', (query, expectedArea) => {
-    const results = geocoder.searchCities(query);
+    const results = searchCities(query);
     expect(describeCity(results[0], results)).toBe(expectedArea);
   });
 
   test('namesakes in one region are described with coordinates', () => {
-    const [london] = geocoder.searchCities('London');
+    const [london] = searchCities('London');
     const namesake = {...london, id: london.id + 1, lat: 53};
     expect(describeCity(namesake, [london, namesake])).toMatch(
       /^England, United Kingdom \(53.00°\sN, 0.13°\sW\)$/,
@@ -78,7 +81,7 @@ describe('namesakes', () => {
   test('any city is found by its name, region and country code', () => {
     fc.assert(
       fc.property(cityArbitrary, city => {
-        const results = geocoder.searchCities(
+        const results = searchCities(
           `${city.name}, ${city.region}, ${city.country}`,
         );
         expect(results).toContainEqual(city);
@@ -97,19 +100,19 @@ describe('typos', () => {
     ['oslamabad', 'Islamabad, PK'],
     ['hydrabad pakistan', 'Hyderabad, PK'],
   ])('%p suggests %s first', async (query, expected) => {
-    expect(formatCity((await suggestCities(query))[0])).toBe(expected);
+    expect(formatCity((await getSuggestions(query))[0])).toBe(expected);
   });
 
   test('a query unlike any name has no suggestions', async () => {
-    expect(await suggestCities('zzzzqqq')).toEqual([]);
+    expect(await getSuggestions('zzzzqqq')).toEqual([]);
   });
 
   test('a cancelled search never reports a result', async () => {
     const onResult = jest.fn();
-    const cancelSearch = geocoder.suggestCities('manchster', onResult);
+    const cancelSearch = suggestCities(table, 'manchster', onResult);
     await new Promise(resolve => setTimeout(resolve, 0));
     cancelSearch();
-    await suggestCities('manchster');
+    await getSuggestions('manchster');
     expect(onResult).not.toHaveBeenCalled();
   });
 });
