@@ -1,82 +1,111 @@
-/**
- * Writes `src/assets/quran` from the pinned packages. Given a folder with
- * `itani.def` and `pickthall.def`, it converts the translations again too.
- */
+/** Writes every edition of the registry to assets/data/editions. The argument is the directory of the sources. */
 import {createHash} from 'node:crypto';
-import {readFileSync, writeFileSync} from 'node:fs';
-import {TRANSLATION_IDS, type Surah} from '../../src/types/quran';
-import {PICKTHALL_ERRATA, SURAH_ERRATA} from './errata';
-import {applyErrata, parseTexTranslation} from './texTranslation';
+import {mkdirSync, writeFileSync} from 'node:fs';
+import {dirname, join} from 'node:path';
+import {
+  getEditionPath,
+  getNotesPath,
+  SAMPLE_VERSE_ID,
+  SAMPLES_PATH,
+} from '../../src/domain/quran/editions/files';
+import {removeMarkers} from '../../src/domain/quran/editions/footnotes';
+import {
+  EDITION_IDS,
+  FALLBACK_TRANSLATION_ID,
+  getEdition,
+  TRANSLATION_IDS,
+  type EditionId,
+} from '../../src/domain/quran/editions/registry';
+import {citationOf, LAST_VERSE} from '../../src/domain/quran/structure';
+import {buildEntries} from './entries';
+import {applyErrata} from './errata';
+import {readSourceVerses, type SourceVerse} from './sources';
 
-const ARABIC_EDITIONS = {
-  arabic: 'hafs',
-  plain: 'tanzil-simple-clean',
-  standard: 'tanzil-simple-min',
-};
+const ASSET_DIRECTORY = 'assets/data';
+const VERSIONS_PATH = 'src/assets/quran/editionVersions.json';
 
-const pathOf = (name: string): string => `src/assets/quran/${name}.json`;
-const write = (name: string, data: unknown): void =>
-  writeFileSync(pathOf(name), `${JSON.stringify(data, null, 1)}\n`);
+const formatJson = (value: unknown): string =>
+  `${JSON.stringify(value, null, 1)}\n`;
 
-async function build(texFolder?: string): Promise<void> {
-  const hafs = await import('quran-meta/hafs');
-  const {surahNamesEn} = await import('quran-meta/i18n');
+function writeAsset(assetPath: string, text: string): void {
+  const path = join(ASSET_DIRECTORY, assetPath);
+  mkdirSync(dirname(path), {recursive: true});
+  writeFileSync(path, text);
+}
 
-  const surahs = Array.from(
-    {length: hafs.meta.numSurahs},
-    (_, index): Surah => {
-      const number = (index + 1) as Parameters<typeof hafs.getSurahMeta>[0];
-      const {name, ayahCount, isMeccan, firstAyahId} =
-        hafs.getSurahMeta(number);
-      const [nameEn = '', meaning = ''] = surahNamesEn[number];
-      return {
-        number,
-        nameAr: name,
-        nameEn,
-        meaning,
-        ayahCount,
-        meccan: isMeccan,
-        firstVerse: firstAyahId,
-        ...SURAH_ERRATA[number],
-      };
-    },
-  );
-
-  for (const [name, edition] of Object.entries(ARABIC_EDITIONS)) {
-    const file = `node_modules/@ghoran/text/json/quran-text-${edition}.json`;
-    write(name, JSON.parse(readFileSync(file, 'utf8')));
-  }
-
-  if (texFolder) {
-    const references = surahs.flatMap(({number, ayahCount}) =>
-      Array.from({length: ayahCount}, (_, index) => `${number}:${index + 1}`),
+function assertNumbering(editionId: EditionId, verses: SourceVerse[]): void {
+  if (verses.length !== LAST_VERSE) {
+    throw new Error(
+      `"${editionId}" has ${verses.length} verses; expected ${LAST_VERSE}`,
     );
-    for (const name of TRANSLATION_IDS) {
-      const verses = parseTexTranslation(
-        readFileSync(`${texFolder}/${name}.def`, 'utf8'),
-      );
-      write(
-        name,
-        applyErrata(
-          verses,
-          references,
-          name === 'pickthall' ? PICKTHALL_ERRATA : [],
-        ),
-      );
-    }
   }
-
-  const seeded = createHash('sha256');
-  ['arabic', ...TRANSLATION_IDS].forEach(name =>
-    seeded.update(readFileSync(pathOf(name))),
-  );
-  write('index', {
-    version: seeded.digest('hex').slice(0, 8),
-    surahs,
-    juzStarts: hafs.JuzList.slice(1, -1),
-    pageStarts: hafs.PageList.slice(1, -1),
-    sajdahs: hafs.SajdaList,
+  verses.forEach(({citation, text}, index) => {
+    const expected = citationOf(index + 1);
+    if (citation !== undefined && citation !== expected) {
+      throw new Error(`"${editionId}" has ${citation}; expected ${expected}`);
+    }
+    if (text.trim() === '') {
+      throw new Error(`"${editionId}" has no text for ${expected}`);
+    }
   });
 }
 
-build(process.argv[2]);
+function readEdition(
+  contentDirectory: string,
+  editionId: EditionId,
+): SourceVerse[] {
+  const {sourceFile} = getEdition(editionId);
+  const verses = readSourceVerses(
+    sourceFile.startsWith('node_modules/')
+      ? sourceFile
+      : join(contentDirectory, sourceFile),
+  );
+  assertNumbering(editionId, verses);
+  return applyErrata(editionId, verses);
+}
+
+function writeNotes(editionId: EditionId, verses: SourceVerse[]): void {
+  const notesByPath: Record<string, Record<number, string>> = {};
+  verses.forEach(({notes}, index) => {
+    if (notes) {
+      const path = getNotesPath(editionId, index + 1);
+      notesByPath[path] ??= {};
+      notesByPath[path][index + 1] = notes;
+    }
+  });
+  for (const [path, notesByVerseId] of Object.entries(notesByPath)) {
+    writeAsset(path, formatJson(notesByVerseId));
+  }
+}
+
+function writeSamples(contentDirectory: string): void {
+  const samples = TRANSLATION_IDS.map(editionId => {
+    const verses = readEdition(contentDirectory, editionId);
+    const {text} = verses[SAMPLE_VERSE_ID - 1];
+    return [editionId, removeMarkers(editionId, text)];
+  });
+  writeAsset(SAMPLES_PATH, formatJson(Object.fromEntries(samples)));
+}
+
+function writeEditions(contentDirectory: string): void {
+  const fallbackVerses = readEdition(contentDirectory, FALLBACK_TRANSLATION_ID);
+  const versions: Record<string, string> = {};
+  for (const editionId of EDITION_IDS) {
+    const verses = readEdition(contentDirectory, editionId);
+    const entries = buildEntries(getEdition(editionId), verses, fallbackVerses);
+    const lines = entries.map(entry => JSON.stringify(entry));
+    const fileText = `[\n${lines.join(',\n')}\n]\n`;
+    writeAsset(getEditionPath(editionId), fileText);
+    writeNotes(editionId, verses);
+    const digest = createHash('sha256').update(fileText).digest('hex');
+    versions[editionId] = digest.slice(0, 8);
+  }
+  writeFileSync(VERSIONS_PATH, formatJson(versions));
+}
+
+const directoryArgument = process.argv[2];
+if (!directoryArgument) {
+  throw new Error('Usage: npm run build:quran CONTENT_DIRECTORY');
+}
+writeEditions(directoryArgument);
+writeSamples(directoryArgument);

@@ -1,6 +1,3 @@
-/** A typing slip in a digitisation: the verse, the wrong words and the right ones. */
-export type Erratum = [reference: string, wrong: string, right: string];
-
 /** Reads the verses out of a translation file of TeX Live's `quran-en`. */
 export function parseTexTranslation(source: string): string[] {
   return [...source.matchAll(/\{%\n(.*)\\qt@no\{\(\d+\)\}\}%/g)].map(
@@ -15,20 +12,4 @@ export function parseTexTranslation(source: string): string[] {
         .replaceAll('’“', '’”')
         .trim(),
   );
-}
-
-export function applyErrata(
-  verses: string[],
-  references: string[],
-  errata: Erratum[],
-): string[] {
-  const mended = [...verses];
-  for (const [reference, wrong, right] of errata) {
-    const index = references.indexOf(reference);
-    if (!mended[index]?.includes(wrong)) {
-      throw new Error(`${reference} does not contain "${wrong}"`);
-    }
-    mended[index] = mended[index].replace(wrong, () => right);
-  }
-  return mended;
 }

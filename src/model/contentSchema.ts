@@ -1,32 +1,35 @@
-import {appSchema, tableSchema} from '@nozbe/watermelondb';
-import {Ayah} from './Ayah';
+import {appSchema, tableSchema, type ColumnSchema} from '@nozbe/watermelondb';
 import {DuaRecord} from './DuaRecord';
 import {NameRecord} from './NameRecord';
 import {SeededPack} from './SeededPack';
+import {VerseBlock} from './VerseBlock';
+
+/** Seeding fills these in every content table. */
+const SEEDING_COLUMNS: ColumnSchema[] = [
+  {name: 'pack', type: 'string', isIndexed: true},
+  {name: 'checksum', type: 'string'},
+];
 
 /** A new version needs no migration: the database starts empty and is seeded again. */
 export const contentSchema = appSchema({
-  version: 2,
+  version: 3,
   tables: [
     tableSchema({
       name: SeededPack.table,
       columns: [
         {name: 'pack', type: 'string'},
         {name: 'version', type: 'string'},
+        {name: 'row_count', type: 'number'},
       ],
     }),
     tableSchema({
-      name: Ayah.table,
-      columns: [
-        {name: 'position', type: 'number', isIndexed: true},
-        {name: 'arabic', type: 'string'},
-        {name: 'itani', type: 'string'},
-        {name: 'pickthall', type: 'string'},
-      ],
+      name: VerseBlock.table,
+      columns: [...SEEDING_COLUMNS, {name: 'entries', type: 'string'}],
     }),
     tableSchema({
       name: DuaRecord.table,
       columns: [
+        ...SEEDING_COLUMNS,
         {name: 'position', type: 'number'},
         {name: 'dua_id', type: 'string'},
         {name: 'category', type: 'string'},
@@ -45,6 +48,7 @@ export const contentSchema = appSchema({
     tableSchema({
       name: NameRecord.table,
       columns: [
+        ...SEEDING_COLUMNS,
         {name: 'number', type: 'number'},
         {name: 'ar', type: 'string'},
         {name: 'translit', type: 'string'},
@@ -55,4 +59,4 @@ export const contentSchema = appSchema({
   ],
 });
 
-export const contentModels = [SeededPack, Ayah, DuaRecord, NameRecord];
+export const contentModels = [SeededPack, VerseBlock, DuaRecord, NameRecord];

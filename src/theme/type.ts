@@ -1,11 +1,40 @@
+import type {EditionFace} from '../types/edition';
+
 /** Each family is named as its file and its PostScript name, which suits Android and iOS alike. */
 export const fonts = {
   regular: 'Sora-Regular',
   semibold: 'Sora-SemiBold',
   bold: 'Sora-Bold',
   arabic: 'ScheherazadeNew-Regular',
-  /** Serves the bundled Quran text only, and that text takes no other font. */
+  /** Serves the Uthmani text only, and that text takes no other font. */
   quran: 'KFGQPCHAFSUthmanicScript-Regula',
+  /** The same, for the IndoPak text. */
+  indopak: 'DigitalKhattIndoPakRegular',
+  nastaliq: 'NotoNastaliqUrdu-Regular',
+};
+
+/** The key in `fonts` of each script of the Quran. */
+export const scriptFonts = {uthmani: 'quran', indopak: 'indopak'} as const;
+
+/** iOS's name for the system font. Android has no family of this name, so it uses its default. */
+export const SYSTEM_FONT = 'System';
+
+export interface FaceMetrics {
+  fontFamily: string;
+  /** Multiplies the chosen size, so that faces with small letters look as large as the others. */
+  sizeFactor: number;
+  /** Line height as a multiple of the font size. */
+  lineSpacing: number;
+}
+
+/** Sora lacks Cyrillic, Hausa's hooked letters and the transliteration's dots, so no edition uses it. */
+export const editionFaces: Record<EditionFace, FaceMetrics> = {
+  uthmani: {fontFamily: fonts.quran, sizeFactor: 1, lineSpacing: 2.1},
+  indopak: {fontFamily: fonts.indopak, sizeFactor: 1, lineSpacing: 2.1},
+  naskh: {fontFamily: fonts.arabic, sizeFactor: 1.2, lineSpacing: 1.9},
+  nastaliq: {fontFamily: fonts.nastaliq, sizeFactor: 1, lineSpacing: 2.5},
+  system: {fontFamily: SYSTEM_FONT, sizeFactor: 1, lineSpacing: 1.55},
+  systemIndic: {fontFamily: SYSTEM_FONT, sizeFactor: 1, lineSpacing: 1.8},
 };
 
 export interface TypeStyle {

@@ -1,5 +1,6 @@
-export const TRANSLATION_IDS = ['itani', 'pickthall'] as const;
-export type TranslationId = (typeof TRANSLATION_IDS)[number];
+import type {TranslationId} from '../assets/quran/editions';
+
+export {TRANSLATION_IDS, type TranslationId} from '../assets/quran/editions';
 
 export const ARABIC_SIZE = {min: 20, max: 48, step: 2};
 export const TRANSLATION_SIZE = {min: 12, max: 28, step: 2};

@@ -1,77 +1,121 @@
-import {
-  Q,
-  type Collection,
-  type Database,
-  type DirtyRaw,
-  type Model,
-} from '@nozbe/watermelondb';
+import {Q, type Database, type DirtyRaw} from '@nozbe/watermelondb';
+import {sanitizedRaw, type RawRecord} from '@nozbe/watermelondb/RawRecord';
+import {computeChecksum} from '../../domain/checksum';
+import {contentSchema} from '../../model/contentSchema';
 import {SeededPack} from '../../model/SeededPack';
-import {once} from '../once';
-import type {WithContentDb} from './contentDatabase';
 
-/** The bundled rows of one content table. */
+// Content is written through the adapter and read as raw records, because a WatermelonDB
+// collection keeps every model that it has created or fetched in memory until the app ends.
+
+/** Bundled rows that are seeded together. */
 export interface ContentPack {
   table: string;
+  /** Distinguishes the packs that share `table`, and defaults to it. */
+  name?: string;
   /** Changes whenever the rows do. */
   version: string;
-  /** Called only when seeding, so that a later launch never evaluates the bundled text. */
-  rows(): DirtyRaw[];
+  /** Called only while the pack is unseeded. */
+  rows(): DirtyRaw[] | Promise<DirtyRaw[]>;
 }
 
-const ROWS_BETWEEN_PAUSES = 250;
+/** Bounds the work between two pauses: about 100,000 characters of the longest edition. */
+const ROWS_PER_BATCH = 5;
 
-const pause = (): Promise<void> =>
-  new Promise(resolve => setTimeout(resolve, 0));
+const getPackName = ({name, table}: ContentPack): string => name ?? table;
 
-/** Brings a table to its pack's version. Rows and version are one transaction, so a kill leaves either. */
-async function seed<Row extends Model>(
+const getRowId = (pack: ContentPack, rowIndex: number): string =>
+  `${getPackName(pack)}.${pack.version}.${rowIndex}`;
+
+function computeRowChecksum({table}: ContentPack, row: DirtyRaw): string {
+  const values = contentSchema.tables[table].columnArray
+    .filter(column => column.name !== 'checksum')
+    .map(column => row[column.name]);
+  return computeChecksum([row.id, ...values].join('\n'));
+}
+
+/** The rows of `pack` as the database stores them, with a default in each missing column. */
+export async function loadBundledRows(pack: ContentPack): Promise<RawRecord[]> {
+  const rows = await pack.rows();
+  return rows.map((row, rowIndex) =>
+    sanitizedRaw(
+      {...row, id: getRowId(pack, rowIndex), pack: getPackName(pack)},
+      contentSchema.tables[pack.table],
+    ),
+  );
+}
+
+/** Undefined unless the current version of `pack` is completely seeded. */
+export async function fetchSeededRowCount(
   database: Database,
-  {table, version, rows}: ContentPack,
-): Promise<Collection<Row>> {
-  const collection = database.get<Row>(table);
-  const packs = database.get<SeededPack>(SeededPack.table);
-  const seeded = await packs.query(Q.where('pack', table)).fetch();
-  if (seeded[0]?.version === version) {
-    return collection;
-  }
+  pack: ContentPack,
+): Promise<number | undefined> {
+  const [marker]: DirtyRaw[] = await database
+    .get(SeededPack.table)
+    .query(Q.where('pack', getPackName(pack)), Q.where('version', pack.version))
+    .unsafeFetchRaw();
+  return marker?.row_count;
+}
 
-  const fresh: Model[] = [];
-  for (const [index, row] of rows().entries()) {
-    if (index % ROWS_BETWEEN_PAUSES === ROWS_BETWEEN_PAUSES - 1) {
-      await pause();
+/** Throws if a row is missing or altered, which SQLite does not report for every damaged page. */
+export async function fetchVerifiedRows(
+  database: Database,
+  pack: ContentPack,
+  rowIndexes: number[],
+): Promise<DirtyRaw[]> {
+  const ids = rowIndexes.map(rowIndex => getRowId(pack, rowIndex));
+  const rows: DirtyRaw[] = await database
+    .get(pack.table)
+    .query(Q.where('id', Q.oneOf(ids)))
+    .unsafeFetchRaw();
+  const rowsById = new Map(rows.map(row => [row.id, row]));
+  return ids.map(id => {
+    const row = rowsById.get(id);
+    if (!row || row.checksum !== computeRowChecksum(pack, row)) {
+      throw new Error(`Row "${id}" of "${pack.table}" is missing or corrupt`);
     }
-    fresh.push(
-      collection.prepareCreateFromDirtyRaw({...row, id: `${version}.${index}`}),
+    return row;
+  });
+}
+
+async function deletePackRows(
+  database: Database,
+  table: string,
+  packName: string,
+): Promise<void> {
+  const query = database.get(table).query(Q.where('pack', packName));
+  const ids = await query.fetchIds();
+  if (ids.length > 0) {
+    await database.adapter.batch(
+      ids.map(id => ['destroyPermanently', table, id]),
     );
   }
-
-  await database.write(async () => {
-    const stale = [...seeded, ...(await collection.query().fetch())];
-    await database.batch([
-      ...stale.map(row => row.prepareDestroyPermanently()),
-      ...fresh,
-      packs.prepareCreateFromDirtyRaw({pack: table, version}),
-    ]);
-  });
-  return collection;
 }
 
-/** Runs `read` on a seeded table. See `WithContentDb` for what happens when it throws. */
-export type ReadContent<Row extends Model> = <Result>(
-  read: (table: Collection<Row>) => Promise<Result>,
-) => Promise<Result>;
-
-/** The first read seeds `pack`, and so does the first after the database has been replaced. */
-export function createContentReader<Row extends Model>(
-  withContentDb: WithContentDb,
+/**
+ * Replaces the stored rows of `pack`, and awaits `pause` before each batch of inserts. The marker in
+ * `SeededPack` is deleted first and written last, so an interruption leaves the pack unseeded.
+ */
+export async function seedPack(
+  database: Database,
   pack: ContentPack,
-): ReadContent<Row> {
-  const seeders = new WeakMap<Database, () => Promise<Collection<Row>>>();
-  return read =>
-    withContentDb(async database => {
-      const seedOnce =
-        seeders.get(database) ?? once(() => seed<Row>(database, pack));
-      seeders.set(database, seedOnce);
-      return read(await seedOnce());
-    });
+  rows: RawRecord[],
+  pause: () => Promise<void>,
+): Promise<void> {
+  const packName = getPackName(pack);
+  await deletePackRows(database, SeededPack.table, packName);
+  await deletePackRows(database, pack.table, packName);
+  for (let start = 0; start < rows.length; start += ROWS_PER_BATCH) {
+    await pause();
+    const batchRows = rows
+      .slice(start, start + ROWS_PER_BATCH)
+      .map(row => ({...row, checksum: computeRowChecksum(pack, row)}));
+    await database.adapter.batch(
+      batchRows.map(row => ['create', pack.table, row]),
+    );
+  }
+  const marker = sanitizedRaw(
+    {pack: packName, version: pack.version, row_count: rows.length},
+    contentSchema.tables[SeededPack.table],
+  );
+  await database.adapter.batch([['create', SeededPack.table, marker]]);
 }

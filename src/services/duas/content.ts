@@ -1,43 +1,64 @@
-import {Q} from '@nozbe/watermelondb';
-import type {DuaRecord} from '../../model/DuaRecord';
-import type {NameRecord} from '../../model/NameRecord';
-import type {DivineName, Dua} from '../../types/duas';
+import type {DivineName, Dua, DuaCategory} from '../../types/duas';
 import type {Core} from '../core';
-import {createContentReader} from '../db/seed';
+import {createContentReader} from '../db/contentReader';
+import type {ContentPack} from '../db/seed';
 import {createCachedList, type CachedList} from './cachedList';
 import {duasPack, namesPack} from './contentPacks';
 
-function convertToDua(record: DuaRecord): Dua {
-  const {ar, en, firstVerse, lastVerse} = record;
+interface DuaRow {
+  dua_id: string;
+  category: DuaCategory;
+  heading: string;
+  title: string;
+  ar: string;
+  en: string;
+  first_verse: number | null;
+  last_verse: number | null;
+  translit: string;
+  source: string;
+  repeat_count: number;
+  note: string;
+}
+
+function convertToDua(row: DuaRow): Dua {
+  const {ar, en, first_verse: firstVerse, last_verse: lastVerse} = row;
   return {
-    id: record.duaId,
-    category: record.category,
-    heading: record.heading,
-    title: record.title,
+    id: row.dua_id,
+    category: row.category,
+    heading: row.heading,
+    title: row.title,
     text:
       firstVerse && lastVerse
         ? {kind: 'quran', firstVerse, lastVerse}
         : {kind: 'hadith', ar, en},
-    translit: record.translit,
-    source: record.source,
-    repeatCount: record.repeatCount,
-    note: record.note,
+    translit: row.translit,
+    source: row.source,
+    repeatCount: row.repeat_count,
+    note: row.note,
   };
 }
 
-export function openDuas({withContentDb}: Core): CachedList<Dua> {
-  const readContent = createContentReader<DuaRecord>(withContentDb, duasPack);
-  return createCachedList(async () => {
-    const records = await readContent(table =>
-      table.query(Q.sortBy('position')).fetch(),
-    );
-    return records.map(convertToDua);
-  });
+function convertToDivineName(row: DivineName): DivineName {
+  const {number, ar, translit, meaning, explanation} = row;
+  return {number, ar, translit, meaning, explanation};
 }
 
-export function openDivineNames({withContentDb}: Core): CachedList<DivineName> {
-  const readContent = createContentReader<NameRecord>(withContentDb, namesPack);
-  return createCachedList(() =>
-    readContent(table => table.query(Q.sortBy('number')).fetch()),
+function openContentList<Row, Item>(
+  core: Core,
+  pack: ContentPack,
+  convertRow: (row: Row) => Item,
+): CachedList<Item> {
+  const reader = createContentReader<Row>(core, pack);
+  core.onClose(reader.close);
+  return createCachedList(async () =>
+    (await reader.readRows()).map(convertRow),
   );
+}
+
+export function openDuas(core: Core): CachedList<Dua> {
+  return openContentList(core, duasPack, convertToDua);
+}
+
+export function openDivineNames(core: Core): CachedList<DivineName> {
+  return openContentList(core, namesPack, convertToDivineName);
 }

@@ -1,34 +1,68 @@
+import {removeMarkers} from '../../domain/quran/editions/footnotes';
+import {
+  getTextEdition,
+  type TranslationId,
+} from '../../domain/quran/editions/registry';
+import {formatVerseRange} from '../../domain/quran/editions/verseRange';
 import {citationOf, surahOf} from '../../domain/quran/structure';
 import {i18n} from '../../locales';
-import type {Verse} from '../../types/quran';
+import type {Verse, VerseId} from '../../types/quran';
 import type {Core} from '../core';
-import {bundledText} from './bundledText';
+import type {Editions} from './editions';
 
-export type SendVerse = (how: 'copy' | 'share', verse: Verse) => Promise<void>;
+export type SendVerse = (
+  action: 'copy' | 'share',
+  verseId: VerseId | Verse,
+) => Promise<void>;
 
-export function createSendVerse({device, settings, notices}: Core): SendVerse {
-  return async (how, verse) => {
+async function readTranslation(
+  editions: Editions,
+  translationId: TranslationId,
+  verseId: VerseId,
+): Promise<{text: string; credit: string}> {
+  const verse = await editions.readVerse(translationId, verseId);
+  const {id, credit} = getTextEdition(translationId, verse);
+  const text = removeMarkers(id, verse.text).trim();
+  if (!verse.range) {
+    return {text, credit};
+  }
+  const range = formatVerseRange(verse.range);
+  return {text, credit: i18n.t('quran.send.commentaryCredit', {range, credit})};
+}
+
+export function createSendVerse(
+  {device, settings, notices}: Core,
+  editions: Editions,
+): SendVerse {
+  async function composeMessage(verseId: VerseId): Promise<string> {
     const {showTranslation, translation} = settings.get();
-    const citation = citationOf(verse.id);
+    const arabic = await editions.readVerse('standard', verseId);
     const source = i18n.t('quran.send.source', {
-      surah: surahOf(verse.id).nameEn,
-      citation,
+      surah: surahOf(verseId).nameEn,
+      citation: citationOf(verseId),
     });
-    const paragraphs = showTranslation
-      ? [
-          verse[translation],
-          `${source}\n${i18n.t(`quran.translations.${translation}.credit`)}`,
-        ]
-      : [source];
+    if (!showTranslation) {
+      return `${arabic.text}\n\n${source}`;
+    }
+    const {text, credit} = await readTranslation(
+      editions,
+      translation,
+      verseId,
+    );
+    return `${arabic.text}\n\n${text}\n\n${source}\n${credit}`;
+  }
+
+  return async (action, verse) => {
+    const verseId = typeof verse === 'number' ? verse : verse.id;
     try {
-      await device[how](
-        [bundledText.standard()[verse.id - 1], ...paragraphs].join('\n\n'),
-      );
-      if (how === 'copy') {
+      await device[action](await composeMessage(verseId));
+      if (action === 'copy') {
+        const citation = citationOf(verseId);
         notices.show({text: i18n.t('quran.send.copied', {citation})});
       }
-    } catch {
-      notices.show({text: i18n.t(`quran.send.${how}Failed`)});
+    } catch (error) {
+      device.logError(`Sending a verse by "${action}"`, error);
+      notices.show({text: i18n.t(`quran.send.${action}Failed`)});
     }
   };
 }

@@ -1,20 +1,29 @@
+import {listShownEditionIds} from '../../domain/quran/editions/registry';
 import type {VerseId} from '../../types/quran';
 import type {Core} from '../core';
+import {openEditions, type Editions} from './editions';
 import {createSendVerse, type SendVerse} from './sharing';
 import {openVerses, type Verses} from './verses';
 
 export interface TextServices {
+  editions: Editions;
   verses: Verses;
   sendVerse: SendVerse;
-  /** Loads the text around `verseId`. Never rejects: the reader meets, and shows, any failure again. */
+  /** Loads the shown editions around `verseId`. Never rejects: the reader reports a failure when it loads them again. */
   prepareReader(verseId: VerseId): Promise<unknown>;
 }
 
 export function openTextServices(core: Core): TextServices {
-  const verses = openVerses(core);
+  const editions = openEditions(core);
   return {
-    verses,
-    sendVerse: createSendVerse(core),
-    prepareReader: verseId => Promise.allSettled([verses.loadAround(verseId)]),
+    editions,
+    verses: openVerses(),
+    sendVerse: createSendVerse(core, editions),
+    prepareReader: verseId =>
+      Promise.allSettled(
+        listShownEditionIds(core.settings.get()).map(editionId =>
+          editions.loadAround(editionId, verseId),
+        ),
+      ),
   };
 }
