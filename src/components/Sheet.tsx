@@ -1,7 +1,7 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, Pressable, StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useServices} from '../contexts/ServicesContext';
@@ -26,63 +26,66 @@ export function Sheet({title, onClose, children}: Props): ReactElement {
   useEffect(() => lifecycle.onBack(onClose), [lifecycle, onClose]);
   return (
     <Portal>
-      <View
+      <KeyboardAvoidingView
+        behavior="padding"
         role="dialog"
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
         style={styles.overlay}
       >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          style={styles.scrim}
-          onPress={onClose}
-        />
-        <BottomSheet
-          enablePanDownToClose
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          topInset={top + space.l}
-          keyboardBlurBehavior="restore"
-          handleComponent={null}
-          backgroundComponent={null}
-          style={styles.sheet}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, {paddingBottom: bottom + space.l}]}>
-              <View style={styles.handle} />
-              <View style={styles.header}>
-                <AppText
-                  capped
-                  role="heading"
-                  variant="heading"
-                  color="heading"
-                  style={styles.title}
-                >
-                  {title}
-                </AppText>
-                <IconButton
-                  icon="close"
-                  label={t('common.close')}
-                  onPress={onClose}
-                />
+        {/* The sheet is positioned absolutely, so only a parent that shrinks lifts it above the keyboard. */}
+        <View style={styles.fill}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            style={styles.fill}
+            onPress={onClose}
+          />
+          <BottomSheet
+            enablePanDownToClose
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            topInset={top + space.l}
+            handleComponent={null}
+            backgroundComponent={null}
+            style={styles.sheet}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, {paddingBottom: bottom + space.l}]}>
+                <View style={styles.handle} />
+                <View style={styles.header}>
+                  <AppText
+                    capped
+                    role="heading"
+                    variant="heading"
+                    color="heading"
+                    style={styles.title}
+                  >
+                    {title}
+                  </AppText>
+                  <IconButton
+                    icon="close"
+                    label={t('common.close')}
+                    onPress={onClose}
+                  />
+                </View>
+                {children}
               </View>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+      </KeyboardAvoidingView>
     </Portal>
   );
 }
 
 const useStyles = themedStyles(({colors}) =>
   StyleSheet.create({
-    overlay: {flex: 1},
-    scrim: {flex: 1, backgroundColor: colors.scrim},
+    overlay: {flex: 1, backgroundColor: colors.scrim},
+    fill: {flex: 1},
     sheet: {
       backgroundColor: colors.surface,
       borderTopLeftRadius: radius.xl,

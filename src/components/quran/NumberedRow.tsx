@@ -62,7 +62,7 @@ const useStyles = themedStyles(({colors, largeText}) =>
       alignItems: 'center',
       gap: space.m - space.xs,
       marginHorizontal: space.m,
-      paddingVertical: space.m - space.xs,
+      paddingVertical: space.s,
       borderBottomWidth: 1,
       borderBottomColor: colors.divider,
     },

@@ -11,7 +11,8 @@ import {JUZ_STARTS, SURAHS} from '../../domain/quran/structure';
 import {space} from '../../theme';
 import {BookmarkRow} from './BookmarkRow';
 import {BookmarksHeader} from './BookmarksHeader';
-import {ReadingPlaces} from './ReadingPlaces';
+import {ReadingOverview} from './ReadingOverview';
+import {usePrepareReader} from './usePrepareReader';
 import {useSortedBookmarks} from './useSortedBookmarks';
 
 const LISTS = ['surah', 'juz', 'bookmarks'] as const;
@@ -36,6 +37,7 @@ export function QuranScreen(): ReactElement {
   const {t} = useTranslation();
   const [list, setList] = useState<List>('surah');
   const bookmarks = useSortedBookmarks(list === 'bookmarks');
+  usePrepareReader();
   return (
     <Screen title={t('common.tabs.Quran')} scroll={false}>
       <QuranSearch label={t('quran.search.label')}>
@@ -44,7 +46,7 @@ export function QuranScreen(): ReactElement {
           renderItem={ROWS[list]}
           ListHeaderComponent={
             <View style={styles.header}>
-              <ReadingPlaces />
+              <ReadingOverview />
               <Segments
                 tabs
                 label={t('quran.lists.label')}

@@ -3,6 +3,7 @@ import {i18n} from '../../locales';
 import type {VerseId} from '../../types/quran';
 import type {VerseBookmark} from '../../types/reading';
 import type {Core} from '../core';
+import {reportFailure} from '../failures';
 import type {PersistedCollection} from '../storage/collection';
 import {bookmarkCollection} from './bookmarkCollection';
 
@@ -11,6 +12,10 @@ export interface Bookmarks extends PersistedCollection<VerseId, VerseBookmark> {
   ensureLoaded(): Promise<boolean>;
   /** Adds or removes the bookmark of `verseId`, and offers Undo. */
   toggle(verseId: VerseId): Promise<void>;
+  /** Adds the bookmark if there is none and `text` is not blank. The bookmarks must be loaded. */
+  setNote(verseId: VerseId, text: string): void;
+  /** Discards the user database's unreadable tables, and reports the outcome in a notice. */
+  repair(): Promise<void>;
 }
 
 export function openBookmarks({storage, notices, device}: Core): Bookmarks {
@@ -32,7 +37,10 @@ export function openBookmarks({storage, notices, device}: Core): Bookmarks {
       text: i18n.t('quran.bookmarks.added', {citation: citationOf(verseId)}),
       action: {
         label: i18n.t('common.undo'),
-        run: () => collection.removeItem(verseId),
+        // A note written since the tap must not be lost with it.
+        run: () =>
+          collection.get()?.get(verseId)?.note ||
+          collection.removeItem(verseId),
       },
     });
     return collection.putItem({
@@ -57,5 +65,30 @@ export function openBookmarks({storage, notices, device}: Core): Bookmarks {
     }
   }
 
-  return {...collection, ensureLoaded, toggle};
+  function setNote(verseId: VerseId, text: string): void {
+    const bookmark = collection.get()?.get(verseId);
+    const note = text.trim();
+    if (note !== (bookmark?.note ?? '')) {
+      const createdAt = bookmark?.createdAt ?? device.clock.now();
+      collection.putItem({verseId, createdAt, note});
+    }
+  }
+
+  async function repair(): Promise<void> {
+    try {
+      await storage.repairDatabase();
+      notices.show({text: i18n.t('quran.bookmarks.repair.done')});
+    } catch (error) {
+      reportFailure(
+        {device, notices},
+        {
+          operation: 'Repairing the user database',
+          error,
+          text: i18n.t('quran.bookmarks.repair.failed'),
+        },
+      );
+    }
+  }
+
+  return {...collection, ensureLoaded, toggle, setNote, repair};
 }

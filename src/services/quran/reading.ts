@@ -1,16 +1,23 @@
 import type {Core} from '../core';
 import {openBookmarks, type Bookmarks} from './bookmarks';
-import {openReadingPlaces, type ReadingPlaces} from './readingPlaces';
+import {createKhatmService, type KhatmService} from './khatm';
+import {createReadingHistory, type ReadingHistory} from './readingHistory';
+import {defineReadingRecord} from './readingRecord';
 
 /** What the user stores while reading. */
 export interface ReadingServices {
   bookmarks: Bookmarks;
-  readingPlaces: ReadingPlaces;
+  readingHistory: ReadingHistory;
+  khatm: KhatmService;
 }
 
 export function openReadingServices(core: Core): ReadingServices {
+  const record = core.storage.openRecord(
+    defineReadingRecord(core.device.clock),
+  );
   return {
     bookmarks: openBookmarks(core),
-    readingPlaces: openReadingPlaces(core),
+    readingHistory: createReadingHistory(core, record),
+    khatm: createKhatmService(core, record),
   };
 }
