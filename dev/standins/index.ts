@@ -8,8 +8,11 @@ import {createAlarmsStandIns, type AlarmsStandIns} from './alarmsStandIns';
 import {createClock} from './clock';
 import {createFilesStandIn, type FilesStandIn} from './files';
 import {createLifecycle} from './lifecycle';
-import {createPlaceStandIns, type PlaceStandIns} from './placeStandIns';
-import {createQiblaStandIns, type QiblaStandIns} from './qiblaStandIns';
+import {
+  createLocationStandIns,
+  type LocationStandIns,
+} from './locationStandIns';
+import {createMosquesStandIns, type MosquesStandIns} from './mosquesStandIns';
 import type {Switches} from './switches';
 import type {World} from './world';
 
@@ -28,9 +31,9 @@ export interface LoggedError {
 type HostParts = keyof StorageDevice | 'SteadyScrollView' | 'MeasuredText';
 
 export type StandIns = World &
-  PlaceStandIns &
+  LocationStandIns &
   AlarmsStandIns &
-  QiblaStandIns &
+  MosquesStandIns &
   Omit<Device, HostParts> & {
     effects: Store<Effect[]>;
     colorScheme: Store<ColorScheme>;
@@ -54,9 +57,9 @@ export function createStandIns(initial: Switches): StandIns {
   let keptAwake = false;
   return {
     ...world,
-    ...createPlaceStandIns(world),
+    ...createLocationStandIns(world),
     ...createAlarmsStandIns(world),
-    ...createQiblaStandIns(world),
+    ...createMosquesStandIns(world),
     effects,
     loggedErrors,
     colorScheme,

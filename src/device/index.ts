@@ -19,16 +19,16 @@ import type {Device} from '../types/device';
 import {createAlarmsDevice} from './alarmsDevice';
 import {files} from './files';
 import {lifecycle} from './lifecycle';
-import {createPlaceDevice} from './placeDevice';
-import {createQiblaDevice} from './qiblaDevice';
+import {createLocationDevice} from './locationDevice';
+import {createMosquesDevice} from './mosquesDevice';
 import {createStorageDevice} from './storageDevice';
 
 export function createDevice(): Device {
   return {
     ...createStorageDevice(),
-    ...createPlaceDevice(),
+    ...createLocationDevice(),
     ...createAlarmsDevice(),
-    ...createQiblaDevice(),
+    ...createMosquesDevice(),
     appVersion: getVersion(),
     clock: {
       now: () => Date.now(),

@@ -38,7 +38,12 @@ export function RootStack(): ReactElement {
       {isOnboarded ? (
         <>
           <Stack.Screen name="Tabs" getComponent={() => Tabs} />
-          <Stack.Screen name="Reader" getComponent={() => ReaderScreen} />
+          <Stack.Screen
+            name="Reader"
+            getComponent={() => ReaderScreen}
+            // iOS 26 goes back on a rightward swipe anywhere, which is how a page turns forward.
+            options={{fullScreenGestureEnabled: false}}
+          />
           <Stack.Screen name="GoTo" getComponent={() => GoToScreen} />
           <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
           <Stack.Screen name="Location" getComponent={() => LocationScreen} />

@@ -2,8 +2,8 @@ import type {ComponentType, Ref} from 'react';
 import type {ScrollView, ScrollViewProps, TextProps} from 'react-native';
 import type {AlarmsDevice} from './alarmsDevice';
 import type {Files} from './filesDevice';
-import type {PlaceDevice} from './placeDevice';
-import type {QiblaDevice} from './qiblaDevice';
+import type {LocationDevice} from './locationDevice';
+import type {MosquesDevice} from './mosquesDevice';
 import type {StorageDevice} from './storageDevice';
 import type {Unsubscribe} from './store';
 
@@ -26,7 +26,7 @@ export type ColorScheme = 'light' | 'dark' | 'unspecified';
 
 /** Everything the app needs from the phone it runs on. */
 export interface Device
-  extends StorageDevice, PlaceDevice, AlarmsDevice, QiblaDevice {
+  extends StorageDevice, LocationDevice, AlarmsDevice, MosquesDevice {
   appVersion: string;
   clock: Clock;
   lifecycle: Lifecycle;
