@@ -13,11 +13,18 @@ test.each([
   ['ramadan', 12],
   ['suhoorIftar', 10],
   ['daily', 23],
-  ['afterPrayer', 12],
+  ['afterPrayer', 14],
 ])('category %s has %i duas', (category, expectedCount) => {
   expect(duas.filter(dua => dua.category === category)).toHaveLength(
     expectedCount,
   );
+});
+
+test('After prayer has Ayat al-Kursi, then the last three surahs', () => {
+  const citations = quranicDuas
+    .filter(dua => dua.category === 'afterPrayer')
+    .map(dua => citationOf(dua.first_verse));
+  expect(citations).toEqual(['2:255', '112:1', '113:1', '114:1']);
 });
 
 test('every dua has a title and a transliteration', () => {

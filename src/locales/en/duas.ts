@@ -41,6 +41,6 @@ export const duas = {
     title: '99 Names',
     position: 'Name {{number}} of 99',
     source:
-      'In the order of Tirmidhi 3507, which counts “Allah” as the first. Other lists differ a little.',
+      'In the order of Tirmidhi 3507, which counts “Allah” as the first. That narration is graded weak, and other lists differ a little.',
   },
 } as const;

@@ -65,7 +65,7 @@ function buildNameRows(): DirtyRaw[] {
 
 export const duasPack: ContentPack = {
   table: DuaRecord.table,
-  version: '2864895f',
+  version: 'bd3c7a84',
   rows: buildDuaRows,
 };
 
