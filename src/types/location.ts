@@ -27,3 +27,6 @@ export type SavedLocation = Coordinates &
     Settings,
     'placeName' | 'placeZone' | 'placeCountry' | 'locationSource'
   > & {placeElevationM: number};
+
+export type NamedLocation = Coordinates &
+  Pick<Settings, 'placeName' | 'locationSource'>;
