@@ -1,8 +1,11 @@
+import {mushaf} from './mushaf';
+
 export const goTo = {
-  hizb: 'Hizb {{number}}',
-  hizbQuarter: '{{fraction}} Hizb {{number}}',
+  ...mushaf,
   goTo: {
     title: 'Go to',
+    tabs: {verse: 'Verse', page: 'Page', juz: 'Juz and hizb'},
+    surahs: 'Surah',
     verses: 'Verses of {{name}}',
     label: 'Verse, page, juz or words',
     open: 'Go to a verse or page',
