@@ -12,6 +12,7 @@ export const HIZB_STARTS: readonly VerseId[] = QUARTER_STARTS.filter(
 );
 /** Pages are those of the 604-page Madani print. */
 export const PAGE_STARTS: readonly VerseId[] = index.pageStarts;
+export const PAGE_COUNT = PAGE_STARTS.length;
 export const FIRST_VERSE: VerseId = 1;
 export const LAST_VERSE: VerseId = 6236;
 
@@ -68,6 +69,14 @@ export const endOfDivision = (
   starts: readonly VerseId[],
   division: number,
 ): VerseId => (starts[division] ?? LAST_VERSE + 1) - 1;
+
+/** The first and last verse of a page. No verse spans two pages. */
+export const getPageRange = (
+  page: number,
+): {first: VerseId; last: VerseId} => ({
+  first: PAGE_STARTS[page - 1],
+  last: endOfDivision(PAGE_STARTS, page),
+});
 
 /** How many pages, with the fraction, come before a verse. */
 export function pagesBefore(verse: VerseId): number {
