@@ -1,6 +1,7 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {Prayer} from './prayer';
+import type {VerseId} from './quran';
 import type {ReaderParams} from './reading';
 
 export type TabRoutes = {
@@ -14,11 +15,13 @@ export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Reader: ReaderParams;
-  GoTo: {surah: number};
+  /** `verseId` is the reading position, whose verse, page and quarter are marked. */
+  GoTo: {surah: number; verseId?: VerseId};
   Settings: undefined;
   Location: undefined;
   Method: undefined;
   About: undefined;
+  Licences: undefined;
   AlarmSettings: {prayer: Prayer};
   Reminders: undefined;
   ReminderForm: {id: string} | {preset: 'suhoor'} | undefined;
