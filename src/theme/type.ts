@@ -25,6 +25,8 @@ export interface FaceMetrics {
   sizeFactor: number;
   /** Line height as a multiple of the font size. */
   lineSpacing: number;
+  /** A non-joining character of the face's editions that `fontFamily` lacks, and a bundled font that has it. */
+  fallback?: {character: string; fontFamily: string};
 }
 
 /** Sora lacks Cyrillic, Hausa's hooked letters and the transliteration's dots, so no edition uses it. */
@@ -32,7 +34,12 @@ export const editionFaces: Record<EditionFace, FaceMetrics> = {
   uthmani: {fontFamily: fonts.quran, sizeFactor: 1, lineSpacing: 2.1},
   indopak: {fontFamily: fonts.indopak, sizeFactor: 1, lineSpacing: 2.1},
   naskh: {fontFamily: fonts.arabic, sizeFactor: 1.2, lineSpacing: 1.9},
-  nastaliq: {fontFamily: fonts.nastaliq, sizeFactor: 1, lineSpacing: 2.5},
+  nastaliq: {
+    fontFamily: fonts.nastaliq,
+    sizeFactor: 1,
+    lineSpacing: 2.5,
+    fallback: {character: '\u0674', fontFamily: fonts.arabic},
+  },
   system: {fontFamily: SYSTEM_FONT, sizeFactor: 1, lineSpacing: 1.55},
   systemIndic: {fontFamily: SYSTEM_FONT, sizeFactor: 1, lineSpacing: 1.8},
 };

@@ -59,7 +59,7 @@ const TRANSLATIONS = {
       marker: /\[[ \u200c]?([০-৯]+)(?:।?\])?/g,
       noteStart: /^ *(?:<b> *)?\[([০-৯]+)\]/gm,
     },
-    withheld: ['18:32'],
+    withheld: ['18:32', '64:14'],
   },
   hamidullah: {
     ...creditTanzil('Muhammad Hamidullah'),
@@ -72,7 +72,11 @@ const TRANSLATIONS = {
     sourceFile: 'translations/hausa_gummi.json',
     // 10:26 and 15:13 also have a marker between parentheses.
     footnotes: {...BRACKETED_FOOTNOTES, marker: /[[()](\d+)[\]()]/g},
-    withheld: ['2:23', '35:31', '37:103'],
+    // prettier-ignore
+    withheld: [
+      '2:23', '6:136', '27:48', '27:49', '27:50', '27:51', '27:52', '27:53',
+      '27:54', '27:55', '27:62', '35:31', '37:103',
+    ],
   },
   omari: {
     ...creditQuranEnc('Azizul Haq al-Omari', '1.1.5'),
@@ -115,6 +119,7 @@ const TRANSLATIONS = {
     ...creditTanzil('Fateh Muhammad Jalandhry'),
     language: LANGUAGES.urdu,
     sourceFile: 'translations/tanzil-jalandhry.json',
+    withheld: ['11:108'],
   },
 } satisfies Record<string, EditionDefinition>;
 

@@ -1,6 +1,10 @@
 import {Fragment, useState, type ReactElement} from 'react';
 import {StyleSheet, Text} from 'react-native';
-import {splitAtMarkers} from '../../../domain/quran/editions/footnotes';
+import {useGuardedPress} from '../../../contexts/TapGuardContext';
+import {
+  splitAtMarkers,
+  type MarkedSegment,
+} from '../../../domain/quran/editions/footnotes';
 import type {TranslationId} from '../../../domain/quran/editions/registry';
 import {themedStyles} from '../../../hooks/themedStyles';
 import type {EditionVerse} from '../../../types/edition';
@@ -13,25 +17,41 @@ interface Props {
   size: number;
 }
 
-/** A verse with footnotes. A marker alone is narrower than a thumb, so the word before it is pressable too. */
-export function AnnotatedText({editionId, verse, size}: Props): ReactElement {
+/** A marker alone is narrower than a thumb, so the word before it is pressable too. */
+function FootnoteLink({
+  segment,
+  onPress,
+}: {
+  segment: MarkedSegment;
+  onPress(): void;
+}): ReactElement {
   const styles = useStyles();
+  return (
+    <Text
+      suppressHighlighting
+      testID="footnote-marker"
+      onPress={useGuardedPress(onPress)}
+    >
+      {segment.markedWord}
+      <Text style={styles.marker}>{segment.marker}</Text>
+    </Text>
+  );
+}
+
+/** A verse whose markers open their footnotes. */
+export function AnnotatedText({editionId, verse, size}: Props): ReactElement {
   const [openMarkerIndex, setOpenMarkerIndex] = useState<number>();
   const {segments, trailingText} = splitAtMarkers(editionId, verse);
   return (
     <>
       <EditionText testID="translation" editionId={editionId} size={size}>
-        {segments.map(({leadingText, markedWord, marker}, markerIndex) => (
+        {segments.map((segment, markerIndex) => (
           <Fragment key={markerIndex}>
-            {leadingText}
-            <Text
-              suppressHighlighting
-              testID="footnote-marker"
+            {segment.leadingText}
+            <FootnoteLink
+              segment={segment}
               onPress={() => setOpenMarkerIndex(markerIndex)}
-            >
-              {markedWord}
-              <Text style={styles.marker}>{marker}</Text>
-            </Text>
+            />
           </Fragment>
         ))}
         {trailingText}

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {useGuardedPress} from '../../../contexts/TapGuardContext';
 import {formatVerseRange} from '../../../domain/quran/editions/verseRange';
 import {themedStyles} from '../../../hooks/themedStyles';
 import {i18n} from '../../../locales';
@@ -18,6 +19,7 @@ interface Props {
 export function CommentaryLink({range, children}: Props): ReactElement {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
+  const openSheet = useGuardedPress(() => setIsOpen(true));
   const values = {range: formatVerseRange(range)};
   return (
     <>
@@ -26,7 +28,7 @@ export function CommentaryLink({range, children}: Props): ReactElement {
         testID="commentary-link"
         direction="rtl"
         style={styles.link}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
       >
         {i18n.t('quran.editions.openCommentary', values)}
       </EditionLabel>

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {Fragment, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import {useTheme} from '../../../contexts/ThemeContext';
 import {
@@ -6,7 +6,7 @@ import {
   type EditionId,
 } from '../../../domain/quran/editions/registry';
 import {MAX_FONT_SIZE, space, type ColorName} from '../../../theme';
-import {editionFaces} from '../../../theme/type';
+import {editionFaces, type FaceMetrics} from '../../../theme/type';
 
 interface Props extends TextProps {
   editionId: EditionId;
@@ -15,17 +15,34 @@ interface Props extends TextProps {
   color?: ColorName;
 }
 
+function applyFallbackFont(
+  children: ReactNode,
+  fallback: FaceMetrics['fallback'],
+): ReactNode {
+  if (!fallback || typeof children !== 'string') {
+    return children;
+  }
+  const {character, fontFamily} = fallback;
+  return children.split(character).map((text, index) => (
+    <Fragment key={index}>
+      {index > 0 && <Text style={{fontFamily}}>{character}</Text>}
+      {text}
+    </Fragment>
+  ));
+}
+
 /** Text of a translation or the transliteration, in that edition's face, direction and language. */
 export function EditionText({
   editionId,
   size,
   color = 'heading',
   style,
+  children,
   ...rest
 }: Props): ReactElement {
   const {colors, scaleFont} = useTheme();
   const {face, direction, language} = getEdition(editionId);
-  const {fontFamily, sizeFactor, lineSpacing} = editionFaces[face];
+  const {fontFamily, sizeFactor, lineSpacing, fallback} = editionFaces[face];
   return (
     <Text
       accessibilityLanguage={language.code}
@@ -42,7 +59,9 @@ export function EditionText({
         style,
       ]}
       {...rest}
-    />
+    >
+      {applyFallbackFont(children, fallback)}
+    </Text>
   );
 }
 

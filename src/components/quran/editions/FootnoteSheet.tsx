@@ -12,6 +12,7 @@ import {citationOf} from '../../../domain/quran/structure';
 import {useLoaded} from '../../../hooks/useLoaded';
 import {useSetting} from '../../../hooks/useSetting';
 import type {EditionVerse} from '../../../types/edition';
+import {AppText} from '../../AppText';
 import {Button} from '../../Button';
 import {Sheet} from '../../Sheet';
 import {EditionLabel} from './EditionLabel';
@@ -54,6 +55,7 @@ export function FootnoteSheet({
   );
   return (
     <Sheet title={title} onClose={onClose}>
+      {notes === '' && <AppText>{t('quran.editions.missingNote')}</AppText>}
       {parseNoteMarkup(footnote ?? notes).map((runs, paragraphIndex) => (
         <EditionText
           key={paragraphIndex}

@@ -73,14 +73,15 @@ export function splitAtMarkers(
   return {segments, trailingText: text.slice(offset)};
 }
 
-const STARTS_WITH_WORD = /^[\p{L}([]/u;
-const ENDS_WITH_OPENER = /(?:^|[([“‘-])$/;
+const WORD_START = /^["“‘([]?\p{L}/u;
+const SINGLE_LETTER = /^\p{L} /u;
 
 /** Joins the text on the two sides of a removed marker, with a space only between words. */
 function joinAroundMarker(before: string, after: string): string {
-  const needsSpace =
-    STARTS_WITH_WORD.test(after) && !ENDS_WITH_OPENER.test(before.slice(-1));
-  return `${before.trimEnd()}${needsSpace ? ' ' : ''}${after}`;
+  // Some sources omit the space after a marker, and a few put the marker before a word's last letter.
+  const isInsideWord = !before.endsWith(' ') && SINGLE_LETTER.test(after);
+  const separator = WORD_START.test(after) && !isInsideWord ? ' ' : '';
+  return `${before.trimEnd()}${separator}${after}`;
 }
 
 /** `text` without its footnote markers, for search, excerpts and copying. */

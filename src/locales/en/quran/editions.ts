@@ -24,6 +24,7 @@ export const editions = {
     footnoteTitle: 'Footnote on {{citation}}',
     notesTitle: 'Footnotes on {{citation}}',
     notes: 'Footnotes',
+    missingNote: 'The publisher’s copy has no footnote for this marker.',
     showAllNotes: 'All notes on this verse',
   },
   send: {
