@@ -28,22 +28,29 @@ export function buildBundle(platform: string, outputDirectory: string): void {
   ]);
 }
 
-/** Checks that the bundle contains the app and no development code. Returns the module count. */
-export function checkBundleSources(outputDirectory: string): number {
+/** Returns the paths of the bundle's modules, relative to the project's root. */
+export function listBundleSources(outputDirectory: string): string[] {
   const mapPath = `${outputDirectory}/index.bundle.map`;
   const {sources}: {sources: string[]} = JSON.parse(
     readFileSync(mapPath, 'utf8'),
   );
-  const paths = sources.map(source => relative('.', source));
-  assert.ok(paths.includes('App.tsx'), `${mapPath} does not list App.tsx`);
+  return sources.map(source => relative('.', source));
+}
+
+/** Checks that a bundle of `paths` contains the app, and no font or development code. */
+export function checkBundleSources(paths: string[]): void {
+  assert.ok(paths.includes('App.tsx'), 'The bundle lacks App.tsx');
+  assert.ok(
+    !paths.some(path => path.endsWith('.ttf')),
+    'The bundle contains a font, which the native projects already ship',
+  );
   const developmentPaths = paths.filter(path =>
     DEVELOPMENT_DIRECTORIES.some(directory => path.startsWith(directory)),
   );
   assert.ok(
     developmentPaths.length === 0,
-    `${mapPath} lists development code: ${developmentPaths.join(', ')}`,
+    `The bundle contains development code: ${developmentPaths.join(', ')}`,
   );
-  return paths.length;
 }
 
 /** Compiles the bundle to Hermes bytecode. Returns the path of the bytecode file. */

@@ -1,14 +1,23 @@
 /** Runs the steps of a release build that need neither the Android SDK nor Xcode. */
+import assert from 'node:assert/strict';
 import {mkdirSync, readdirSync, rmSync, statSync} from 'node:fs';
 import {join} from 'node:path';
-import {buildBundle, checkBundleSources, compileBundle} from './bundle';
+import {
+  buildBundle,
+  checkBundleSources,
+  compileBundle,
+  listBundleSources,
+} from './bundle';
 import {OUTPUT_DIRECTORY} from './commands';
+import {checkLicences} from './licences';
 import {checkAutolinking, runCodegen} from './nativeModules';
 
 const PLATFORMS = [
   {platform: 'android', soundDirectory: 'android/app/src/main/res/raw'},
   {platform: 'ios', soundDirectory: 'ios/Fanous/Sounds'},
 ];
+
+const MAX_BYTECODE_BYTES = 6.5e6;
 
 /** Both platforms bundle the same font files. */
 const FONT_DIRECTORIES = [
@@ -40,14 +49,21 @@ for (const {platform, soundDirectory} of PLATFORMS) {
   mkdirSync(`${outputDirectory}/assets`, {recursive: true});
   const codegenFileCount = runCodegen(platform);
   buildBundle(platform, outputDirectory);
-  const moduleCount = checkBundleSources(outputDirectory);
+  const sourcePaths = listBundleSources(outputDirectory);
+  checkBundleSources(sourcePaths);
+  checkLicences(sourcePaths);
   const bytecodePath = compileBundle(outputDirectory);
   console.log(`
 ${platform}
   Codegen:         ${codegenFileCount} files
-  Bundle:          ${moduleCount} modules, no development code
+  Bundle:          ${sourcePaths.length} modules, no development code
   Hermes bytecode: ${formatSize(bytecodePath)}
   Metro assets:    ${formatSize(`${outputDirectory}/assets`)}
+  Data:            ${formatSize('assets/data')}
   Fonts:           ${formatSize(...FONT_DIRECTORIES)}
   Sounds:          ${formatSize(soundDirectory)}`);
+  assert.ok(
+    getByteCount([bytecodePath]) <= MAX_BYTECODE_BYTES,
+    `${bytecodePath} exceeds ${MAX_BYTECODE_BYTES} bytes. Large data belongs in assets/data.`,
+  );
 }
