@@ -63,6 +63,8 @@ export function createPhone({
     ),
     /** While true, every write fails. */
     full: false,
+    /** The app is killed when it attempts a write beyond this many. */
+    writesUntilKill: Infinity,
     /** The path of each asset that the app has read, in order. */
     assetReads: [] as string[],
     getDatabasePath: (dbName: string) => join(disk.directory, `${dbName}.db`),
@@ -73,8 +75,10 @@ export function createPhone({
   /** The device of one run. Once that run is killed, nothing it writes reaches the disk. */
   function connect(): Device {
     const run = (running = {alive: true});
+    /** Counts one write, and returns whether the run is still alive to make it. */
+    const countWrite = () => (run.alive &&= disk.writesUntilKill-- > 0);
     const refusal = () =>
-      (disk.full || !run.alive) && new Error('database or disk is full');
+      (!countWrite() || disk.full) && new Error('database or disk is full');
     const writing = async (write: () => void) => {
       const error = refusal();
       if (error) {
@@ -83,9 +87,18 @@ export function createPhone({
       write();
     };
     class Adapter extends SQLiteAdapter {
+      constructor(options) {
+        super(options);
+        // The app handles this through `onSetUpError`, but Jest fails on the unhandled rejection.
+        this.initializingPromise.catch(() => {});
+      }
       batch(operations, callback) {
         const error = refusal();
         return error ? callback({error}) : super.batch(operations, callback);
+      }
+      setLocal(key, value, callback) {
+        const error = refusal();
+        return error ? callback({error}) : super.setLocal(key, value, callback);
       }
     }
     return {
@@ -107,9 +120,10 @@ export function createPhone({
         return existsSync(path) ? parseUserVersion(readFileSync(path)) : 0;
       },
       async deleteDatabase(dbName) {
-        if (run.alive) {
-          rmSync(disk.getDatabasePath(dbName), {force: true});
+        if (!countWrite()) {
+          throw new Error('The app was killed');
         }
+        rmSync(disk.getDatabasePath(dbName), {force: true});
       },
       async readAsset(path) {
         disk.assetReads.push(path);
@@ -168,10 +182,16 @@ export function createPhone({
   const saved = () =>
     act(async () => running?.services?.storage.saver.save(async () => {}));
 
+  /** Unlike `saved`, makes no write of its own, which would retry the failed ones. */
+  const waitForQueuedWrites = () =>
+    act(async () =>
+      running?.services?.storage.saver.runExclusively(async () => {}),
+    );
+
   cleanUps.push(async () => {
     await kill();
     rmSync(disk.directory, {recursive: true, force: true});
   });
 
-  return {...standIns, disk, start, launch, kill, saved};
+  return {...standIns, disk, start, launch, kill, saved, waitForQueuedWrites};
 }
