@@ -1,4 +1,0 @@
-export {
-  createLocationStandIns as createPlaceStandIns,
-  type LocationStandIns as PlaceStandIns,
-} from './locationStandIns';

@@ -1,4 +1,0 @@
-export {
-  createMosquesStandIns as createQiblaStandIns,
-  type MosquesStandIns as QiblaStandIns,
-} from './mosquesStandIns';

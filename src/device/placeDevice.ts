@@ -1,1 +1,0 @@
-export {createLocationDevice as createPlaceDevice} from './locationDevice';

@@ -1,1 +1,0 @@
-export {createMosquesDevice as createQiblaDevice} from './mosquesDevice';

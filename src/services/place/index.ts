@@ -1,4 +1,0 @@
-export {
-  openLocationServices as openPlaceServices,
-  type LocationServices as PlaceServices,
-} from '../location';

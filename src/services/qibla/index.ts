@@ -1,4 +1,0 @@
-export {
-  openMosquesServices as openQiblaServices,
-  type MosquesServices as QiblaServices,
-} from '../mosques';

@@ -1,1 +1,0 @@
-export type {LocationDevice as PlaceDevice} from './locationDevice';

@@ -1,1 +1,0 @@
-export type {MosquesDevice as QiblaDevice} from './mosquesDevice';
