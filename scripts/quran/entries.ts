@@ -10,18 +10,24 @@ import {citationOf} from '../../src/domain/quran/structure';
 import type {VerseEntry, VerseRange} from '../../src/types/edition';
 import type {SourceVerse} from './sources';
 
-/** The run of adjacent verses with the same text as `verses[index]`, if there is more than one. */
+const extractLetters = (verse?: SourceVerse): string | undefined =>
+  verse?.text.replace(/\P{L}/gu, '');
+
+/**
+ * The run of adjacent verses with the same letters as `verses[index]`, if there is more than one.
+ * Copies of one commentary can differ in vowel marks and punctuation.
+ */
 function findRange(
   verses: SourceVerse[],
   index: number,
 ): VerseRange | undefined {
-  const {text} = verses[index];
+  const letters = extractLetters(verses[index]);
   let firstIndex = index;
   let lastIndex = index;
-  while (verses[firstIndex - 1]?.text === text) {
+  while (extractLetters(verses[firstIndex - 1]) === letters) {
     firstIndex--;
   }
-  while (verses[lastIndex + 1]?.text === text) {
+  while (extractLetters(verses[lastIndex + 1]) === letters) {
     lastIndex++;
   }
   return firstIndex === lastIndex

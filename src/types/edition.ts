@@ -76,7 +76,7 @@ export interface EditionVerse {
   text: string;
   /** The edition's own text is defective, so `text` is the English fallback's, without markers. */
   isWithheld?: true;
-  /** The verses that a commentary explains together. Each of them holds the same `text`. */
+  /** The verses that a commentary explains together. Each of them holds the whole commentary. */
   range?: VerseRange;
   /** The verse has notes, although `text` has no marker. */
   hasUnmarkedNotes?: true;

@@ -1,100 +1,115 @@
-import {join} from 'node:path';
-import Database from 'better-sqlite3';
-import {LAST_VERSE} from '../../src/domain/quran/structure';
-import {createContentReader} from '../../src/services/db/seed';
-import {bundledText} from '../../src/services/quran/bundledText';
-import {quranPack} from '../../src/services/quran/verses';
+import {waitFor} from '@testing-library/react-native';
+import {VerseBlock} from '../../src/model/VerseBlock';
+import {createContentReader} from '../../src/services/db/contentReader';
+import {loadBundledRows, seedPack} from '../../src/services/db/seed';
+import {
+  listSeededPacks,
+  waitUntilSeeded,
+  withContentFile,
+} from '../editions/support';
 import {createPhone} from '../support/phone';
-import {createPhoneWithUserData, readUserDataAfterRestart} from './userData';
 
-const PREVIOUS_PACK = {
-  ...quranPack,
-  version: 'previous',
-  rows: () => [{position: 1, arabic: 'old', itani: 'old', pickthall: 'old'}],
-};
+const ROW_COUNT = 12;
 
-function countStoredVerses(phone) {
-  const database = new Database(
-    join(phone.disk.directory, 'fanous-content.db'),
+const listTexts = (prefix: string) =>
+  Array.from({length: ROW_COUNT}, (_, index) => `${prefix} ${index}`);
+
+const definePack = (name: string, version: string) => ({
+  table: VerseBlock.table,
+  name,
+  version,
+  rows: () => listTexts(version).map(entries => ({entries})),
+});
+
+const readStoredTexts = phone =>
+  withContentFile(phone, database =>
+    database.prepare('select entries from verse_blocks').pluck().all(),
   );
-  const rowCount = database
-    .prepare(`select count(*) from ${quranPack.table}`)
-    .pluck()
-    .get();
-  database.close();
-  return rowCount;
+
+/** Restarts the app and reads `pack`, which starts its seeding. */
+async function readPack(phone, pack, changeDevice?) {
+  const {services} = await phone.start(changeDevice);
+  const reader = createContentReader<{entries: string}>(services, pack);
+  services.onClose(reader.close);
+  return (await reader.readRows()).map(row => row.entries);
 }
 
-async function seedPack(phone, pack) {
+async function createSeededPhone(pack) {
+  const phone = createPhone();
+  await readPack(phone, pack);
+  await waitUntilSeeded(phone, pack.name);
+  return phone;
+}
+
+/** Kills the app between the first and the second batch of inserts. */
+async function killDuringSeeding(phone, pack) {
   const {services} = await phone.start();
-  await createContentReader(services.withContentDb, pack)(async () => {});
+  const rows = await loadBundledRows(pack);
+  const pause = jest.fn(phone.kill).mockResolvedValueOnce(undefined);
+  await expect(
+    services.withContentDb(database => seedPack(database, pack, rows, pause)),
+  ).rejects.toThrow();
 }
 
-/** Kills the app after seeding has read the bundled rows and before it commits them. */
-async function killDuringSeeding(phone) {
-  const interruptedPack = {
-    ...quranPack,
-    rows() {
-      phone.kill();
-      return quranPack.rows();
-    },
-  };
-  await expect(seedPack(phone, interruptedPack)).rejects.toThrow();
-}
-
-test('the seeded texts read back unchanged after a restart', async () => {
-  const phone = createPhone();
-  await seedPack(phone, quranPack);
-
-  const {verses} = (await phone.start()).services;
-  await verses.load(1, LAST_VERSE);
-  for (const edition of ['arabic', 'itani', 'pickthall'] as const) {
-    const storedTexts = Array.from(
-      {length: LAST_VERSE},
-      (_, index) => verses.get(index + 1)![edition],
-    );
-    expect(storedTexts).toEqual(bundledText[edition]());
-  }
+test('a new version is returned at once', async () => {
+  const phone = await createSeededPhone(definePack('a', 'old'));
+  expect(await readPack(phone, definePack('a', 'new'))).toEqual(
+    listTexts('new'),
+  );
 });
 
-test('a new pack version replaces the previous rows', async () => {
-  const phone = createPhone();
-  await seedPack(phone, PREVIOUS_PACK);
-  await seedPack(phone, quranPack);
-  expect(countStoredVerses(phone)).toBe(LAST_VERSE);
+test('a new version replaces the stored rows', async () => {
+  const phone = await createSeededPhone(definePack('a', 'old'));
+  await readPack(phone, definePack('a', 'new'));
+  await waitFor(() => expect(readStoredTexts(phone)).toEqual(listTexts('new')));
 });
 
-test('a kill during seeding leaves the previous rows', async () => {
-  const phone = createPhone();
-  await seedPack(phone, PREVIOUS_PACK);
-  await killDuringSeeding(phone);
-  expect(countStoredVerses(phone)).toBe(1);
+test('seeding leaves the other packs of the table', async () => {
+  const phone = await createSeededPhone(definePack('a', 'first'));
+  await readPack(phone, definePack('b', 'second'));
+  await waitUntilSeeded(phone, 'a', 'b');
+  expect(readStoredTexts(phone)).toEqual([
+    ...listTexts('first'),
+    ...listTexts('second'),
+  ]);
 });
 
-test('a failure in the middle of the inserts rebuilds the database', async () => {
-  const phone = createPhone();
-  await seedPack(phone, PREVIOUS_PACK);
-  new Database(join(phone.disk.directory, 'fanous-content.db'))
-    .exec(
-      `create trigger fail_insert before insert on ${quranPack.table} when new.position = 3000
-       begin select raise(abort, 'disk I/O error'); end`,
-    )
-    .close();
-  await seedPack(phone, quranPack);
-  expect(countStoredVerses(phone)).toBe(LAST_VERSE);
+test('a kill during seeding leaves the pack unseeded', async () => {
+  const phone = await createSeededPhone(definePack('a', 'old'));
+  await killDuringSeeding(phone, definePack('a', 'new'));
+  expect(listSeededPacks(phone)).toEqual([]);
 });
 
 test('the launch after a kill during seeding completes it', async () => {
   const phone = createPhone();
-  await killDuringSeeding(phone);
-  await (await phone.start()).services.prepareReader(1);
-  expect(countStoredVerses(phone)).toBe(LAST_VERSE);
+  await killDuringSeeding(phone, definePack('a', 'new'));
+  await readPack(phone, definePack('a', 'new'));
+  await waitUntilSeeded(phone, 'a');
+  expect(readStoredTexts(phone)).toEqual(listTexts('new'));
 });
 
-test('seeding, interrupted or not, leaves the user records unchanged', async () => {
-  const {phone, storedData} = await createPhoneWithUserData();
-  await seedPack(phone, PREVIOUS_PACK);
-  await killDuringSeeding(phone);
-  await seedPack(phone, quranPack);
-  expect(await readUserDataAfterRestart(phone)).toEqual(storedData);
+test('a failure in the middle of the inserts rebuilds the database', async () => {
+  const phone = await createSeededPhone(definePack('a', 'old'));
+  withContentFile(phone, database =>
+    database.exec(
+      `create trigger fail_insert before insert on verse_blocks when new.entries = 'new 7'
+       begin select raise(abort, 'disk I/O error'); end`,
+    ),
+  );
+  await readPack(phone, definePack('a', 'new'));
+  await waitFor(() => expect(readStoredTexts(phone)).toEqual(listTexts('new')));
+});
+
+test('content is readable when its database cannot be opened', async () => {
+  const refuseContentDb = device => ({
+    openDatabase(setup) {
+      if (setup.dbName === 'fanous-content') {
+        throw new Error('unable to open database file');
+      }
+      return device.openDatabase(setup);
+    },
+  });
+  expect(
+    await readPack(createPhone(), definePack('a', 'new'), refuseContentDb),
+  ).toEqual(listTexts('new'));
 });
