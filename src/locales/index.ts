@@ -4,6 +4,9 @@ import {alarms} from './en/alarms';
 import {backup} from './en/backup';
 import {common} from './en/common';
 import {duas} from './en/duas';
+import {location} from './en/location';
+import {mosques} from './en/mosques';
+import {onboarding} from './en/onboarding';
 import {place} from './en/place';
 import {qibla} from './en/qibla';
 import {quran} from './en/quran';
@@ -15,6 +18,9 @@ const translation = {
   quran,
   times,
   place,
+  location,
+  mosques,
+  onboarding,
   settings,
   alarms,
   duas,

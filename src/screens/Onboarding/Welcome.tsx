@@ -59,13 +59,13 @@ export function Welcome({navigation}: StepProps<'Welcome'>): ReactElement {
             {t('common.tagline')}
           </AppText>
           <AppText variant="small" color="onDeepMuted" align="center">
-            {t('place.onboarding.privacySummary')}
+            {t('onboarding.privacySummary')}
           </AppText>
         </View>
       </ScrollView>
       <View style={[styles.section, styles.actions]}>
         <Button
-          label={t('place.onboarding.start')}
+          label={t('onboarding.start')}
           onPress={() => navigation.navigate('LocationStep')}
         />
         <Button

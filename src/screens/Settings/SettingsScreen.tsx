@@ -32,14 +32,14 @@ export function SettingsScreen({
         <MenuRow
           testID="settings-location"
           icon="map-marker"
-          title={t('place.title')}
+          title={t('location.title')}
           detail={placeName}
           onPress={() => navigation.navigate('Location')}
         />
         <MenuRow
           testID="settings-method"
           icon="weather-sunset"
-          title={t('place.method.title')}
+          title={t('times.method.title')}
           detail={t(`times.methods.${method}`)}
           onPress={() => navigation.navigate('Method')}
         />
