@@ -6,6 +6,7 @@ import {AboutScreen} from '../screens/About/AboutScreen';
 import {AlarmSettingsScreen} from '../screens/AlarmSettings/AlarmSettingsScreen';
 import {DuaListScreen} from '../screens/DuaList/DuaListScreen';
 import {GoToScreen} from '../screens/GoTo/GoToScreen';
+import {LicencesScreen} from '../screens/Licences/LicencesScreen';
 import {LocationScreen} from '../screens/Location/LocationScreen';
 import {MethodScreen} from '../screens/Method/MethodScreen';
 import {MosquesScreen} from '../screens/Mosques/MosquesScreen';
@@ -49,6 +50,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Location" getComponent={() => LocationScreen} />
           <Stack.Screen name="Method" getComponent={() => MethodScreen} />
           <Stack.Screen name="About" getComponent={() => AboutScreen} />
+          <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
           <Stack.Screen
             name="AlarmSettings"
             getComponent={() => AlarmSettingsScreen}

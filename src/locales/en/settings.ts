@@ -26,7 +26,7 @@ export const settings = {
   deleteData: {
     label: 'Delete all my data',
     title: 'Delete all your data?',
-    text: 'This removes your location, settings, bookmarks, reading progress, reminders, fasts, favourites and zikr counts, and cancels every alarm. It cannot be undone.',
+    text: 'This removes your location, settings, bookmarks, notes, reading progress, reminders, fasts, favourites and zikr counts, and cancels every alarm. It cannot be undone.',
   },
   about: {
     title: 'About',
@@ -36,7 +36,7 @@ export const settings = {
     privacyTitle: 'Privacy',
     privacy: {
       storage:
-        'Fanous has no account, adverts or analytics, and collects nothing about you. Your location, settings, reading, reminders and fasts stay on this phone and are kept out of its backups.',
+        'Fanous has no account, adverts or analytics, and collects nothing about you. Your location, settings, reading, reminders and fasts stay on this phone and are kept out of cloud backups. They leave it only in a backup file that you save, or in Android’s transfer to your new phone.',
       mosqueSearch:
         'Only Nearby Mosques uses the internet. It sends the location to search, rounded to about 100 metres, to a public OpenStreetMap (Overpass) server, which also sees your IP address.',
       map: 'When that screen shows a map, it comes from Google, which receives the area shown, device identifiers and usage data. Directions open in your own maps app.',
@@ -44,22 +44,14 @@ export const settings = {
         '“Delete all my data” in Settings removes everything that you have stored.',
     },
     creditsTitle: 'Credits',
+    licences: {
+      title: 'Licences',
+      summary: 'The open-source libraries in Fanous',
+    },
     credits: {
-      quran: {
-        title: 'Quran text and typeface',
-        text: 'The Uthmani text, in the reading of Hafs, and its typeface are by the King Fahd Glorious Quran Printing Complex, Madinah. The typeface, ©\u00a02010, is free to use, copy and distribute, and may not be sold or modified.',
-      },
-      tanzil: {
-        title: 'Quran search and sharing',
-        text: 'Tanzil Quran Text, ©\u00a0Tanzil Project, under Creative Commons Attribution 3.0. It may be copied and distributed verbatim, and may not be changed. Updates are at tanzil.net.',
-      },
       pageEdition: {
         title: 'Pages and juz',
-        text: 'Page and juz numbers follow the 604-page Madani mushaf, as in Tanzil’s metadata; South Asian prints differ. They and the surah names come from quran-meta, ©\u00a02020 Quran-Center, under the MIT licence.',
-      },
-      translations: {
-        title: 'Translations',
-        text: 'Translation by Talal Itani, ClearQuran.com, unchanged, under a Creative Commons licence that requires attribution and allows no derivatives. Translation by Marmaduke Pickthall, 1930, in the public domain. Both were digitised by Tanzil.',
+        text: 'Page and juz numbers follow the 604-page Madani mushaf, as in Tanzil’s metadata; South Asian prints differ. They come from quran-meta, ©\u00a02020 Quran-Center, and each page’s lines from DigitalKhatt, ©\u00a0its contributors. Both are under the MIT licence.',
       },
       duas: {
         title: 'Duas and the 99 Names',
@@ -71,7 +63,7 @@ export const settings = {
       },
       adhanRecording: {
         title: 'Adhan recording',
-        text: 'From Monajat, ©\u00a02008 Fadi Al-katout and 2009–2011 Muayyad Alsadi, under the GNU General Public License, version 2 or later. It is shortened on iPhone. The muezzin is not named.',
+        text: '“Beautiful adhan” by Adam-synagda, from Wikimedia Commons, under CC0. It is shortened on iPhone.',
       },
       cities: {
         title: 'Cities',
@@ -83,7 +75,7 @@ export const settings = {
       },
       fonts: {
         title: 'Typefaces and icons',
-        text: 'Sora, ©\u00a02019 The Sora Project Authors, and Scheherazade New, ©\u00a0SIL Global, are under the SIL Open Font License 1.1. Material Design Icons, by Pictogrammers, are under the Apache License 2.0.',
+        text: 'Sora, ©\u00a02019 The Sora Project Authors, Scheherazade New, ©\u00a0SIL Global, and Noto Nastaliq Urdu, ©\u00a02022 The Noto Project Authors, are under the SIL Open Font License 1.1. Material Design Icons, by Pictogrammers, are under the Apache License 2.0.',
       },
     },
   },

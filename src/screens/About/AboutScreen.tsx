@@ -4,12 +4,15 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {LanternEmblem} from '../../components/brand/LanternEmblem';
 import {Card} from '../../components/Card';
+import {MenuRow} from '../../components/MenuRow';
 import {Screen} from '../../components/Screen';
 import {SectionTitle} from '../../components/SectionTitle';
 import {useServices} from '../../contexts/ServicesContext';
+import {useIsFirstFrame} from '../../hooks/useIsFirstFrame';
 import {space} from '../../theme';
+import type {ScreenProps} from '../../types/routes';
 import {CreditEntry} from './CreditEntry';
-import {CREDIT_LINKS, type CreditId} from './credits';
+import {listCredits} from './credits';
 
 const PRIVACY_PARAGRAPHS = [
   'storage',
@@ -17,11 +20,11 @@ const PRIVACY_PARAGRAPHS = [
   'map',
   'deletion',
 ] as const;
-const CREDIT_IDS = Object.keys(CREDIT_LINKS) as CreditId[];
 
-export function AboutScreen(): ReactElement {
+export function AboutScreen({navigation}: ScreenProps<'About'>): ReactElement {
   const {t} = useTranslation();
   const {device} = useServices();
+  const credits = useIsFirstFrame() ? [] : listCredits();
   return (
     <Screen title={t('settings.about.title')}>
       <View style={styles.appInfo}>
@@ -47,8 +50,17 @@ export function AboutScreen(): ReactElement {
       </Card>
 
       <SectionTitle>{t('settings.about.creditsTitle')}</SectionTitle>
-      {CREDIT_IDS.map(id => (
-        <CreditEntry key={id} id={id} />
+      <Card flush>
+        <MenuRow
+          testID="about-licences"
+          icon="code-tags"
+          title={t('settings.about.licences.title')}
+          detail={t('settings.about.licences.summary')}
+          onPress={() => navigation.navigate('Licences')}
+        />
+      </Card>
+      {credits.map(credit => (
+        <CreditEntry key={credit.title} {...credit} />
       ))}
     </Screen>
   );

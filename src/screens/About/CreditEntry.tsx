@@ -6,12 +6,11 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {useServices} from '../../contexts/ServicesContext';
 import {space} from '../../theme';
-import {CREDIT_LINKS, type CreditId} from './credits';
+import type {Credit} from './credits';
 
-export function CreditEntry({id}: {id: CreditId}): ReactElement {
+export function CreditEntry({title, paragraphs, links}: Credit): ReactElement {
   const {t} = useTranslation();
   const {device, notices} = useServices();
-  const links = CREDIT_LINKS[id];
 
   function openLink(url: string): void {
     device
@@ -22,11 +21,13 @@ export function CreditEntry({id}: {id: CreditId}): ReactElement {
   return (
     <Card>
       <AppText role="heading" variant="strong" color="heading">
-        {t(`settings.about.credits.${id}.title`)}
+        {title}
       </AppText>
-      <AppText variant="small">
-        {t(`settings.about.credits.${id}.text`)}
-      </AppText>
+      {paragraphs.map(paragraph => (
+        <AppText key={paragraph} variant="small">
+          {paragraph}
+        </AppText>
+      ))}
       {links.length > 0 && (
         <View style={styles.links}>
           {links.map(({label, url}) => (

@@ -1,30 +1,28 @@
+import {listEditionCredits} from '../../domain/quran/editions/registry';
+import {i18n} from '../../locales';
 import type {settings} from '../../locales/en/settings';
 
-export type CreditId = keyof typeof settings.about.credits;
+type CreditId = keyof typeof settings.about.credits;
 
-export interface CreditLink {
+interface CreditLink {
   /** A host name or licence identifier, which is not translated. */
   label: string;
   url: string;
 }
 
+export interface Credit {
+  title: string;
+  paragraphs: string[];
+  links: readonly CreditLink[];
+}
+
 /** The sources and licences of each credit, in display order. */
-export const CREDIT_LINKS: Record<CreditId, CreditLink[]> = {
-  quran: [{label: 'qurancomplex.gov.sa', url: 'https://qurancomplex.gov.sa'}],
-  tanzil: [
-    {label: 'tanzil.net', url: 'https://tanzil.net'},
-    {label: 'CC BY 3.0', url: 'https://creativecommons.org/licenses/by/3.0/'},
-  ],
+const CREDIT_LINKS: Record<CreditId, CreditLink[]> = {
   pageEdition: [],
-  translations: [{label: 'ClearQuran.com', url: 'https://www.clearquran.com'}],
   duas: [],
   calculations: [],
   adhanRecording: [
-    {label: 'Monajat', url: 'https://launchpad.net/monajat'},
-    {
-      label: 'GPL 2.0',
-      url: 'https://www.gnu.org/licenses/old-licenses/gpl-2.0.html',
-    },
+    {label: 'CC0', url: 'https://creativecommons.org/publicdomain/zero/1.0/'},
   ],
   cities: [
     {label: 'geonames.org', url: 'https://www.geonames.org'},
@@ -38,3 +36,20 @@ export const CREDIT_LINKS: Record<CreditId, CreditLink[]> = {
   ],
   fonts: [{label: 'OFL 1.1', url: 'https://openfontlicense.org'}],
 };
+
+/** The Quran's editions, then all other content. */
+export function listCredits(): Credit[] {
+  const editionCredits = listEditionCredits().map(
+    ({title, credits, terms, links}) => ({
+      title,
+      paragraphs: [...new Set(credits), terms],
+      links,
+    }),
+  );
+  const otherCredits = (Object.keys(CREDIT_LINKS) as CreditId[]).map(id => ({
+    title: i18n.t(`settings.about.credits.${id}.title`),
+    paragraphs: [i18n.t(`settings.about.credits.${id}.text`)],
+    links: CREDIT_LINKS[id],
+  }));
+  return [...editionCredits, ...otherCredits];
+}
