@@ -1,5 +1,5 @@
 import type {Locator, Page} from '@playwright/test';
-import arabicVerses from '../../src/assets/quran/arabic.json';
+import arabicVerses from '../../assets/data/editions/uthmani.json';
 import {verseAt} from '../../src/domain/quran/structure';
 import {expect, expectAccessible, open, test} from './support/preview';
 
@@ -80,4 +80,21 @@ test('the Names grid scrolls to the 99th Name', async ({page}) => {
   await page.getByTestId('duas-names').click();
   await scrollUntilVisible(page, page.getByTestId('name-99'));
   await expect(page.getByTestId('name-99')).toContainText('As-Sabūr');
+});
+
+test('the Names’ footer says that their source is graded weak', async ({
+  page,
+}) => {
+  await page.getByTestId('duas-names').click();
+  await expect(page.getByText(/Tirmidhi 3507.*graded weak/)).toBeAttached();
+});
+
+test('the salawat’s Arabic, transliteration and English are in view at 360×640', async ({
+  page,
+}) => {
+  await page.setViewportSize({width: 360, height: 640});
+  await page.getByTestId('zikr-salawat').click();
+  await expect(page.getByText('O Allah, bless Muhammad')).toBeInViewport({
+    ratio: 1,
+  });
 });

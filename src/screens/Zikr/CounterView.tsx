@@ -3,20 +3,25 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {ArabicText} from '../../components/ArabicText';
+import {NOTICE_BAR_HEIGHT} from '../../components/NoticeBar';
+import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import {themedStyles} from '../../hooks/themedStyles';
+import {useStore} from '../../hooks/useStore';
 import {useViewSize} from '../../hooks/useViewSize';
 import {space} from '../../theme';
 import {CounterControls, type CounterControlsProps} from './CounterControls';
 import {TapArea} from './TapArea';
 
+/** A longer phrase takes two lines at the full size, and pushes its translation out of view. */
+const LONG_PHRASE_LENGTH = 32;
+
 /** Lays out the phrase and controls above the tap area, or beside it in landscape. */
 export function CounterView(props: CounterControlsProps): ReactElement {
   const {t} = useTranslation();
   const {largeText} = useTheme();
-  const styles = useStyles();
   const [{width, height}, measureProps] = useViewSize();
   const {id, ar, translit, en, source} = props.counter.zikr;
+  const hasNotice = useStore(useServices().notices) !== null;
   const isLandscape = width > height;
   return (
     <View {...measureProps} style={styles.fill}>
@@ -28,7 +33,10 @@ export function CounterView(props: CounterControlsProps): ReactElement {
             tabIndex={0}
             contentContainerStyle={styles.phrase}
           >
-            <ArabicText size={largeText ? 20 : 34} align="center">
+            <ArabicText
+              size={largeText || ar.length > LONG_PHRASE_LENGTH ? 22 : 34}
+              align="center"
+            >
               {ar}
             </ArabicText>
             <AppText variant="strong" color="primary" align="center">
@@ -45,27 +53,27 @@ export function CounterView(props: CounterControlsProps): ReactElement {
         </View>
         <TapArea counter={props.counter} />
       </View>
-      <View style={styles.footer}>
-        <AppText capped variant="caption" color="muted" align="center">
-          {t('duas.zikr.persistenceHint')}
-        </AppText>
-      </View>
+      {/* A notice takes the footer's space, so that the tap area does not move under the thumb. */}
+      {!hasNotice && (
+        <View style={styles.footer}>
+          <AppText capped variant="caption" color="muted" align="center">
+            {t('duas.zikr.persistenceHint')}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }
 
-const useStyles = themedStyles(({largeText}) =>
-  StyleSheet.create({
-    fill: {flex: 1},
-    body: {flex: 1, gap: space.m, paddingHorizontal: space.m},
-    row: {flexDirection: 'row'},
-    phrasePanel: {flexShrink: 1, gap: space.s},
-    phrase: {gap: space.xs, paddingVertical: space.s},
-    footer: {
-      // Reserves space for the notice bar, which would intercept touches over the tap area.
-      height: largeText ? 84 : 64,
-      justifyContent: 'center',
-      paddingHorizontal: space.m,
-    },
-  }),
-);
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  body: {flex: 1, gap: space.m, paddingHorizontal: space.m},
+  row: {flexDirection: 'row'},
+  phrasePanel: {flexShrink: 1, gap: space.s},
+  phrase: {gap: space.xs, paddingVertical: space.s},
+  footer: {
+    height: NOTICE_BAR_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: space.m,
+  },
+});
