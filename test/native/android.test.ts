@@ -100,6 +100,12 @@ describe('resources', () => {
     expect(resourceIds).toContain(`drawable/${iconName}`);
   });
 
+  test('the shared assets directory is a source set', () => {
+    expect(readText('android/app/build.gradle')).toContain(
+      'sourceSets.main.assets.srcDirs += "../../assets"',
+    );
+  });
+
   test('every XML reference resolves', () => {
     // AppCompat supplies the `abc_` resources.
     const references = findMatches(
@@ -145,16 +151,26 @@ describe('backup', () => {
     });
   });
 
-  test.each(['cloud-backup', 'device-transfer'])(
-    '%s excludes every storage domain',
-    section => {
-      const [rules] = readXml(
-        `${RESOURCE_DIRECTORY}/xml/data_extraction_rules.xml`,
-      )['data-extraction-rules'];
-      const domains = rules[section][0].exclude.map(({domain}) => domain);
-      expect(domains).toEqual(['root', 'database', 'file', 'sharedpref']);
-    },
-  );
+  const [rules] = readXml(
+    `${RESOURCE_DIRECTORY}/xml/data_extraction_rules.xml`,
+  )['data-extraction-rules'];
+
+  test('to the cloud excludes every storage domain', () => {
+    const domains = rules['cloud-backup'][0].exclude.map(({domain}) => domain);
+    expect(domains).toEqual(['root', 'database', 'file', 'sharedpref']);
+  });
+
+  test('from phone to phone includes the user database and AsyncStorage', () => {
+    expect(rules['device-transfer']).toEqual([
+      {
+        include: [
+          {domain: 'root', path: 'fanous-user.db'},
+          {domain: 'root', path: 'fanous-user.db-wal'},
+          {domain: 'database', path: 'async-storage'},
+        ],
+      },
+    ]);
+  });
 });
 
 test('the display name matches app.json', () => {

@@ -51,6 +51,10 @@ describe('resources', () => {
     expect(paths.filter(path => !existsSync(path))).toEqual([]);
   });
 
+  test('include the data directory', () => {
+    expect(paths).toContain('assets/data');
+  });
+
   test.each([
     ...FONT_FILES,
     'PrivacyInfo.xcprivacy',
