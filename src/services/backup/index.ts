@@ -18,7 +18,10 @@ export interface BackupService {
   restoreBackup(backup: ValidBackup): Promise<void>;
 }
 
-export function createBackupService({storage, device}: Core): BackupService {
+export function createBackupService({
+  storage,
+  device,
+}: Pick<Core, 'storage' | 'device'>): BackupService {
   async function exportBackup(): Promise<ExportedBackup> {
     const unreadableTables = await storage.loadCollections();
     const records = [...storage.records].map(([key, {definition, record}]) => [
