@@ -1,6 +1,7 @@
 import {parse} from 'csv-parse/sync';
 import {isCivilDate} from '../src/domain/calendar/dates';
 import {formatTime} from '../src/domain/calendar/format';
+import {remember} from '../src/domain/calendar/remember';
 import {isKnownZone} from '../src/domain/calendar/zones';
 import {toLatinDigits} from '../src/domain/digits';
 import {
@@ -8,14 +9,18 @@ import {
   parseCoordinates,
   type Axis,
 } from '../src/domain/location/parseCoordinates';
+import {resolveLocation} from '../src/domain/location/resolveLocation';
 import {prayerTimes} from '../src/domain/times/prayerTimes';
-import type {Coordinates} from '../src/types/place';
+import {buildTimesSettings} from '../src/domain/times/timesSettings';
+import {UMM_AL_QURA} from '../src/types/hijriCalendar';
+import type {Coordinates} from '../src/types/location';
 import {METHOD_IDS, PRAYERS, type CivilDate} from '../src/types/prayer';
+import {ASR_SCHOOLS, settingsSchema} from '../src/types/settings';
+import {readCityTable} from './cities/readCityTable';
 
 type Row = Record<string, string>;
 
 const REQUIRED_COLUMNS = ['lat', 'lng', 'zone', 'method', 'date'];
-const ASR_SCHOOLS = ['shafi', 'hanafi'] as const;
 /** The time zone database is reliable from 1970, and ICU's Umm al-Qura table ends in 2174. */
 const YEAR_RANGE = {min: 1970, max: 2173};
 
@@ -112,15 +117,27 @@ function parseDate(value: string): CivilDate {
   return date;
 }
 
+const cityTable = readCityTable();
+const DEFAULT_SETTINGS = settingsSchema.parse({});
+
+/** A lookup scans the whole city table, and a timetable repeats its coordinates on every row. */
+const resolveCoordinates = remember((lat: number) =>
+  remember((lng: number) => resolveLocation(cityTable, {lat, lng}, 'manual')),
+);
+
 function formatTimesRow(row: Row): string {
   const zone = parseZone(row.zone);
-  const times = prayerTimes(parseDate(row.date), {
-    ...parseLocation(row),
-    zone,
+  const date = parseDate(row.date);
+  const {lat, lng} = parseLocation(row);
+  const settings = {
+    ...DEFAULT_SETTINGS,
+    ...resolveCoordinates(lat)(lng),
     method: parseOption('method', row.method, METHOD_IDS),
     asrSchool: parseOption('school', row.school || 'shafi', ASR_SCHOOLS),
-    suhoorMarginMin: 0,
-    hijriAdjust: 0,
+  };
+  const times = prayerTimes(date, {
+    ...buildTimesSettings(settings, UMM_AL_QURA),
+    zone,
   });
   return PRAYERS.map(prayer => formatTime(times[prayer], zone, true)).join(',');
 }

@@ -48,10 +48,10 @@ export function NotificationsPanel({
         Advance the clock to the next one
       </button>
       <ol>
-        {pending.map(({id, at, zone, title, body, sound, isExact}) => (
+        {pending.map(({id, at, zone, title, body, channel, isExact}) => (
           <li key={id} title={body}>
             {formatDate(dateAt(at, zone), 'short')} {formatTime(at, zone, true)}{' '}
-            · {title} ({sound}
+            · {title} ({channel}
             {!isExact && ', inexact'})
           </li>
         ))}

@@ -74,13 +74,19 @@ export function createNotificationCenter({
 
   const center: NotificationCenterStandIn = {
     capacity: 60,
+    get supportsInsistent() {
+      return switches.get().notifications !== 'no-alarm-stream';
+    },
     pending,
     displayed,
     delivered,
     getPermissions: async () => ({
       status: getStatus(),
       canScheduleExact: switches.get().exact !== 'denied',
-      hasBlockedChannel: switches.get().notifications === 'channel-blocked',
+      blockedChannels:
+        switches.get().notifications === 'channel-blocked'
+          ? ['beep', 'insistentBeep']
+          : [],
     }),
     async requestPermission() {
       if (getStatus() === 'undetermined') {

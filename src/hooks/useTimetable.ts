@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {createTimetable, type Timetable} from '../domain/alarms/occurrences';
+import {createTimetable, type Timetable} from '../domain/alarms/timetable';
 import {useTimesConfig} from './useTimesConfig';
 
 /** For screens that mount only after onboarding. */

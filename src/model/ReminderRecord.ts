@@ -12,4 +12,8 @@ export class ReminderRecord extends Model {
   @field('date') date!: string | null;
   @field('enabled') enabled!: boolean;
   @field('created_at') createdAt!: number;
+  @field('is_wake_up') isWakeUp!: boolean | null;
+  @field('zone') zone!: string | null;
+  @field('pinned_date') pinnedDate!: string | null;
+  @field('pinned_at') pinnedAt!: number | null;
 }

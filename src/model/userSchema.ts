@@ -35,6 +35,10 @@ export const userSchema = appSchema({
         {name: 'date', type: 'string', isOptional: true},
         {name: 'enabled', type: 'boolean'},
         {name: 'created_at', type: 'number'},
+        {name: 'is_wake_up', type: 'boolean', isOptional: true},
+        {name: 'zone', type: 'string', isOptional: true},
+        {name: 'pinned_date', type: 'string', isOptional: true},
+        {name: 'pinned_at', type: 'number', isOptional: true},
       ],
     }),
     tableSchema({
@@ -76,6 +80,15 @@ export const userMigrations = schemaMigrations({
         addColumns({
           table: Bookmark.table,
           columns: [{name: 'note', type: 'string'}],
+        }),
+        addColumns({
+          table: ReminderRecord.table,
+          columns: [
+            {name: 'is_wake_up', type: 'boolean', isOptional: true},
+            {name: 'zone', type: 'string', isOptional: true},
+            {name: 'pinned_date', type: 'string', isOptional: true},
+            {name: 'pinned_at', type: 'number', isOptional: true},
+          ],
         }),
         addColumns({
           table: FastLog.table,

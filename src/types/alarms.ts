@@ -8,6 +8,16 @@ export type AudibleSound = Exclude<AlarmSound, 'silent'>;
 /** Sunrise is not a prayer, so it has no adhan. */
 export const SUNRISE_SOUNDS = ['beep', 'silent'] as const;
 
+/** The ways in which a notification alerts. On Android each is a notification channel. */
+export const CHANNELS = [
+  ...ALARM_SOUNDS,
+  'insistentAdhan',
+  'insistentBeep',
+  'muted',
+] as const;
+export type Channel = (typeof CHANNELS)[number];
+
+export const MAX_REMINDER_COUNT = 50;
 export const MAX_ALARM_OFFSET_MIN = 30;
 export const MAX_REMINDER_OFFSET_MIN = 120;
 export const MAX_TITLE_LENGTH = 60;
@@ -17,6 +27,8 @@ export interface PrayerAlarm {
   sound: AlarmSound;
   /** Negative values are before the prayer time. */
   offsetMin: number;
+  /** Rings in silent mode and repeats until stopped, where the platform allows. */
+  isInsistent: boolean;
 }
 
 export type AlarmSettings = Record<Prayer, PrayerAlarm>;
@@ -35,8 +47,9 @@ function createAlarmSchema(
         .min(-MAX_ALARM_OFFSET_MIN)
         .max(MAX_ALARM_OFFSET_MIN)
         .catch(0),
+      isInsistent: z.boolean().catch(false),
     })
-    .catch({enabled, sound: sounds[0], offsetMin: 0});
+    .catch({enabled, sound: sounds[0], offsetMin: 0, isInsistent: false});
 }
 
 const prayerAlarmSchema = createAlarmSchema(true, ALARM_SOUNDS);
@@ -66,6 +79,12 @@ export type Anchor = ReminderAnchor | Prayer;
 export const REPEATS = ['once', 'daily', 'ramadan'] as const;
 export type Repeat = (typeof REPEATS)[number];
 
+/** An occurrence that keeps the instant `at`, which it had before a change of time zone. */
+export interface PinnedOccurrence {
+  date: CivilDate;
+  at: number;
+}
+
 /** The fields that determine when an alarm or a reminder is due. */
 export interface Recurrence {
   anchor: Anchor;
@@ -75,6 +94,7 @@ export interface Recurrence {
   repeat: Repeat;
   /** Null unless `repeat` is `once`. */
   date: CivilDate | null;
+  pinnedOccurrence?: PinnedOccurrence | null;
 }
 
 export interface ReminderFields extends Recurrence {
@@ -86,6 +106,11 @@ export interface ReminderFields extends Recurrence {
 export interface Reminder extends ReminderFields {
   id: string;
   createdAt: number;
+  /** Marks the "Wake me" reminder. */
+  isWakeUp: boolean;
+  /** The zone in which `fixedTime` was last planned. */
+  zone: string | null;
+  pinnedOccurrence: PinnedOccurrence | null;
 }
 
 export interface PlannedNotification {
@@ -95,6 +120,8 @@ export interface PlannedNotification {
   body: string;
   /** Epoch milliseconds. */
   at: number;
+  channel: Channel;
+  /** The sound of `channel`. */
   sound: AlarmSound;
   /** The device's time zone. iOS stores a trigger as local time, so a zone change invalidates it. */
   zone: string;

@@ -1,5 +1,5 @@
 import type {ComponentType} from 'react';
-import type {AudibleSound, PlannedNotification} from './alarms';
+import type {AudibleSound, Channel, PlannedNotification} from './alarms';
 import type {Unsubscribe} from './store';
 
 export interface NotificationPermissions {
@@ -7,8 +7,8 @@ export interface NotificationPermissions {
   status: 'granted' | 'denied' | 'undetermined';
   /** Android's "Alarms & reminders" permission. Always true on iOS. */
   canScheduleExact: boolean;
-  /** Whether the user has blocked one of the app's Android notification channels. */
-  hasBlockedChannel: boolean;
+  /** The channels that the user has blocked in Android's settings. */
+  blockedChannels: Channel[];
 }
 
 export interface PendingNotification extends Pick<
@@ -25,6 +25,8 @@ export type Delivery = Pick<PlannedNotification, 'id' | 'at'>;
 export interface NotificationCenter {
   /** The maximum number of pending notifications. */
   capacity: number;
+  /** Whether the insistent channels ring in silent mode and repeat. True from Android 8. */
+  supportsInsistent: boolean;
   getPermissions(): Promise<NotificationPermissions>;
   /** Shows the system prompt, if the system still allows one. */
   requestPermission(): Promise<void>;
@@ -51,7 +53,7 @@ export interface DateTimePickerProps {
   uses24Hour: boolean;
   isDark: boolean;
   onChange(value: string): void;
-  /** Called when a modal picker closes. An inline picker never calls it. */
+  /** Called when the user confirms or cancels. Cancelling calls no `onChange`. */
   onClose(): void;
 }
 

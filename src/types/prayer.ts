@@ -1,3 +1,6 @@
+import type {HijriCalendar} from './hijriCalendar';
+import type {MosqueOffsets} from './prayerOffsets';
+
 /** The day's six times, in order. */
 export const PRAYERS = [
   'fajr',
@@ -22,6 +25,12 @@ export const METHOD_IDS = [
   'Malaysia',
   'Indonesia',
   'Turkey',
+  'Morocco',
+  'Algeria',
+  'Tunisia',
+  'Libya',
+  'Iraq',
+  'Syria',
   'Tehran',
   'MoonsightingCommittee',
 ] as const;
@@ -44,17 +53,28 @@ export interface Ramadan {
   first: CivilDate;
   last: CivilDate;
   days: number;
+  startDelayDays: number;
+  /** The thirtieth date from `first`, until the user says whether it is a fast or Eid. */
+  unconfirmedDate: CivilDate | null;
 }
 
-/** All that a day's times depend on. The fields are those of the settings, plus the device's zone. */
-export interface TimesConfig {
+/** The stored values that a day's times depend on. */
+export interface TimesSettings {
   lat: number;
   lng: number;
-  zone: string;
+  /** ISO code; null for a remote location. */
+  country: string | null;
+  elevationM: number;
   method: MethodId;
   asrSchool: 'shafi' | 'hanafi';
   suhoorMarginMin: number;
-  hijriAdjust: number;
+  calendar: HijriCalendar;
+  mosqueOffsets: MosqueOffsets;
+}
+
+export interface TimesConfig extends TimesSettings {
+  /** The device's time zone. */
+  zone: string;
 }
 
 /** The start and the end of a fast. */
@@ -65,4 +85,6 @@ export interface DayTimes extends Record<Prayer | FastBoundary, number> {
   date: CivilDate;
   /** The times that a rule supplies, because the sun gives no sign for them on this day. */
   estimated: Prayer[];
+  /** The country's method where its Maghrib is the later one; otherwise the selected method. */
+  maghribMethod: MethodId;
 }

@@ -50,7 +50,7 @@ test('the headless task replaces the refill notice with a distant reminder', asy
   expect(listTitles(center.displayed)).toEqual(['Taraweeh']);
 });
 
-test('A7: alarms missed while the phone was off are dismissed, and Maghrib sounds', async () => {
+test('alarms missed while the phone was off are dismissed, and Maghrib sounds', async () => {
   const {phone, center} = await startScheduler();
   phone.clock.set(TODAY.asr + 90 * MINUTE);
   await center.deliverOverdue();

@@ -4,7 +4,7 @@ import {
   setAlarmOffset,
   setAlarmSound,
 } from '../../src/domain/alarms/alarmDraft';
-import {createTimetable} from '../../src/domain/alarms/occurrences';
+import {createTimetable} from '../../src/domain/alarms/timetable';
 import {
   createOffsetDraft,
   parseOffset,
@@ -16,7 +16,7 @@ import {
 } from '../../src/domain/alarms/reminderDraft';
 import {reminderSchema} from '../../src/domain/alarms/reminderSchema';
 import {REMINDER_ANCHORS, REPEATS} from '../../src/types/alarms';
-import {buildAlarms, LONDON, TARAWEEH} from './fixtures';
+import {buildAlarms, buildReminder, LONDON, TARAWEEH} from './fixtures';
 
 const validateDraft = (overrides: object) =>
   validateReminderDraft(
@@ -91,7 +91,7 @@ describe('the reminder draft', () => {
     expect(fields).toBeUndefined();
   });
 
-  test('A5: rejects a once reminder that its offset moves into the past', () => {
+  test('rejects a once reminder that its offset moves into the past', () => {
     const {errors} = validateDraft({
       repeat: 'once',
       anchor: 'fixed',
@@ -123,7 +123,7 @@ describe('the reminder draft', () => {
       fc.property(draftArbitrary, draft => {
         const {fields} = validateDraft(draft);
         fc.pre(fields !== undefined);
-        const reminder = {...fields, id: 'id', createdAt: 0};
+        const reminder = buildReminder(fields);
         expect(reminderSchema.parse(reminder)).toEqual(reminder);
       }),
       {seed: 1448},

@@ -34,6 +34,9 @@ export const buildReminder = (overrides: Partial<Reminder> = {}): Reminder => ({
   ...TARAWEEH,
   id: 'taraweeh',
   createdAt: 0,
+  isWakeUp: false,
+  zone: null,
+  pinnedOccurrence: null,
   ...overrides,
 });
 
@@ -45,6 +48,7 @@ export const buildPlanInput = (
   config: LONDON,
   alarms: buildAlarms(),
   reminders: [],
+  blockedChannels: [],
   placeName: 'London',
   uses24Hour: true,
   t: i18n.t,

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import {planNotifications, type PlanInput} from '../../src/domain/alarms/plan';
 import {addDays, DAY, MINUTE} from '../../src/domain/calendar/dates';
-import {hijriField} from '../../src/domain/calendar/hijri';
 import {dateAt, instantAt} from '../../src/domain/calendar/zones';
 import {prayerTimes} from '../../src/domain/times/prayerTimes';
 import {REMINDER_ANCHORS, REPEATS} from '../../src/types/alarms';
 import {METHOD_IDS, PRAYERS} from '../../src/types/prayer';
+import {buildCalendar, LONDON, readUmmAlQuraDate} from '../times/fixtures';
 import {
   buildAlarms,
   buildPlanInput,
@@ -50,32 +50,37 @@ const nowArbitrary = fc.oneof(
   fc.integer({min: Date.parse('2026-01-01'), max: Date.parse('2036-01-01')}),
 );
 
-const configArbitrary = fc.record({
-  lat: fc.oneof(
-    fc.integer({min: -90, max: 90}),
-    fc.constantFrom(51.5074, 69.6492, 78.22),
-  ),
-  lng: fc.integer({min: -180, max: 180}),
-  zone: fc.constantFrom(...ZONES),
-  method: fc.constantFrom(...METHOD_IDS),
-  asrSchool: fc.constantFrom('shafi', 'hanafi'),
-  suhoorMarginMin: fc.integer({min: 0, max: 20}),
-  hijriAdjust: fc.integer({min: -2, max: 2}),
-});
+const configArbitrary = fc
+  .record({
+    lat: fc.oneof(
+      fc.integer({min: -90, max: 90}),
+      fc.constantFrom(51.5074, 69.6492, 78.22),
+    ),
+    lng: fc.integer({min: -180, max: 180}),
+    zone: fc.constantFrom(...ZONES),
+    method: fc.constantFrom(...METHOD_IDS),
+    asrSchool: fc.constantFrom('shafi', 'hanafi'),
+    suhoorMarginMin: fc.integer({min: 0, max: 20}),
+    calendar: fc.integer({min: -2, max: 2}).map(buildCalendar),
+  })
+  .map(config => ({...LONDON, ...config}));
 
 const alarmArbitrary = fc.record({
   enabled: fc.boolean(),
   offsetMin: fc.integer({min: -30, max: 30}),
 });
 
-const reminderArbitrary = fc.record({
-  anchor: fc.constantFrom(...REMINDER_ANCHORS),
-  fixedTime: fc.constantFrom('00:00', '01:30', '02:30', '12:00', '23:59'),
-  offsetMin: fc.integer({min: -120, max: 120}),
-  repeat: fc.constantFrom(...REPEATS),
-  dayOffset: fc.integer({min: -2, max: 12}),
-  enabled: fc.boolean(),
-});
+const reminderArbitrary = fc
+  .record({
+    anchor: fc.constantFrom(...REMINDER_ANCHORS),
+    fixedTime: fc.constantFrom('00:00', '01:30', '02:30', '12:00', '23:59'),
+    offsetMin: fc.integer({min: -120, max: 120}),
+    repeat: fc.constantFrom(...REPEATS),
+    dayOffset: fc.integer({min: -2, max: 12}),
+    enabled: fc.boolean(),
+  })
+  // ramadanRange.test.ts covers the Ramadan dates of a fixed time.
+  .filter(({anchor, repeat}) => anchor !== 'fixed' || repeat !== 'ramadan');
 
 const inputArbitrary = fc
   .record({
@@ -124,12 +129,17 @@ function listExpectedTimes({now, config, alarms, reminders}: PlanInput) {
     }
     for (const reminder of reminders.filter(({enabled}) => enabled)) {
       const {anchor, fixedTime, offsetMin, repeat} = reminder;
-      const hijriShift = config.hijriAdjust + (anchor === 'isha' ? 1 : 0);
+      const readHijri = (shift: number) =>
+        readUmmAlQuraDate(addDays(date, config.calendar.hijriAdjust + shift));
+      const isForSuhoor =
+        anchor === 'suhoor' || (anchor === 'fajr' && offsetMin < 0);
+      const isRamadanDate = () =>
+        readHijri(anchor === 'isha' ? 1 : 0).month === 9 ||
+        (isForSuhoor && readHijri(-1).month === 9 && readHijri(-1).day === 29);
       const isActive =
         repeat === 'daily' ||
         (repeat === 'once' && reminder.date === date) ||
-        (repeat === 'ramadan' &&
-          hijriField(addDays(date, hijriShift), 'month') === 9);
+        (repeat === 'ramadan' && isRamadanDate());
       if (isActive) {
         const anchorAt =
           anchor === 'fixed'

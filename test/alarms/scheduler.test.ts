@@ -65,7 +65,7 @@ describe('rebuild triggers', () => {
     expect(listPending).not.toHaveBeenCalled();
   });
 
-  test('A8: a launch after a force-stop arms every trigger again', async () => {
+  test('a launch after a force-stop arms every trigger again', async () => {
     const {phone, center} = await startScheduler();
     await phone.kill();
     center.disarmAll();
@@ -111,7 +111,7 @@ describe('applying the difference', () => {
     expect([...alarmCounts]).toEqual([35]);
   });
 
-  test('A6: ten overlapping changes and one failed call end in the final plan', async () => {
+  test('ten overlapping changes and one failed call end in the final plan', async () => {
     const {services, center, getPending} = await startScheduler();
     jest
       .spyOn(center, 'schedule')
@@ -143,20 +143,20 @@ describe('applying the difference', () => {
 
   test('hasFailed is true until a rebuild succeeds', async () => {
     const {services, center, getPending} = await startScheduler();
-    const {hasFailed, rebuild} = services.alarmScheduler;
+    const {status, rebuild} = services.alarmScheduler;
     const schedule = failScheduling(center, 'alarm:maghrib:2027-01-08');
     await services.settings.update({lat: 50});
     await getPending();
-    expect(hasFailed.get()).toBe(true);
+    expect(status.get().hasFailed).toBe(true);
 
     schedule.mockRestore();
     await rebuild();
-    expect(hasFailed.get()).toBe(false);
+    expect(status.get().hasFailed).toBe(false);
   });
 });
 
 describe('permissions', () => {
-  test('A1: without the exact-alarm permission, triggers are armed inexactly', async () => {
+  test('without the exact-alarm permission, triggers are armed inexactly', async () => {
     const {getPending} = await startScheduler({switches: {exact: 'denied'}});
     expect(await getPending()).toMatchObject(
       Array(DEFAULT_COUNT).fill({isExact: false, isArmed: true}),

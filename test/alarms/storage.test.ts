@@ -22,7 +22,14 @@ describe('reminders', () => {
     await services.reminders.add(fields);
     const [{id, createdAt}] = services.reminders.get()!;
     expect(await readRemindersAfterRestart(phone)).toEqual([
-      {...fields, id, createdAt},
+      {
+        ...fields,
+        id,
+        createdAt,
+        isWakeUp: false,
+        zone: 'Europe/London',
+        pinnedOccurrence: null,
+      },
     ]);
   });
 
@@ -99,7 +106,12 @@ describe('reminders', () => {
 describe('alarm settings', () => {
   test('a change survives a restart', async () => {
     const {phone, services} = await startScheduler();
-    const sunrise = {enabled: true, sound: 'silent', offsetMin: -30} as const;
+    const sunrise = {
+      enabled: true,
+      sound: 'silent',
+      offsetMin: -30,
+      isInsistent: true,
+    } as const;
     await services.alarmSettings.update({sunrise});
     const restarted = await restartScheduler(phone);
     expect(restarted.services.alarmSettings.get()).toEqual({

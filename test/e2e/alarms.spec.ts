@@ -51,7 +51,7 @@ test('denied notifications disable the toggles and link to the system settings',
   ).toEqual([{kind: 'openSettings'}]);
 });
 
-test('A1: without exact alarms, alarms are scheduled and Today offers the fix', async ({
+test('without exact alarms, alarms are scheduled and Today offers the fix', async ({
   page,
 }) => {
   await openOnRamadanEvening(page, {exact: 'denied'});

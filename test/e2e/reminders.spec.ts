@@ -65,9 +65,7 @@ test('editing a reminder reschedules it', async ({page}) => {
   expect(await getPendingTimes(page, 'Taraweeh')).toEqual(['02-12 20:45']);
 });
 
-test('A5: a once reminder for an earlier time today is refused', async ({
-  page,
-}) => {
+test('a once reminder for an earlier time today is refused', async ({page}) => {
   await openNewReminder(page);
   await page.getByTestId('reminder-title').fill('Too late');
   await getRadio(page, 'Once').click();
@@ -78,7 +76,7 @@ test('A5: a once reminder for an earlier time today is refused', async ({
   await expectAccessible(page);
 });
 
-test('A3: the form shows the first and last night for an Isha reminder', async ({
+test('the form shows the first and last night for an Isha reminder', async ({
   page,
 }) => {
   await openNewReminder(page);

@@ -7,8 +7,15 @@ import {
   ramadanDay,
   ramadanOf,
 } from '../../src/domain/calendar/ramadan';
-import {getRamadanDays} from '../../src/domain/times/schedule';
-import {assertProperty, dateArbitrary, LONDON} from './fixtures';
+import {listCalendarDays} from '../../src/domain/times/calendarDays';
+import {UMM_AL_QURA} from '../../src/types/hijriCalendar';
+import {
+  assertProperty,
+  buildCalendar,
+  dateArbitrary,
+  LONDON,
+  readUmmAlQuraDate,
+} from './fixtures';
 
 describe.each([
   [-2, '2027-02-10'],
@@ -17,9 +24,10 @@ describe.each([
   [1, '2027-02-07'],
   [2, '2027-02-06'],
 ])('Ramadan 1448 with an adjustment of %i', (hijriAdjust, expectedFirst) => {
-  const days = getRamadanDays(ramadanOf(1448, hijriAdjust), {
+  const calendar = buildCalendar(hijriAdjust);
+  const days = listCalendarDays(ramadanOf(1448, calendar), 'future', [], {
     ...LONDON,
-    hijriAdjust,
+    calendar,
   });
 
   test(`starts on ${expectedFirst}`, () => {
@@ -27,7 +35,7 @@ describe.each([
   });
 
   test('lists days 1 to 29 with no gap or repeat', () => {
-    expect(days.map(({date}) => hijriDate(date, hijriAdjust))).toEqual(
+    expect(days.map(({date}) => hijriDate(date, calendar))).toEqual(
       Array.from({length: 29}, (_, index) => ({
         year: 1448,
         month: 9,
@@ -39,10 +47,28 @@ describe.each([
 
 test('every Ramadan from 1400 to 1599 spans exactly Hijri month 9', () => {
   for (let year = 1400; year < 1600; year++) {
-    const {first, last} = ramadanOf(year, 0);
-    expect(hijriDate(first, 0)).toEqual({year, month: 9, day: 1});
-    expect(hijriDate(addDays(last, 1), 0)).toEqual({year, month: 10, day: 1});
+    const {first, last} = ramadanOf(year, UMM_AL_QURA);
+    expect(readUmmAlQuraDate(first)).toEqual({year, month: 9, day: 1});
+    expect(readUmmAlQuraDate(addDays(last, 1))).toEqual({
+      year,
+      month: 10,
+      day: 1,
+    });
   }
+});
+
+test('the Hijri date is that of Umm al-Qura plus the adjustment', () => {
+  assertProperty(
+    fc.property(
+      dateArbitrary,
+      fc.integer({min: -2, max: 2}),
+      (date, hijriAdjust) => {
+        expect(hijriDate(date, buildCalendar(hijriAdjust))).toEqual(
+          readUmmAlQuraDate(addDays(date, hijriAdjust)),
+        );
+      },
+    ),
+  );
 });
 
 test('ramadanDay agrees with the adjusted Hijri date', () => {
@@ -51,8 +77,9 @@ test('ramadanDay agrees with the adjusted Hijri date', () => {
       dateArbitrary,
       fc.integer({min: -2, max: 2}),
       (date, hijriAdjust) => {
-        const {month, day} = hijriDate(date, hijriAdjust);
-        expect(ramadanDay(date, hijriAdjust)).toBe(month === 9 ? day : null);
+        const calendar = buildCalendar(hijriAdjust);
+        const {month, day} = hijriDate(date, calendar);
+        expect(ramadanDay(date, calendar)).toBe(month === 9 ? day : null);
       },
     ),
   );
@@ -63,7 +90,7 @@ test.each([
   ['2027-03-08', 1448],
   ['2027-03-09', 1449],
 ])('on %s the current or next Ramadan is %i', (date, expectedYear) => {
-  expect(comingRamadan(date, 0).year).toBe(expectedYear);
+  expect(comingRamadan(date, UMM_AL_QURA).year).toBe(expectedYear);
 });
 
 test.each([

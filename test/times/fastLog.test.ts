@@ -1,8 +1,10 @@
 import {ramadanOf} from '../../src/domain/calendar/ramadan';
 import {countFasts} from '../../src/domain/times/fastLog';
+import {UMM_AL_QURA} from '../../src/types/hijriCalendar';
 import {createPhone} from '../support/phone';
 
-const FIRST_DAY = {hijriYear: 1448, day: 1};
+const FIRST_DAY = '2027-02-08';
+const RAMADAN = ramadanOf(1448, UMM_AL_QURA);
 
 async function startFastLog() {
   const phone = createPhone();
@@ -24,7 +26,7 @@ test('a logged fast survives a restart', async () => {
 
 test('clearing a fast keeps the same day of another year', async () => {
   const {phone, fastLog} = await startFastLog();
-  const previousYearDay = {hijriYear: 1447, day: 1};
+  const previousYearDay = '2026-02-18';
   await fastLog.setFasted(previousYearDay, true);
   await fastLog.setFasted(FIRST_DAY, true);
   await fastLog.setFasted(FIRST_DAY, false);
@@ -72,13 +74,15 @@ test('deleting all data empties the log', async () => {
 });
 
 test('today and future days do not count as missed', () => {
-  expect(countFasts(ramadanOf(1448, 0), new Set([1, 3]), '2027-02-12')).toEqual(
-    {fastedCount: 2, missedCount: 2},
-  );
+  expect(countFasts(RAMADAN, [FIRST_DAY, '2027-02-10'], '2027-02-12')).toEqual({
+    fastedCount: 2,
+    missedCount: 2,
+  });
 });
 
 test('after Ramadan every unlogged day counts as missed', () => {
-  expect(countFasts(ramadanOf(1448, 0), new Set([1, 3]), '2027-03-09')).toEqual(
-    {fastedCount: 2, missedCount: 27},
-  );
+  expect(countFasts(RAMADAN, [FIRST_DAY, '2027-02-10'], '2027-03-09')).toEqual({
+    fastedCount: 2,
+    missedCount: 27,
+  });
 });

@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import {addDays} from '../../src/domain/calendar/dates';
 import {formatTime} from '../../src/domain/calendar/format';
+import {METHODS} from '../../src/domain/times/methods';
 import {prayerTimes} from '../../src/domain/times/prayerTimes';
+import {UMM_AL_QURA} from '../../src/types/hijriCalendar';
+import {
+  ADJUSTABLE_PRAYERS,
+  MOSQUE_OFFSET,
+  NO_MOSQUE_OFFSETS,
+} from '../../src/types/prayerOffsets';
 import {METHOD_IDS, PRAYERS, type TimesConfig} from '../../src/types/prayer';
 
 export const LONDON: TimesConfig = {
@@ -11,7 +18,10 @@ export const LONDON: TimesConfig = {
   method: 'MuslimWorldLeague',
   asrSchool: 'shafi',
   suhoorMarginMin: 10,
-  hijriAdjust: 0,
+  calendar: UMM_AL_QURA,
+  mosqueOffsets: NO_MOSQUE_OFFSETS,
+  country: 'GB',
+  elevationM: 25,
 };
 export const MAKKAH: TimesConfig = {
   ...LONDON,
@@ -19,6 +29,7 @@ export const MAKKAH: TimesConfig = {
   lng: 39.8262,
   zone: 'Asia/Riyadh',
   method: 'UmmAlQura',
+  country: 'SA',
 };
 export const NEW_YORK: TimesConfig = {
   ...LONDON,
@@ -26,20 +37,47 @@ export const NEW_YORK: TimesConfig = {
   lng: -74.006,
   zone: 'America/New_York',
   method: 'NorthAmerica',
+  country: 'US',
 };
 export const TROMSO = {
   ...LONDON,
   lat: 69.6492,
   lng: 18.9553,
   zone: 'Europe/Oslo',
+  country: 'NO',
 };
 export const APIA = {
   ...LONDON,
   lat: -13.8333,
   lng: -171.7667,
   zone: 'Pacific/Apia',
+  country: 'WS',
 };
-export const JAKARTA_IN_LONDON_ZONE = {...LONDON, lat: -6.2088, lng: 106.8456};
+export const JAKARTA_IN_LONDON_ZONE = {
+  ...LONDON,
+  lat: -6.2088,
+  lng: 106.8456,
+  country: 'ID',
+};
+
+export const buildCalendar = (hijriAdjust: number) => ({
+  ...UMM_AL_QURA,
+  hijriAdjust,
+});
+
+const ummAlQuraFormatter = new Intl.DateTimeFormat(
+  'en-US-u-ca-islamic-umalqura',
+  {timeZone: 'UTC'},
+);
+
+/** An oracle that reads all three fields from `Intl`. */
+export function readUmmAlQuraDate(date: string) {
+  const [month, day, year] = ummAlQuraFormatter
+    .format(Date.parse(date))
+    .split(/\D+/)
+    .map(Number);
+  return {year, month, day};
+}
 
 export const formatDayTime = (
   date: string,
@@ -77,6 +115,12 @@ export const zoneArbitrary = fc.constantFrom(
   ...Intl.supportedValuesOf('timeZone'),
 );
 
+const mosqueOffsetsArbitrary = fc.record(
+  Object.fromEntries(
+    ADJUSTABLE_PRAYERS.map(prayer => [prayer, fc.integer(MOSQUE_OFFSET)]),
+  ),
+);
+
 export const createConfigArbitrary = (maxLatitude = 90) =>
   fc.record({
     lat: createDegreesArbitrary(maxLatitude),
@@ -85,5 +129,14 @@ export const createConfigArbitrary = (maxLatitude = 90) =>
     method: fc.constantFrom(...METHOD_IDS),
     asrSchool: fc.constantFrom('shafi', 'hanafi'),
     suhoorMarginMin: fc.integer({min: 0, max: 20}),
-    hijriAdjust: fc.integer({min: -2, max: 2}),
+    calendar: fc.integer({min: -2, max: 2}).map(buildCalendar),
+    country: fc.constantFrom(
+      null,
+      ...METHOD_IDS.flatMap(id => METHODS[id].countries),
+    ),
+    elevationM: fc.integer({min: -400, max: 5000}),
+    mosqueOffsets: fc.oneof(
+      fc.constant(NO_MOSQUE_OFFSETS),
+      mosqueOffsetsArbitrary,
+    ),
   });

@@ -4,6 +4,7 @@ import {methodOfCountry} from '../../src/domain/times/methods';
 import {prayerTimes} from '../../src/domain/times/prayerTimes';
 import {
   APIA,
+  buildCalendar,
   expectStrictlyAscending,
   formatDayTime,
   getInstants,
@@ -27,7 +28,7 @@ test.each([
 test("Umm al-Qura's Ramadan interval follows the Hijri adjustment", () => {
   const {maghrib, isha} = prayerTimes('2027-03-09', {
     ...MAKKAH,
-    hijriAdjust: -1,
+    calendar: buildCalendar(-1),
   });
   expect(isha - maghrib).toBe(120 * MINUTE);
 });
@@ -93,7 +94,9 @@ describe('when twilight lasts all night', () => {
 test.each([
   ['ID', 'Indonesia'],
   ['PK', 'Karachi'],
-  ['GB', undefined],
+  ['GB', 'MoonsightingCommittee'],
+  ['MA', 'Morocco'],
+  ['NO', undefined],
   [null, undefined],
 ])('country %s has the method %s', (country, expected) => {
   expect(methodOfCountry(country)).toBe(expected);

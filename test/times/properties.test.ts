@@ -4,6 +4,7 @@ import {addDays, DAY, MINUTE} from '../../src/domain/calendar/dates';
 import {dateAt} from '../../src/domain/calendar/zones';
 import {prayerTimes} from '../../src/domain/times/prayerTimes';
 import {findNextPrayer, getAdjacentDays} from '../../src/domain/times/schedule';
+import {NO_MOSQUE_OFFSETS} from '../../src/types/prayerOffsets';
 import {PRAYERS} from '../../src/types/prayer';
 import {
   assertProperty,
@@ -102,7 +103,12 @@ test.each(METHODS_WITH_ADHAN_MARGINS)(
         dateArbitrary,
         createUtcConfigArbitrary(45),
         (date, config) => {
-          const actual = prayerTimes(date, {...config, method});
+          const actual = prayerTimes(date, {
+            ...config,
+            method,
+            country: null,
+            mosqueOffsets: NO_MOSQUE_OFFSETS,
+          });
           const expected = computeAdhanTimes(date, {...config, method});
           const errors = PRAYERS.map(prayer =>
             Math.abs(actual[prayer] - expected[prayer].getTime()),

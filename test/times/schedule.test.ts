@@ -1,7 +1,7 @@
 import {dateAt} from '../../src/domain/calendar/zones';
 import {getFastStatus} from '../../src/domain/times/fastStatus';
 import {findNextPrayer, getAdjacentDays} from '../../src/domain/times/schedule';
-import {JAKARTA_IN_LONDON_ZONE, LONDON} from './fixtures';
+import {buildCalendar, JAKARTA_IN_LONDON_ZONE, LONDON} from './fixtures';
 
 function getScheduleAt(timestamp: string, config = LONDON) {
   const now = Date.parse(timestamp);
@@ -31,10 +31,11 @@ describe('the current fast', () => {
   test.each([
     ['two days before Ramadan', '2027-02-06T23:59Z', undefined],
     ['on the eve of Ramadan', '2027-02-07T12:00Z', 1],
-    ['just before Iftar', '2027-02-09T17:04:59Z', 2],
-    ['at Iftar', '2027-02-09T17:05Z', 3],
+    ['just before Iftar', '2027-02-09T17:07:59Z', 2],
+    ['at Iftar', '2027-02-09T17:08Z', 3],
     ['on the last day', '2027-03-08T12:00Z', 29],
-    ['after the last Iftar', '2027-03-08T21:00Z', undefined],
+    ['after Iftar on the 29th', '2027-03-08T21:00Z', 30],
+    ['after the last possible Iftar', '2027-03-09T21:00Z', undefined],
   ])('%s (%s) is day %s', (_, timestamp, expected) => {
     expect(getScheduleAt(timestamp).currentFast?.dayNumber).toBe(expected);
   });
@@ -42,7 +43,7 @@ describe('the current fast', () => {
   test('follows the Hijri adjustment', () => {
     const {currentFast} = getScheduleAt('2027-02-09T12:00Z', {
       ...LONDON,
-      hijriAdjust: -1,
+      calendar: buildCalendar(-1),
     });
     expect(currentFast?.dayNumber).toBe(1);
   });
@@ -58,8 +59,8 @@ describe('the current fast', () => {
 
 describe('the completed fast', () => {
   test.each([
-    ['before Iftar', '2027-02-09T17:04:59Z', undefined],
-    ['at Iftar', '2027-02-09T17:05Z', 2],
+    ['before Iftar', '2027-02-09T17:07:59Z', undefined],
+    ['at Iftar', '2027-02-09T17:08Z', 2],
     ['after the last Iftar', '2027-03-08T23:59Z', 29],
     ['on Eid', '2027-03-09T00:00Z', undefined],
   ])('%s (%s) is day %s', (_, timestamp, expected) => {

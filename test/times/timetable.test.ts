@@ -5,7 +5,7 @@ const HEADER = 'lat,lng,zone,method,date';
 const LONDON_ROW = '51.5074,-0.1278,Europe/London,MuslimWorldLeague,2027-02-09';
 const INPUT = `${HEADER}\n${LONDON_ROW}`;
 const EXPECTED_OUTPUT =
-  'fajr,sunrise,dhuhr,asr,maghrib,isha\n05:33,07:26,12:16,14:38,17:05,18:51';
+  'fajr,sunrise,dhuhr,asr,maghrib,isha\n05:33,07:26,12:16,14:38,17:08,18:51';
 
 const convertText = (text: string) => createTimetable(Buffer.from(text));
 const runCommand = (input: string) =>

@@ -7,6 +7,7 @@ export function BrowserDateTimePicker({
   label,
   isDark,
   onChange,
+  onClose,
 }: DateTimePickerProps): ReactElement {
   const style: CSSProperties = {
     minHeight: 48,
@@ -16,6 +17,12 @@ export function BrowserDateTimePicker({
     font: '16px Sora-Regular',
     colorScheme: isDark ? 'dark' : 'light',
   };
+  function reportValue(input: HTMLInputElement): void {
+    // A native picker never reports an incomplete value.
+    if (input.validity.valid) {
+      onChange(input.value);
+    }
+  }
   return (
     <input
       autoFocus
@@ -27,8 +34,15 @@ export function BrowserDateTimePicker({
       aria-label={label}
       defaultValue={value}
       style={style}
-      // A native picker never reports an incomplete value.
-      onChange={({target}) => target.validity.valid && onChange(target.value)}
+      onInput={({currentTarget}) => reportValue(currentTarget)}
+      onKeyDown={({key, currentTarget}) => {
+        if (key === 'Enter') {
+          reportValue(currentTarget);
+        }
+        if (key === 'Enter' || key === 'Escape') {
+          onClose();
+        }
+      }}
     />
   );
 }

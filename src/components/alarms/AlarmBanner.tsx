@@ -21,7 +21,7 @@ function findProblem(
   if (!permissions.canScheduleExact) {
     return 'inexact';
   }
-  return permissions.hasBlockedChannel ? 'channelBlocked' : null;
+  return permissions.blockedChannels.length > 0 ? 'channelBlocked' : null;
 }
 
 /** Shows the most severe condition that blocks or delays alarms, with its fix. */
@@ -35,7 +35,7 @@ export function AlarmBanner(): ReactElement | null {
   } = useServices();
   const problem = findProblem(
     useStore(notificationPermissions),
-    useStore(alarmScheduler.hasFailed),
+    useStore(alarmScheduler.status).hasFailed,
   );
   if (!problem) {
     return null;

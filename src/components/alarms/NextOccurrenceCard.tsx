@@ -1,25 +1,18 @@
 import type {ReactElement, ReactNode} from 'react';
-import type {Timetable} from '../../domain/alarms/occurrences';
-import type {Recurrence} from '../../types/alarms';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
-import {useNextOccurrenceLabel} from './useNextOccurrenceLabel';
+import {
+  useNextOccurrenceLabel,
+  type NextOccurrenceInput,
+} from './useNextOccurrenceLabel';
 
-interface Props {
-  recurrence: Recurrence;
-  enabled: boolean;
-  timetable: Timetable;
+interface Props extends NextOccurrenceInput {
   children?: ReactNode;
 }
 
 /** Previews the effect of a form's unsaved values. */
-export function NextOccurrenceCard({
-  recurrence,
-  enabled,
-  timetable,
-  children,
-}: Props): ReactElement {
-  const {text, color} = useNextOccurrenceLabel(recurrence, enabled, timetable);
+export function NextOccurrenceCard({children, ...input}: Props): ReactElement {
+  const {text, color} = useNextOccurrenceLabel(input);
   return (
     <Card tone="soft">
       <AppText

@@ -1,27 +1,35 @@
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../contexts/ServicesContext';
-import {
-  findNextOccurrence,
-  type Timetable,
-} from '../../domain/alarms/occurrences';
+import {findNextOccurrence} from '../../domain/alarms/occurrences';
+import type {Timetable} from '../../domain/alarms/timetable';
 import {daysBetween} from '../../domain/calendar/dates';
 import {formatDate} from '../../domain/calendar/format';
 import {dateAt} from '../../domain/calendar/zones';
 import {useClock, useFormatTime} from '../../hooks/useClock';
-import {useStore} from '../../hooks/useStore';
 import type {ColorName} from '../../theme';
-import type {Recurrence} from '../../types/alarms';
+import type {Channel, Recurrence} from '../../types/alarms';
+import {useDeliveryProblem} from './useDeliveryProblem';
 
 const RELATIVE_DAYS = ['today', 'tomorrow'] as const;
 
+export interface NextOccurrenceInput {
+  recurrence: Recurrence;
+  enabled: boolean;
+  channel: Channel;
+  timetable: Timetable;
+  /** Set for a saved reminder, whose scheduling may have failed. */
+  reminderId?: string;
+}
+
 /** Describes when `recurrence` is next due, or why it will not fire. */
-export function useNextOccurrenceLabel(
-  recurrence: Recurrence,
-  enabled: boolean,
-  timetable: Timetable,
-): {text: string; color: ColorName} {
+export function useNextOccurrenceLabel({
+  recurrence,
+  enabled,
+  channel,
+  timetable,
+  reminderId,
+}: NextOccurrenceInput): {text: string; color: ColorName} {
   const {t} = useTranslation();
-  const {status} = useStore(useServices().notificationPermissions);
+  const problem = useDeliveryProblem(channel, reminderId);
   const now = useClock('minute');
   const today = useClock('today');
   const formatTime = useFormatTime();
@@ -32,8 +40,8 @@ export function useNextOccurrenceLabel(
   if (!enabled) {
     return {text: t('alarms.next.disabled'), color: 'muted'};
   }
-  if (status !== 'granted') {
-    return {text: t('alarms.next.denied'), color: 'warning'};
+  if (problem) {
+    return {text: t(`alarms.next.${problem}`), color: 'warning'};
   }
   const date = dateAt(next.at, timetable.config.zone);
   const isThisYear = date.slice(0, 4) === today.slice(0, 4);

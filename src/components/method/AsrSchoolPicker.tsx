@@ -20,16 +20,16 @@ export function AsrSchoolPicker({config, onSelect}: Props): ReactElement {
   return (
     <Card>
       <Choice
-        label={t('place.asr.title')}
+        label={t('times.asr.title')}
         options={ASR_SCHOOLS.map(value => ({
           value,
-          label: t(`place.asr.${value}`),
+          label: t(`times.asr.${value}`),
         }))}
         value={config.asrSchool}
         onChange={onSelect}
       />
       <AppText variant="small" color="muted">
-        {t('place.asr.hint', {time: formatTime(asr)})}
+        {t('times.asr.hint', {time: formatTime(asr)})}
       </AppText>
     </Card>
   );

@@ -23,14 +23,14 @@ interface Props {
 function describeParameters(method: MethodId, t: TFunction): string {
   const {fajrAngle, isha} = METHODS[method];
   if ('angle' in isha) {
-    return t('place.method.ishaAngle', {fajrAngle, ...isha});
+    return t('times.method.ishaAngle', {fajrAngle, ...isha});
   }
   return isha.minutes === isha.ramadanMinutes
-    ? t('place.method.ishaInterval', {fajrAngle, ...isha})
-    : t('place.method.ishaIntervalWithRamadan', {fajrAngle, ...isha});
+    ? t('times.method.ishaInterval', {fajrAngle, ...isha})
+    : t('times.method.ishaIntervalWithRamadan', {fajrAngle, ...isha});
 }
 
-/** Shows the method's Fajr and Isha for today, for comparison with a local timetable. */
+/** Shows the method's Fajr, Maghrib and Isha for today, for comparison with a local timetable. */
 export function MethodOption({
   method,
   config,
@@ -40,7 +40,10 @@ export function MethodOption({
   const {t} = useTranslation();
   const styles = useStyles();
   const formatTime = useFormatTime();
-  const {fajr, isha} = prayerTimes(useClock('today'), {...config, method});
+  const {fajr, maghrib, isha, maghribMethod} = prayerTimes(useClock('today'), {
+    ...config,
+    method,
+  });
   const isSelected = method === config.method;
   return (
     <Tappable
@@ -57,21 +60,27 @@ export function MethodOption({
       <View style={styles.labels}>
         {isRecommended && (
           <AppText variant="captionStrong" color="primary">
-            {t('place.method.recommended')}
+            {t('times.method.recommended')}
           </AppText>
         )}
         <AppText variant="strong" color="heading">
           {t(`times.methods.${method}`)}
         </AppText>
         <AppText variant="small">
-          {t('place.method.preview', {
+          {t('times.method.preview', {
             fajr: formatTime(fajr),
+            maghrib: formatTime(maghrib),
             isha: formatTime(isha),
           })}
         </AppText>
         <AppText variant="caption" color="muted">
           {describeParameters(method, t)}
         </AppText>
+        {maghribMethod !== method && (
+          <AppText variant="caption" color="muted">
+            {t('times.method.countryMaghrib')}
+          </AppText>
+        )}
       </View>
     </Tappable>
   );

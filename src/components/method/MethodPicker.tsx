@@ -35,11 +35,11 @@ export function MethodPicker({
   return (
     <View style={styles.list}>
       <AppText variant="small" color="muted">
-        {t('place.method.hint')}
+        {t('times.method.hint')}
       </AppText>
       <View
         role="radiogroup"
-        aria-label={t('place.method.title')}
+        aria-label={t('times.method.title')}
         style={styles.list}
       >
         {[...methods].map(method => (
@@ -56,7 +56,7 @@ export function MethodPicker({
         <Button
           kind="text"
           icon="chevron-down"
-          label={t('place.method.showAll')}
+          label={t('times.method.showAll')}
           onPress={() => setIsCollapsed(false)}
         />
       )}

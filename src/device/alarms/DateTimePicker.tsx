@@ -2,7 +2,8 @@ import NativePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import {useEffect, useEffectEvent, type ReactElement} from 'react';
-import {Platform} from 'react-native';
+import {Button, Platform} from 'react-native';
+import {i18n} from '../../locales';
 import type {DateTimePickerProps} from '../../types/alarmsDevice';
 
 interface NativeValueProps {
@@ -55,13 +56,21 @@ function AndroidPicker(props: DateTimePickerProps): null {
 }
 
 function IosPicker(props: DateTimePickerProps): ReactElement {
+  // The spinner does not report the value that it opens with.
+  function confirmValue(): void {
+    props.onChange(props.value);
+    props.onClose();
+  }
   return (
-    <NativePicker
-      {...getValueProps(props)}
-      display="spinner"
-      accessibilityLabel={props.label}
-      themeVariant={props.isDark ? 'dark' : 'light'}
-    />
+    <>
+      <NativePicker
+        {...getValueProps(props)}
+        display="spinner"
+        accessibilityLabel={props.label}
+        themeVariant={props.isDark ? 'dark' : 'light'}
+      />
+      <Button title={i18n.t('alarms.form.done')} onPress={confirmValue} />
+    </>
   );
 }
 

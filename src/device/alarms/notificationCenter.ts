@@ -7,13 +7,20 @@ import notifee, {
 import {Platform} from 'react-native';
 import {requestNotifications} from 'react-native-permissions';
 import {once} from '../../services/once';
-import {ALARM_SOUNDS} from '../../types/alarms';
+import {CHANNELS} from '../../types/alarms';
 import type {
   Delivery,
   NotificationCenter,
   NotificationPermissions,
 } from '../../types/alarmsDevice';
-import {buildChannel, buildNotification, buildTrigger} from './notifeePayloads';
+import {
+  buildChannels,
+  buildNotification,
+  buildTrigger,
+  getChannelId,
+  STOP_ACTION_ID,
+  supportsInsistent,
+} from './notifeePayloads';
 
 type DeliveryListener = (delivery: Delivery) => Promise<void>;
 
@@ -26,28 +33,35 @@ const STATUSES: Record<AuthorizationStatus, NotificationPermissions['status']> =
   };
 
 /** Creating a trigger also emits an event, so an unfiltered `listener` that schedules would loop. */
-function filterDeliveries(
+function createEventHandler(
   listener: DeliveryListener,
 ): (event: Event) => Promise<void> {
-  return async ({type, detail: {notification}}) => {
-    if (type === EventType.DELIVERED && notification?.id) {
+  return async ({type, detail: {notification, pressAction}}) => {
+    if (!notification?.id) {
+      return;
+    }
+    if (type === EventType.DELIVERED) {
       await listener({id: notification.id, at: Number(notification.data?.at)});
+    } else if (
+      type === EventType.ACTION_PRESS &&
+      pressAction?.id === STOP_ACTION_ID
+    ) {
+      await notifee.cancelDisplayedNotification(notification.id);
     }
   };
 }
 
 /** Android runs `listener` as a headless task with a 60 s timeout. iOS never calls it. */
 export function onBackgroundDelivery(listener: DeliveryListener): void {
-  notifee.onBackgroundEvent(filterDeliveries(listener));
+  notifee.onBackgroundEvent(createEventHandler(listener));
 }
 
 export function createNotificationCenter(): NotificationCenter {
-  const createChannels = once(() =>
-    notifee.createChannels(ALARM_SOUNDS.map(buildChannel)),
-  );
+  const createChannels = once(() => notifee.createChannels(buildChannels()));
   return {
     // Notifee documents limits of 50 triggers on Android and 64 on iOS.
     capacity: Platform.OS === 'android' ? 50 : 60,
+    supportsInsistent: supportsInsistent(),
     async getPermissions() {
       const [settings, channels] = await Promise.all([
         notifee.getNotificationSettings(),
@@ -57,7 +71,11 @@ export function createNotificationCenter(): NotificationCenter {
         status: STATUSES[settings.authorizationStatus],
         canScheduleExact:
           settings.android.alarm !== AndroidNotificationSetting.DISABLED,
-        hasBlockedChannel: channels.some(channel => channel.blocked),
+        blockedChannels: CHANNELS.filter(channel =>
+          channels.some(
+            ({id, blocked}) => blocked && id === getChannelId(channel),
+          ),
+        ),
       };
     },
     async requestPermission() {
@@ -83,6 +101,6 @@ export function createNotificationCenter(): NotificationCenter {
     dismissDisplayed: id => notifee.cancelDisplayedNotification(id),
     cancelAll: () => notifee.cancelAllNotifications(),
     onDelivery: listener =>
-      notifee.onForegroundEvent(filterDeliveries(listener)),
+      notifee.onForegroundEvent(createEventHandler(listener)),
   };
 }

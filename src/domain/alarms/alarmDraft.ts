@@ -8,6 +8,7 @@ export interface AlarmDraft {
   enabled: boolean;
   sound: AlarmSound;
   offset: OffsetDraft;
+  isInsistent: boolean;
   /** Whether `setAlarmOffset`, rather than the user, selected the beep. */
   isBeepPreselected: boolean;
 }
@@ -16,9 +17,16 @@ export function createAlarmDraft(
   prayer: Prayer,
   alarms: AlarmSettings,
 ): AlarmDraft {
-  const {enabled, sound, offsetMin} = alarms[prayer];
+  const {enabled, sound, offsetMin, isInsistent} = alarms[prayer];
   const offset = createOffsetDraft(offsetMin);
-  return {prayer, enabled, sound, offset, isBeepPreselected: false};
+  return {
+    prayer,
+    enabled,
+    sound,
+    offset,
+    isInsistent,
+    isBeepPreselected: false,
+  };
 }
 
 export function isEarlyMaghrib({prayer, offset}: AlarmDraft): boolean {

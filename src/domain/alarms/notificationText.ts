@@ -42,3 +42,14 @@ export function formatBody(
     place,
   });
 }
+
+/** The body on a day that may turn out to be Eid. `time` is the formatted end of Suhoor. */
+export function formatUnconfirmedBody(
+  t: TFunction,
+  hasEnded: boolean,
+  time: string,
+  place: string,
+): string {
+  const tense = hasEnded ? 'past' : 'present';
+  return t(`alarms.notification.unconfirmed.${tense}`, {time, place});
+}

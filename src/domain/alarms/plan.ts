@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {
   AlarmSettings,
-  AlarmSound,
+  Channel,
   PlannedNotification,
   Recurrence,
   Reminder,
@@ -9,17 +9,29 @@ import type {
 import {PRAYERS, type TimesConfig} from '../../types/prayer';
 import {DAY, MINUTE} from '../calendar/dates';
 import {formatTime} from '../calendar/format';
-import {formatAlarmTitle, formatBody} from './notificationText';
 import {
-  createTimetable,
-  getAlarmRecurrence,
-  listOccurrences,
-  type Occurrence,
-} from './occurrences';
+  CHANNEL_BEHAVIOURS,
+  getAlarmChannel,
+  getReminderChannel,
+  muteSimultaneous,
+} from './channels';
+import {
+  getAlarmSourceId,
+  getNotificationId,
+  getRefillNoticeId,
+  getReminderSourceId,
+} from './notificationIds';
+import {
+  formatAlarmTitle,
+  formatBody,
+  formatUnconfirmedBody,
+} from './notificationText';
+import {getAlarmRecurrence, listOccurrences} from './occurrences';
+import {isUnconfirmedSuhoor} from './ramadanRange';
+import {createTimetable, type Occurrence, type Timetable} from './timetable';
 
 const MAX_PENDING_COUNT = 60;
 const PLAN_DAY_COUNT = 7;
-const REFILL_ID_PREFIX = 'refill:';
 /** Longer than the adhan, so that the refill notice does not interrupt it. */
 const REFILL_NOTICE_DELAY = 5 * MINUTE;
 
@@ -31,6 +43,7 @@ export interface PlanInput {
   config: TimesConfig;
   alarms: AlarmSettings;
   reminders: readonly Reminder[];
+  blockedChannels: readonly Channel[];
   placeName: string;
   uses24Hour: boolean;
   t: TFunction;
@@ -40,7 +53,7 @@ export interface PlanInput {
 interface Source {
   id: string;
   title: string;
-  sound: AlarmSound;
+  channel: Channel;
   recurrence: Recurrence;
 }
 
@@ -49,25 +62,21 @@ interface Candidate {
   occurrence: Occurrence;
 }
 
-export function isRefillNotice({id}: {id: string}): boolean {
-  return id.startsWith(REFILL_ID_PREFIX);
-}
-
 function listSources({alarms, reminders, t}: PlanInput): Source[] {
   const alarmSources = PRAYERS.filter(prayer => alarms[prayer].enabled).map(
     (prayer): Source => ({
-      id: `alarm:${prayer}`,
+      id: getAlarmSourceId(prayer),
       title: formatAlarmTitle(t, prayer, alarms[prayer].offsetMin),
-      sound: alarms[prayer].sound,
+      channel: getAlarmChannel(alarms[prayer]),
       recurrence: getAlarmRecurrence(prayer, alarms[prayer].offsetMin),
     }),
   );
   const reminderSources = reminders
     .filter(reminder => reminder.enabled)
     .map((reminder): Source => ({
-      id: `reminder:${reminder.id}`,
+      id: getReminderSourceId(reminder.id),
       title: reminder.title,
-      sound: 'beep',
+      channel: getReminderChannel(reminder),
       recurrence: reminder,
     }));
   return [...alarmSources, ...reminderSources];
@@ -78,11 +87,13 @@ function listSources({alarms, reminders, t}: PlanInput): Source[] {
  * within the plan's horizon. The horizon extends past 7 × 24 h where the daily
  * drift or a DST transition moves a daily source's seventh occurrence there.
  */
-function listCandidates(input: PlanInput): {
+function listCandidates(
+  input: PlanInput,
+  timetable: Timetable,
+): {
   candidates: Candidate[];
   horizonCount: number;
 } {
-  const timetable = createTimetable(input.config);
   const weekEnd = input.now + PLAN_DAY_COUNT * DAY;
   const candidates: Candidate[] = [];
   let horizon = input.now;
@@ -108,18 +119,34 @@ function listCandidates(input: PlanInput): {
   };
 }
 
-function buildNotification(
-  {source, occurrence}: Candidate,
+function buildBody(
+  {source: {recurrence}, occurrence}: Candidate,
   {config: {zone}, placeName, uses24Hour, t}: PlanInput,
-): PlannedNotification {
+  timetable: Timetable,
+): string {
+  if (isUnconfirmedSuhoor(recurrence, occurrence.date, timetable)) {
+    const {suhoor} = timetable.getDayTimes(occurrence.date);
+    const time = formatTime(suhoor, zone, uses24Hour);
+    return formatUnconfirmedBody(t, occurrence.at > suhoor, time, placeName);
+  }
   const time = formatTime(occurrence.anchorAt, zone, uses24Hour);
+  return formatBody(t, recurrence, time, placeName);
+}
+
+function buildNotification(
+  candidate: Candidate,
+  input: PlanInput,
+  timetable: Timetable,
+): PlannedNotification {
+  const {source, occurrence} = candidate;
   return {
-    id: `${source.id}:${occurrence.date}`,
+    id: getNotificationId(source.id, occurrence.date),
     title: source.title,
-    body: formatBody(t, source.recurrence, time, placeName),
+    body: buildBody(candidate, input, timetable),
     at: occurrence.at,
-    sound: source.sound,
-    zone,
+    channel: source.channel,
+    sound: CHANNEL_BEHAVIOURS[source.channel].sound,
+    zone: input.config.zone,
   };
 }
 
@@ -137,10 +164,11 @@ function buildRefillNotice(
     firstOmittedAt,
   );
   return {
-    id: `${REFILL_ID_PREFIX}${at}`,
+    id: getRefillNoticeId(at),
     title: t('alarms.notification.refillTitle'),
     body: t('alarms.notification.refillBody'),
     at,
+    channel: 'silent',
     sound: 'silent',
     zone: config.zone,
   };
@@ -155,11 +183,12 @@ export function planNotifications(input: PlanInput): PlannedNotification[] {
   if (capacity < 1) {
     return [];
   }
-  const {candidates, horizonCount} = listCandidates(input);
+  const timetable = createTimetable(input.config);
+  const {candidates, horizonCount} = listCandidates(input, timetable);
   const plannedCount = Math.min(horizonCount, capacity - 1);
   const plan = candidates
     .slice(0, plannedCount)
-    .map(candidate => buildNotification(candidate, input));
+    .map(candidate => buildNotification(candidate, input, timetable));
   const firstOmitted = candidates.at(plannedCount);
   if (firstOmitted) {
     const lastPlannedAt = plan.at(-1)?.at ?? input.now;
@@ -167,5 +196,5 @@ export function planNotifications(input: PlanInput): PlannedNotification[] {
       buildRefillNotice(lastPlannedAt, firstOmitted.occurrence.at, input),
     );
   }
-  return plan;
+  return muteSimultaneous(plan, input.blockedChannels);
 }

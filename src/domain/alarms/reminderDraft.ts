@@ -1,11 +1,12 @@
 import {
   MAX_REMINDER_OFFSET_MIN,
   type Recurrence,
+  type ReminderAnchor,
   type ReminderFields,
 } from '../../types/alarms';
 import type {CivilDate} from '../../types/prayer';
 import {dateAt} from '../calendar/zones';
-import {findNextOccurrence, type Timetable} from './occurrences';
+import {findNextOccurrence, hasSameTiming} from './occurrences';
 import {
   createOffsetDraft,
   parseOffset,
@@ -13,6 +14,7 @@ import {
   type OffsetError,
 } from './offsetDraft';
 import {findTitleError, normalizeTitle, type TitleError} from './reminderTitle';
+import type {Timetable} from './timetable';
 
 /** The state of the reminder form. It retains `fixedTime` and `date` while they do not apply. */
 export interface ReminderDraft extends Omit<ReminderFields, 'offsetMin'> {
@@ -51,26 +53,22 @@ export function createReminderDraft(
   };
 }
 
-function findDateError(
-  recurrence: Recurrence,
-  now: number,
-  timetable: Timetable,
-): ReminderErrors['date'] {
-  if (recurrence.date === null) {
-    return undefined;
-  }
-  if (recurrence.date < dateAt(now, timetable.config.zone)) {
-    return 'datePast';
-  }
-  return findNextOccurrence(recurrence, now, timetable)
-    ? undefined
-    : 'timePast';
+/** An offset from a prayer would move a fixed time away from the one that the user picks, so it is reset. */
+export function setReminderAnchor(
+  draft: ReminderDraft,
+  anchor: ReminderAnchor,
+): ReminderDraft {
+  return anchor === 'fixed' && draft.anchor !== 'fixed'
+    ? {...draft, anchor, offset: createOffsetDraft(0)}
+    : {...draft, anchor};
 }
 
+/** @param existing The reminder that `draft` edits. It may stay in the past while it is disabled or still to ring. */
 export function validateReminderDraft(
   draft: ReminderDraft,
   now: number,
   timetable: Timetable,
+  existing?: Recurrence,
 ): ReminderValidation {
   const {anchor, repeat, enabled} = draft;
   const title = normalizeTitle(draft.title);
@@ -89,9 +87,20 @@ export function validateReminderDraft(
   if (offsetMin === undefined || errors.fixedTime) {
     return {errors};
   }
-  const recurrence = {anchor, fixedTime, offsetMin, repeat, date};
-  errors.date = findDateError(recurrence, now, timetable);
+  const timing = {anchor, fixedTime, offsetMin, repeat, date};
+  const recurrence =
+    existing && hasSameTiming(existing, timing) ? existing : timing;
+  const isUpcoming =
+    findNextOccurrence(recurrence, now, timetable) !== undefined;
+  const mayBePast = existing !== undefined && (isUpcoming || !enabled);
+  if (date !== null && !mayBePast) {
+    if (date < dateAt(now, timetable.config.zone)) {
+      errors.date = 'datePast';
+    } else if (!isUpcoming) {
+      errors.date = 'timePast';
+    }
+  }
   return errors.title || errors.date
     ? {errors, recurrence}
-    : {errors, recurrence, fields: {...recurrence, title, enabled}};
+    : {errors, recurrence, fields: {...timing, title, enabled}};
 }

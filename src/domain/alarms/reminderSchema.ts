@@ -5,7 +5,13 @@ import {
   REPEATS,
   type Reminder,
 } from '../../types/alarms';
-import {isCivilDate} from '../calendar/dates';
+import {DAY, isCivilDate, utcMidnight} from '../calendar/dates';
+
+const dateSchema = z.string().refine(isCivilDate);
+
+const pinnedOccurrenceSchema = z
+  .object({date: dateSchema, at: z.int()})
+  .refine(({date, at}) => Math.abs(at - utcMidnight(date)) < 2 * DAY);
 
 /** Accepts any stored reminder that can be planned, including an expired `once` reminder. */
 export const reminderSchema: z.ZodType<Reminder> = z
@@ -19,9 +25,12 @@ export const reminderSchema: z.ZodType<Reminder> = z
       .min(-MAX_REMINDER_OFFSET_MIN)
       .max(MAX_REMINDER_OFFSET_MIN),
     repeat: z.enum(REPEATS),
-    date: z.string().refine(isCivilDate).nullable(),
+    date: dateSchema.nullable(),
     enabled: z.boolean(),
     createdAt: z.number(),
+    isWakeUp: z.boolean(),
+    zone: z.string().nullable(),
+    pinnedOccurrence: pinnedOccurrenceSchema.nullable(),
   })
   .refine(({anchor, fixedTime}) => anchor !== 'fixed' || fixedTime !== null)
   .refine(({repeat, date}) => repeat !== 'once' || date !== null);

@@ -1,27 +1,66 @@
-import type {CivilDate, HijriDate} from '../../types/prayer';
-import {addDays, HOUR, utcMidnight} from './dates';
-import {remember} from './remember';
+import type {HijriCalendar} from '../../types/hijriCalendar';
+import type {CivilDate, HijriDate, Ramadan} from '../../types/prayer';
+import {addDays, daysBetween} from './dates';
+import {getNearestRamadan, getRamadanEntry} from './ramadan';
+import {
+  estimateMonthIndex,
+  getMonthIndex,
+  getUmmAlQuraStart,
+  getYearAndMonth,
+  RAMADAN_MONTH,
+} from './ummAlQura';
 
-const fieldFormatter = remember(
-  (field: keyof HijriDate) =>
-    new Intl.DateTimeFormat('en-US-u-ca-islamic-umalqura', {
-      [field]: 'numeric',
-      timeZone: 'UTC',
-    }),
-);
+type GetMonthStart = (monthIndex: number) => CivilDate;
 
-/** One field of the Umm al-Qura date. Hermes on iOS mislabels `formatToParts`, so each is asked for alone. */
-export function hijriField(date: CivilDate, field: keyof HijriDate): number {
-  const text = fieldFormatter(field).format(utcMidnight(date) + 12 * HOUR);
-  return Number(text.replace(/\D/g, ''));
+function findHijriDate(date: CivilDate, getStart: GetMonthStart): HijriDate {
+  const laterIndex = Math.ceil(estimateMonthIndex(date));
+  const monthIndex = date < getStart(laterIndex) ? laterIndex - 1 : laterIndex;
+  return {
+    ...getYearAndMonth(monthIndex),
+    day: daysBetween(getStart(monthIndex), date) + 1,
+  };
 }
 
-/** An adjustment of −1 makes every month begin a day later. */
-export function hijriDate(date: CivilDate, hijriAdjust: number): HijriDate {
-  const adjusted = addDays(date, hijriAdjust);
-  return {
-    year: hijriField(adjusted, 'year'),
-    month: hijriField(adjusted, 'month'),
-    day: hijriField(adjusted, 'day'),
+const clampMonthLength = (from: CivilDate, to: CivilDate): number =>
+  daysBetween(from, to) < 30 ? 29 : 30;
+
+/** Gives `ramadan` its own dates. The months on each side keep 29 or 30 days, and rejoin `getStart` as soon as that allows. */
+function fitAroundRamadan(
+  ramadan: Ramadan,
+  getStart: GetMonthStart,
+): GetMonthStart {
+  const ramadanIndex = getMonthIndex(ramadan.year, RAMADAN_MONTH);
+  return function getFittedStart(monthIndex): CivilDate {
+    if (monthIndex < ramadanIndex) {
+      const next = getFittedStart(monthIndex + 1);
+      return addDays(next, -clampMonthLength(getStart(monthIndex), next));
+    }
+    if (monthIndex > ramadanIndex + 1) {
+      const previous = getFittedStart(monthIndex - 1);
+      return addDays(
+        previous,
+        clampMonthLength(previous, getStart(monthIndex)),
+      );
+    }
+    return monthIndex === ramadanIndex
+      ? ramadan.first
+      : addDays(ramadan.last, 1);
   };
+}
+
+export function hijriDate(date: CivilDate, calendar: HijriCalendar): HijriDate {
+  const getAdjustedStart: GetMonthStart = monthIndex =>
+    addDays(getUmmAlQuraStart(monthIndex), -calendar.hijriAdjust);
+  const ramadan = getNearestRamadan(date, calendar);
+  const fitted = findHijriDate(
+    date,
+    fitAroundRamadan(ramadan, getAdjustedStart),
+  );
+  const {hijriAdjust} = getRamadanEntry(ramadan.year, calendar);
+  if (hijriAdjust === calendar.hijriAdjust || fitted.month === RAMADAN_MONTH) {
+    return fitted;
+  }
+  // An adjustment that is newer than `ramadan` moves every other month at once.
+  const adjusted = findHijriDate(date, getAdjustedStart);
+  return adjusted.month === RAMADAN_MONTH ? fitted : adjusted;
 }

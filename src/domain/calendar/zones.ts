@@ -29,7 +29,10 @@ function createZoneFormatter(timeZone: string): Intl.DateTimeFormat {
   });
 }
 
-const getOffsetReader = remember((zone: string) => {
+type OffsetReader = (instant: number) => number;
+
+/** Throws if `Intl` does not know `zone`. */
+function createIntlReader(zone: string): OffsetReader {
   const formatter = createZoneFormatter(zone);
   const queryOffset = (instant: number): number => {
     const minuteStart = Math.floor(instant / MINUTE) * MINUTE;
@@ -47,21 +50,38 @@ const getOffsetReader = remember((zone: string) => {
       ? offset
       : queryOffset(instant);
   };
+}
+
+/** Android can report a zone such as "GMT+05:30", which its `Intl` rejects. */
+const FIXED_OFFSET_ZONE = /^(?:GMT|UTC)?([+-])(0?\d|1[0-4])(?::?([0-5]\d))?$/;
+
+const findOffsetReader = remember((zone: string): OffsetReader | null => {
+  const [, sign, hours, minutes = '0'] = FIXED_OFFSET_ZONE.exec(zone) ?? [];
+  if (sign) {
+    const magnitude = (Number(hours) * 60 + Number(minutes)) * MINUTE;
+    return () => (sign === '-' ? -magnitude : magnitude);
+  }
+  try {
+    return createIntlReader(zone);
+  } catch {
+    return null;
+  }
 });
 
-/** How far the zone's clocks are ahead of UTC, in milliseconds. */
+const getSystemOffset: OffsetReader = instant =>
+  -new Date(instant).getTimezoneOffset() * MINUTE;
+
+/**
+ * How far the zone's clocks are ahead of UTC, in milliseconds. An unknown `zone` is taken
+ * to be the device's, so check any other with `isKnownZone` first.
+ */
 export function offsetAt(instant: number, zone: string): number {
-  return getOffsetReader(zone)(instant);
+  return (findOffsetReader(zone) ?? getSystemOffset)(instant);
 }
 
 /** An older phone lacks the newer names, such as Europe/Kyiv. */
 export function isKnownZone(zone: string): boolean {
-  try {
-    getOffsetReader(zone);
-    return true;
-  } catch {
-    return false;
-  }
+  return findOffsetReader(zone) !== null;
 }
 
 export function dateAt(instant: number, zone: string): CivilDate {

@@ -1,11 +1,19 @@
-import type {DayTimes, FastBoundary, TimesConfig} from '../../types/prayer';
-import {addDays} from '../calendar/dates';
-import {ramadanDay} from '../calendar/ramadan';
+import type {
+  DayTimes,
+  FastBoundary,
+  Ramadan,
+  TimesConfig,
+} from '../../types/prayer';
+import {addDays, daysBetween} from '../calendar/dates';
+import {getUnfinishedRamadan} from '../calendar/ramadan';
 import {dateAt} from '../calendar/zones';
 
 export interface Fast {
+  ramadan: Ramadan;
   /** The day of Ramadan, from 1. */
   dayNumber: number;
+  /** True for a thirtieth day that may turn out to be Eid. */
+  isUnconfirmed: boolean;
   times: DayTimes;
 }
 
@@ -20,13 +28,15 @@ export interface FastStatus {
 export function getFastStatus(
   days: DayTimes[],
   now: number,
-  {zone, hijriAdjust}: TimesConfig,
+  {zone, calendar}: TimesConfig,
 ): FastStatus {
   const today = dateAt(now, zone);
   const tomorrow = addDays(today, 1);
   const fasts = days.flatMap(times => {
-    const dayNumber = ramadanDay(times.date, hijriAdjust);
-    return dayNumber === null ? [] : [{dayNumber, times}];
+    const ramadan = getUnfinishedRamadan(times.date, calendar);
+    const dayNumber = daysBetween(ramadan.first, times.date) + 1;
+    const isUnconfirmed = times.date === ramadan.unconfirmedDate;
+    return dayNumber < 1 ? [] : [{ramadan, dayNumber, isUnconfirmed, times}];
   });
   return {
     currentFast: fasts.find(
@@ -36,6 +46,10 @@ export function getFastStatus(
       ({times}) => times.iftar <= now && dateAt(times.iftar, zone) === today,
     ),
   };
+}
+
+export function getNextBoundary({times}: Fast, now: number): FastBoundary {
+  return now < times.suhoor ? 'suhoor' : 'iftar';
 }
 
 export function isBoundaryEstimated(

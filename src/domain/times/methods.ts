@@ -11,7 +11,9 @@ export interface Method {
   margins: Partial<Record<Prayer, number>>;
   /** The authority rounds every time up, not only Maghrib. */
   roundsUp?: boolean;
-  /** ISO codes of the countries where this is the usual method. */
+  /** Sunrise and Maghrib allow for the dip of the horizon at the location's elevation. */
+  usesElevation?: boolean;
+  /** ISO codes of the countries where this is the usual method. No Maghrib there is earlier than this method's. */
   countries: string[];
 }
 
@@ -81,8 +83,9 @@ export const METHODS: Record<MethodId, Method> = {
   Indonesia: {
     fajrAngle: 20,
     isha: {angle: 18},
-    margins: {fajr: 2, sunrise: -4, dhuhr: 3, asr: 2, maghrib: 3, isha: 2},
+    margins: {fajr: 2, sunrise: -3.5, dhuhr: 3, asr: 2, maghrib: 4, isha: 2},
     roundsUp: true,
+    usesElevation: true,
     countries: ['ID'],
   },
   Turkey: {
@@ -90,6 +93,43 @@ export const METHODS: Record<MethodId, Method> = {
     isha: {angle: 17},
     margins: {sunrise: -7, dhuhr: 5, asr: 4, maghrib: 8},
     countries: ['TR'],
+  },
+  Morocco: {
+    fajrAngle: 19,
+    isha: {angle: 17},
+    margins: {fajr: -0.5, sunrise: -2.5, dhuhr: 5, maghrib: 4.25},
+    usesElevation: true,
+    countries: ['MA', 'EH'],
+  },
+  Algeria: {
+    fajrAngle: 18,
+    isha: {angle: 17},
+    margins: {dhuhr: 1, asr: 1, maghrib: 5.5, isha: 1.5},
+    countries: ['DZ'],
+  },
+  Tunisia: {
+    fajrAngle: 18,
+    isha: {angle: 18},
+    margins: {fajr: -0.5, dhuhr: 7, maghrib: 4, isha: 0.5},
+    countries: ['TN'],
+  },
+  Libya: {
+    fajrAngle: 18.5,
+    isha: {angle: 18.2},
+    margins: {sunrise: -0.5, dhuhr: 3.5, maghrib: 4.5},
+    countries: ['LY'],
+  },
+  Iraq: {
+    fajrAngle: 18,
+    isha: {angle: 17},
+    margins: {dhuhr: 5, asr: 3.5, maghrib: 5.5},
+    countries: ['IQ'],
+  },
+  Syria: {
+    fajrAngle: 18,
+    isha: {angle: 17},
+    margins: {dhuhr: 1, asr: 1, maghrib: 4},
+    countries: ['SY'],
   },
   Tehran: {
     fajrAngle: 17.7,
@@ -102,11 +142,17 @@ export const METHODS: Record<MethodId, Method> = {
     fajrAngle: 18,
     isha: {angle: 18},
     margins: {dhuhr: 5, maghrib: 3},
-    countries: [],
+    countries: ['GB'],
   },
 };
 
+const METHODS_BY_COUNTRY = new Map<string | null, MethodId>(
+  METHOD_IDS.flatMap(id =>
+    METHODS[id].countries.map(code => [code, id] as const),
+  ),
+);
+
 /** The country's own method, if it has one. */
 export function methodOfCountry(country: string | null): MethodId | undefined {
-  return METHOD_IDS.find(id => METHODS[id].countries.includes(country ?? ''));
+  return METHODS_BY_COUNTRY.get(country);
 }

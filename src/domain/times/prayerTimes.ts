@@ -1,113 +1,78 @@
+import type {AdjustablePrayer, MosqueOffsets} from '../../types/prayerOffsets';
+import type {CivilDate, DayTimes, TimesConfig} from '../../types/prayer';
+import {addDays, MINUTE} from '../calendar/dates';
 import {
-  PRAYERS,
-  type CivilDate,
-  type DayTimes,
-  type Prayer,
-  type TimesConfig,
-} from '../../types/prayer';
-import type {Settings} from '../../types/settings';
-import {addDays, HOUR, MINUTE} from '../calendar/dates';
-import {ramadanDay} from '../calendar/ramadan';
-import {METHODS, type Method} from './methods';
-import {getSunTimes, type SunTimes} from './sun';
+  getMethodTimes,
+  MINUTES_BEFORE_DAY_END,
+  type MethodTimes,
+} from './methodTimes';
 
-const HALF_DAY = 12 * HOUR;
-/** The highest whole latitude at which the sun rises and sets on every day of the year. */
-const LAST_ORDINARY_LATITUDE = 65;
-/** Moments this far apart stay in order whatever margins a method adds. */
-const ROOM = 12 * MINUTE;
-/** In a shorter afternoon the sun stays within about a degree of the horizon, and casts no shadow to measure. */
-const SHORTEST_AFTERNOON = 100 * MINUTE;
+/** Moves each prayer as far as the order of the times, and sunset, allow. */
+function applyMosqueOffsets(
+  times: MethodTimes,
+  offsets: MosqueOffsets,
+): Record<AdjustablePrayer, number> {
+  const {dayStart, sunrise, earliestMaghrib, limitToDay} = times;
+  const movePrayer = (
+    prayer: AdjustablePrayer,
+    min: number,
+    max = Infinity,
+  ): number =>
+    Math.min(max, Math.max(min, times[prayer] + offsets[prayer] * MINUTE));
 
-const isBetween = (from: number, at: number, to: number): boolean =>
-  from + ROOM < at && at < to - ROOM;
-
-const risesAndSets = ({sunrise, dhuhr, sunset}: SunTimes): boolean =>
-  isBetween(dhuhr - HALF_DAY, sunrise, dhuhr) &&
-  isBetween(dhuhr, sunset, dhuhr + HALF_DAY);
-
-const castsShadow = ({dhuhr, asr, sunset}: SunTimes): boolean =>
-  sunset - dhuhr > SHORTEST_AFTERNOON && isBetween(dhuhr, asr, sunset);
-
-const middleOfLastNight = ({dhuhr}: SunTimes): number =>
-  Math.round((dhuhr - HALF_DAY) / MINUTE) * MINUTE;
-
-/** A moment as the method's timetable gives it. Maghrib always rounds up, so Iftar never precedes sunset. */
-function listed(method: Method, prayer: Prayer, moment: number): number {
-  const minutes = moment / MINUTE + (method.margins[prayer] ?? 0);
-  const up = method.roundsUp || prayer === 'maghrib';
-  return (up ? Math.floor(minutes) + 1 : Math.round(minutes)) * MINUTE;
+  const fajr = movePrayer('fajr', dayStart, sunrise - MINUTE);
+  const maghrib = limitToDay(
+    movePrayer('maghrib', earliestMaghrib),
+    MINUTES_BEFORE_DAY_END.maghrib,
+  );
+  const dhuhr = movePrayer('dhuhr', sunrise + MINUTE, maghrib - 2 * MINUTE);
+  const asr = movePrayer('asr', dhuhr + MINUTE, maghrib - MINUTE);
+  const isha = limitToDay(
+    movePrayer('isha', maghrib + MINUTE),
+    MINUTES_BEFORE_DAY_END.isha,
+  );
+  return {fajr, dhuhr, asr, maghrib, isha};
 }
 
-/**
- * The times of a day, anywhere on Earth: always six, in order, and over before
- * the next day's Fajr. A day without a sunrise or sunset borrows them from
- * latitude 65°, and a twilight that lasts all night ends in the middle of it.
- */
+/** In a night that is no longer than the margin, Suhoor ends midway between the previous Iftar and `fajr`. */
+function getSuhoorEnd(
+  date: CivilDate,
+  fajr: number,
+  dayStart: number,
+  config: TimesConfig,
+): number {
+  const suhoor = fajr - config.suhoorMarginMin * MINUTE;
+  if (suhoor >= dayStart) {
+    return suhoor;
+  }
+  const previousIftar = applyMosqueOffsets(
+    getMethodTimes(addDays(date, -1), config),
+    config.mosqueOffsets,
+  ).maghrib;
+  return suhoor > previousIftar
+    ? suhoor
+    : Math.round((previousIftar + fajr) / 2 / MINUTE) * MINUTE;
+}
+
+/** The times of a day, anywhere on Earth: always six, in order, and over before the next day's Fajr. */
 export function prayerTimes(date: CivilDate, config: TimesConfig): DayTimes {
-  const method = METHODS[config.method];
-  const here = getSunTimes(date, config);
-  const borrowed = !risesAndSets(here);
-  const lat = Math.sign(config.lat) * LAST_ORDINARY_LATITUDE;
-  const sun = borrowed ? getSunTimes(date, {...config, lat}) : here;
-
-  const sunrise = listed(method, 'sunrise', sun.sunrise);
-  const hasAsr = castsShadow(sun);
-  const asr = hasAsr ? sun.asr : (sun.dhuhr + sun.sunset) / 2;
-  const lateEvening = here.dhuhr + HALF_DAY - ROOM;
-  const maghrib = listed(method, 'maghrib', Math.min(sun.maghrib, lateEvening));
-
-  const earliest = middleOfLastNight(here);
-  const dawns = [here, sun].map(at => listed(method, 'fajr', at.fajr));
-  const fajr = dawns.find(at => earliest <= at && at < sunrise) ?? earliest;
-
-  const rule = method.isha;
-  const dusks =
-    'angle' in rule
-      ? [here, sun].map(at => listed(method, 'isha', at.isha))
-      : [
-          maghrib +
-            MINUTE *
-              (ramadanDay(date, config.hijriAdjust)
-                ? rule.ramadanMinutes
-                : rule.minutes),
-        ];
-  const latest = (): number =>
-    middleOfLastNight(getSunTimes(addDays(date, 1), config)) - MINUTE;
-  const isha =
-    dusks.find(at => maghrib < at && (at < lateEvening || at <= latest())) ??
-    latest();
-
-  const isEstimated: Record<Prayer, boolean> = {
-    fajr: fajr !== dawns[0],
-    sunrise: borrowed,
-    dhuhr: false,
-    asr: borrowed || !hasAsr,
-    maghrib:
-      borrowed || ('maghribAngle' in method && sun.maghrib === sun.sunset),
-    isha: isha !== dusks[0] || (borrowed && 'minutes' in rule),
-  };
+  const methodTimes = getMethodTimes(date, config);
+  const {sunrise, estimated, maghribMethod, dayStart} = methodTimes;
+  const {fajr, dhuhr, asr, maghrib, isha} = applyMosqueOffsets(
+    methodTimes,
+    config.mosqueOffsets,
+  );
   return {
     date,
     fajr,
     sunrise,
-    dhuhr: listed(method, 'dhuhr', here.dhuhr),
-    asr: listed(method, 'asr', asr),
+    dhuhr,
+    asr,
     maghrib,
     isha,
-    suhoor: fajr - config.suhoorMarginMin * MINUTE,
+    suhoor: getSuhoorEnd(date, fajr, dayStart, config),
     iftar: maghrib,
-    estimated: PRAYERS.filter(prayer => isEstimated[prayer]),
+    estimated,
+    maghribMethod,
   };
-}
-
-/** Null until the user has set a place. */
-export function timesConfig(
-  settings: Settings,
-  zone: string,
-): TimesConfig | null {
-  const {lat, lng, method, asrSchool, suhoorMarginMin, hijriAdjust} = settings;
-  return lat === null || lng === null
-    ? null
-    : {lat, lng, zone, method, asrSchool, suhoorMarginMin, hijriAdjust};
 }

@@ -3,7 +3,6 @@ import {
   type CivilDate,
   type DayTimes,
   type Prayer,
-  type Ramadan,
   type TimesConfig,
 } from '../../types/prayer';
 import {addDays} from '../calendar/dates';
@@ -25,15 +24,6 @@ export function getAdjacentDays(
 ): DayTimes[] {
   return ADJACENT_DAY_OFFSETS.map(offset =>
     prayerTimes(addDays(today, offset), config),
-  );
-}
-
-export function getRamadanDays(
-  ramadan: Ramadan,
-  config: TimesConfig,
-): DayTimes[] {
-  return Array.from({length: ramadan.days}, (_, index) =>
-    prayerTimes(addDays(ramadan.first, index), config),
   );
 }
 

@@ -2,8 +2,8 @@ import {CalculationParameters, Coordinates, PrayerTimes, Rounding} from 'adhan';
 import type {CivilDate, Prayer, TimesConfig} from '../../types/prayer';
 import {DAY} from '../calendar/dates';
 import {offsetAt} from '../calendar/zones';
-import {METHODS} from './methods';
-import {correctPolarSunset} from './polarSunset';
+import {findSunset} from './horizon';
+import {methodOfCountry, METHODS} from './methods';
 
 /** Epoch milliseconds, cut to the second. A moment that never comes is NaN, or far outside the day. */
 export type SunTimes = Record<Prayer | 'sunset', number>;
@@ -15,16 +15,32 @@ class UnboundedTwilight extends CalculationParameters {
   }
 }
 
+/** adhan refines its sunset only once, so from this latitude it can be hours early or missing on a short night. */
+const MIN_CORRECTED_LATITUDE = 60;
+
+function correctSunset(
+  sunset: number,
+  solarNoon: number,
+  config: TimesConfig,
+): number {
+  if (Math.abs(config.lat) < MIN_CORRECTED_LATITUDE) {
+    return sunset;
+  }
+  const found = findSunset(solarNoon, config);
+  return sunset > found && sunset < solarNoon + DAY / 2 ? sunset : found;
+}
+
 /** When the sun reaches each of the method's angles, around the noon that falls on `date` in the zone. */
 export function getSunTimes(date: CivilDate, config: TimesConfig): SunTimes {
   const {fajrAngle, maghribAngle, isha} = METHODS[config.method];
+  const countryMethod = methodOfCountry(config.country) ?? config.method;
   const parameters = new UnboundedTwilight(
     // The only name that changes adhan's working: it brings in that committee's seasonal twilight.
     config.method === 'MoonsightingCommittee' ? config.method : 'Other',
     fajrAngle,
     'angle' in isha ? isha.angle : 0,
     'minutes' in isha ? isha.minutes : 0,
-    maghribAngle,
+    maghribAngle ?? METHODS[countryMethod].maghribAngle,
   );
   parameters.madhab = config.asrSchool;
   parameters.rounding = Rounding.None;
@@ -42,11 +58,7 @@ export function getSunTimes(date: CivilDate, config: TimesConfig): SunTimes {
     parameters,
   );
   const dhuhr = times.dhuhr.getTime();
-  const sunset = correctPolarSunset(
-    times.sunset.getTime(),
-    dhuhr + DAY / 2,
-    config,
-  );
+  const sunset = correctSunset(times.sunset.getTime(), dhuhr, config);
   return {
     fajr: times.fajr.getTime(),
     sunrise: times.sunrise.getTime(),

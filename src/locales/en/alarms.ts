@@ -10,7 +10,7 @@ export const alarms = {
       action: 'Allow notifications',
     },
     failed: {
-      text: 'Some alarms could not be set. Your phone may be out of space.',
+      text: 'Some alarms could not be set.',
       action: 'Try again',
     },
     inexact: {
@@ -26,6 +26,7 @@ export const alarms = {
     adhan: 'Adhan alarms',
     beep: 'Beep alarms and reminders',
     silent: 'Silent alarms',
+    muted: 'Reminders during another alarm',
   },
   anchors: {suhoor: 'Suhoor', iftar: 'Iftar', fixed: 'Fixed time'},
   notification: {
@@ -41,6 +42,11 @@ export const alarms = {
       present: '{{anchor}} ends at {{time}} · {{place}}',
       past: '{{anchor}} ended at {{time}} · {{place}}',
     },
+    unconfirmed: {
+      present: 'Suhoor ends at {{time}} if you are fasting today · {{place}}',
+      past: 'Suhoor ended at {{time}} if you are fasting today · {{place}}',
+    },
+    stop: 'Stop',
     fixed: 'Your reminder for {{time}}',
     refillTitle: 'Open Fanous to keep your alarms coming',
     refillBody: 'No more alarms or reminders will ring until you do.',
@@ -53,6 +59,8 @@ export const alarms = {
     expired: 'Its time has passed',
     disabled: 'Turned off',
     denied: 'Will not ring while notifications are off',
+    blocked: 'Will not ring: blocked in your phone’s notification settings',
+    failed: 'Could not be set, so it may not ring',
   },
   offset: {
     label: 'When',
@@ -73,7 +81,9 @@ export const alarms = {
     timePast: 'That time has already passed. Choose a later time or date.',
   },
   muteNote:
-    'Silent mode and Do Not Disturb can mute alarms. To be woken, leave your ringer on and turned up.',
+    'This cannot ring in silent mode, and Do Not Disturb can mute it. To be woken, leave your ringer on and turned up.',
+  insistentNote:
+    'This rings at your alarm volume, even in silent mode, until you stop it or ten minutes have passed.',
   discard: {
     title: 'Discard your changes?',
     text: 'They have not been saved.',
@@ -85,6 +95,7 @@ export const alarms = {
     sounds: {adhan: 'Adhan', beep: 'Beep', silent: 'Silent'},
     play: {adhan: 'Play the adhan', beep: 'Play the beep'},
     stop: 'Stop',
+    insistent: 'Ring in silent mode',
     earlyMaghrib: {
       beep: 'Beep is selected, because an adhan before Maghrib could make someone break their fast early.',
       adhan:
@@ -96,6 +107,11 @@ export const alarms = {
     add: 'Add reminder',
     emptyTitle: 'No reminders yet',
     emptyHint: 'Add one to wake for Suhoor, prepare Iftar or read the Quran.',
+    count: '{{reminderCount}} of {{max}} reminders.',
+    horizon:
+      'Alarms are set until {{date}} at {{time}}. Opening Fanous sets more.',
+    full: 'You can have up to {{max}} reminders. Delete one to add another.',
+    unreadable: 'Not saved, because your reminders could not be read.',
     editHint: 'Edits this reminder',
     timing: {
       before: '{{minutes}} min before {{event}}',
@@ -122,11 +138,31 @@ export const alarms = {
     },
     titlePlaceholder: 'What is it for?',
     timePlaceholder: 'Not set',
-    suhoorTitle: 'Wake up for Suhoor',
-    ramadanDays: 'Each day of Ramadan, from {{first}} to {{last}}.',
-    ramadanNights:
-      'Each night of Ramadan, from {{first}} to {{last}}. The first night comes before the first fast.',
-    errorSummary: 'Not saved. Check: {{fields}}',
-    presetSaved: 'Saved. You can change it in Reminders.',
+    done: 'Done',
+    ramadanRange: {
+      days: 'Each day of Ramadan, from {{first}} to {{last}}.',
+      nights:
+        'Each night of Ramadan, from {{first}} to {{last}}. The first night comes before the first fast.',
+      suhoors: 'Before each fast, from {{first}} to {{last}} at the latest.',
+    },
+    errorSummary: 'Not saved. {{reasons}}',
+  },
+  wakeUp: {
+    title: 'Wake me for Suhoor',
+    reminderTitle: 'Wake up for Suhoor',
+    button: {
+      unset: 'Wake me',
+      set: 'Waking you at {{time}}',
+      failed: 'Your wake-up will not ring',
+    },
+    lead: 'Before Suhoor ends',
+    stop: 'Stop waking me',
+  },
+  summary: {
+    audible: 'Alarm',
+    silent: 'Silent alarm',
+    none: '{{alarm}}',
+    before: '{{alarm}} {{minutes}} min before',
+    after: '{{alarm}} {{minutes}} min after',
   },
 } as const;

@@ -5,6 +5,7 @@ import {Screen} from '../../components/Screen';
 import {useServices} from '../../contexts/ServicesContext';
 import {useSetting} from '../../hooks/useSetting';
 import {useTimesConfig} from '../../hooks/useTimesConfig';
+import {MosqueMatch} from './MosqueMatch';
 
 export function MethodScreen(): ReactElement {
   const {t} = useTranslation();
@@ -12,7 +13,7 @@ export function MethodScreen(): ReactElement {
   const config = useTimesConfig();
   const country = useSetting('placeCountry');
   return (
-    <Screen title={t('place.method.title')}>
+    <Screen title={t('times.method.title')}>
       {config && (
         <MethodPicker
           config={config}
@@ -20,6 +21,7 @@ export function MethodScreen(): ReactElement {
           onSelect={methodSelection.selectMethod}
         />
       )}
+      {config && <MosqueMatch config={config} />}
     </Screen>
   );
 }

@@ -6,7 +6,9 @@ import {Button} from '../../components/Button';
 import {AsrSchoolPicker} from '../../components/method/AsrSchoolPicker';
 import {MethodPicker} from '../../components/method/MethodPicker';
 import {useServices} from '../../contexts/ServicesContext';
+import {buildTimesSettings} from '../../domain/times/timesSettings';
 import {useClock} from '../../hooks/useClock';
+import {useHijriCalendar} from '../../hooks/useHijriCalendar';
 import {useStore} from '../../hooks/useStore';
 import type {StepProps} from './routes';
 import {StepScreen} from './StepScreen';
@@ -21,11 +23,14 @@ export function MethodStep({
   const [method, setMethod] = useState(settings.method);
   const [asrSchool, setAsrSchool] = useState(settings.asrSchool);
   const selections = {...location, method, asrSchool};
-  const config = {...settings, ...selections, zone: useClock('zone')};
+  const config = {
+    ...buildTimesSettings({...settings, ...selections}, useHijriCalendar()),
+    zone: useClock('zone'),
+  };
   return (
     <StepScreen stepNumber={2}>
       <AppText capped role="heading" variant="title" color="heading">
-        {t('place.onboarding.method.title', {name: location.placeName})}
+        {t('times.method.onboardingTitle', {name: location.placeName})}
       </AppText>
       <MethodPicker
         collapsed
@@ -36,7 +41,7 @@ export function MethodStep({
       <AsrSchoolPicker config={config} onSelect={setAsrSchool} />
       {/* Not a fixed footer, so that small screens cannot skip the Asr school unseen. */}
       <Button
-        label={t('place.onboarding.next')}
+        label={t('times.method.onboardingNext')}
         style={styles.nextButton}
         onPress={() => navigation.navigate('NotificationsStep', {selections})}
       />

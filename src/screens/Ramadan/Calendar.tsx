@@ -1,18 +1,23 @@
-import {useNavigation} from '@react-navigation/native';
-import {useMemo, type ReactElement} from 'react';
+import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {MenuRow} from '../../components/MenuRow';
-import {Footnote} from '../../components/times/Footnote';
+import {AdjustmentNotes} from '../../components/times/AdjustmentNotes';
 import {useServices} from '../../contexts/ServicesContext';
+import {formatDate} from '../../domain/calendar/format';
+import {
+  getLengthStatus,
+  listCalendarDays,
+  type CalendarDay,
+} from '../../domain/times/calendarDays';
 import {countFasts} from '../../domain/times/fastLog';
 import {isBoundaryEstimated} from '../../domain/times/fastStatus';
-import {getRamadanDays} from '../../domain/times/schedule';
 import {useClock} from '../../hooks/useClock';
+import {useTimetable} from '../../hooks/useTimetable';
 import {column, space} from '../../theme';
-import type {Ramadan, TimesConfig} from '../../types/prayer';
+import type {CivilDate, Ramadan} from '../../types/prayer';
+import {CalendarFooter} from './CalendarFooter';
 import {CalendarRow} from './CalendarRow';
 import {ColumnHeaders} from './ColumnHeaders';
 import {CountdownSummary, ProgressSummary} from './Summary';
@@ -20,8 +25,8 @@ import {useScrollToRow} from './useScrollToRow';
 
 interface Props {
   ramadan: Ramadan;
-  config: TimesConfig;
-  fastedDayNumbers: ReadonlySet<number>;
+  /** Undefined while the log is unavailable. */
+  fastedDates?: readonly CivilDate[];
   onShowPreviousYear(): void;
 }
 
@@ -31,26 +36,42 @@ const MIN_TABLE_WIDTH = 300;
 
 export function Calendar({
   ramadan,
-  config,
-  fastedDayNumbers,
+  fastedDates,
   onShowPreviousYear,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const {device, fastLog, hijriCalendar, notices} = useServices();
+  const {config, getDayTimes} = useTimetable();
   const today = useClock('today');
+  const lengthStatus = getLengthStatus(ramadan, useClock('minute'), config);
   const {scrollRef, onViewportLayout, onRowLayout} = useScrollToRow();
-  const fontScale = useServices().device.useFontScale();
   const availableWidth = Math.min(useWindowDimensions().width, column.maxWidth);
-  const isStacked = availableWidth < MIN_TABLE_WIDTH * fontScale;
-  const days = useMemo(
-    () => getRamadanDays(ramadan, config),
-    [ramadan, config],
+  const isStacked = availableWidth < MIN_TABLE_WIDTH * device.useFontScale();
+  const days = listCalendarDays(
+    ramadan,
+    lengthStatus,
+    fastedDates ?? [],
+    config,
   );
-  const hasEstimates = days.some(
-    times =>
-      isBoundaryEstimated(times, 'suhoor') ||
-      isBoundaryEstimated(times, 'iftar'),
+  const dayTimes = days.map(({date}) => getDayTimes(date));
+
+  const setFasted = useCallback(
+    ({date, dayNumber, isUnconfirmed}: CalendarDay, isFasted: boolean) => {
+      fastLog.setFasted(date, isFasted);
+      if (isUnconfirmed && isFasted) {
+        hijriCalendar.setDayCount(ramadan.year, 30);
+      }
+      // Clearing a fast outside the month removes its row.
+      if (dayNumber === null) {
+        notices.showRemoval(
+          t('times.calendar.fastRemoved', {date: formatDate(date, 'short')}),
+          () => fastLog.setFasted(date, true),
+        );
+      }
+    },
+    [fastLog, hijriCalendar, notices, ramadan.year, t],
   );
+
   return (
     <ScrollView
       ref={scrollRef}
@@ -59,10 +80,10 @@ export function Calendar({
       onLayout={onViewportLayout}
     >
       <View style={styles.summary}>
-        {today < ramadan.first ? (
+        {today < ramadan.first && (
           <>
             <CountdownSummary ramadan={ramadan} today={today} />
-            <Card flush>
+            <Card flush style={styles.lastRamadan}>
               <MenuRow
                 icon="calendar-check"
                 title={t('times.calendar.lastRamadan')}
@@ -71,53 +92,43 @@ export function Calendar({
               />
             </Card>
           </>
-        ) : (
+        )}
+        {today >= ramadan.first && fastedDates && (
           <ProgressSummary
             ramadan={ramadan}
-            counts={countFasts(ramadan, fastedDayNumbers, today)}
+            counts={countFasts(ramadan, fastedDates, today)}
           />
         )}
+        <AdjustmentNotes days={dayTimes} config={config} />
       </View>
       {!isStacked && <ColumnHeaders />}
-      {days.map((times, index) => (
+      {days.map((day, index) => (
         <CalendarRow
-          key={times.date}
-          hijriYear={ramadan.year}
-          dayNumber={index + 1}
-          times={times}
+          key={day.date}
+          {...day}
+          times={dayTimes[index]}
           today={today}
-          isFasted={fastedDayNumbers.has(index + 1)}
+          isFasted={fastedDates?.includes(day.date)}
           isStacked={isStacked}
-          onLayout={times.date === today ? onRowLayout : undefined}
+          onChange={setFasted}
+          onLayout={day.date === today ? onRowLayout : undefined}
         />
       ))}
-      <View style={styles.notes}>
-        <Footnote
-          icon="clock-outline"
-          text={t('times.calendar.marginNote', {count: config.suhoorMarginMin})}
-        />
-        {hasEstimates && (
-          <Footnote
-            icon="information-outline"
-            text={t('times.estimatedNote')}
-          />
+      <CalendarFooter
+        ramadan={ramadan}
+        lengthStatus={lengthStatus}
+        hasEstimates={dayTimes.some(
+          times =>
+            isBoundaryEstimated(times, 'suhoor') ||
+            isBoundaryEstimated(times, 'iftar'),
         )}
-        <Footnote
-          icon="moon-waning-crescent"
-          text={t('times.calendar.datesNote')}
-        />
-        <Button
-          kind="text"
-          label={t('times.calendar.openSettings')}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      </View>
+      />
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: {paddingHorizontal: space.m, paddingBottom: space.m},
-  summary: {gap: space.s + space.xs, paddingBottom: space.s},
-  notes: {paddingTop: space.s},
+  summary: {paddingBottom: space.s},
+  lastRamadan: {marginTop: space.s + space.xs},
 });

@@ -5,8 +5,8 @@ import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {Tappable} from '../../components/Tappable';
 import {TimeQualifiers} from '../../components/times/TimeQualifiers';
-import {useServices} from '../../contexts/ServicesContext';
 import {formatDate} from '../../domain/calendar/format';
+import type {CalendarDay} from '../../domain/times/calendarDays';
 import {isBoundaryEstimated} from '../../domain/times/fastStatus';
 import {themedStyles} from '../../hooks/themedStyles';
 import {useFormatTime} from '../../hooks/useClock';
@@ -53,35 +53,38 @@ function TimeCell({times, boundary, isStacked}: TimeCellProps): ReactElement {
   );
 }
 
-interface Props {
-  hijriYear: number;
-  dayNumber: number;
+interface Props extends CalendarDay {
   times: DayTimes;
   today: CivilDate;
-  isFasted: boolean;
+  /** Undefined while the log is unavailable. */
+  isFasted?: boolean;
   /** Lays the cells out vertically, each with its label. */
   isStacked: boolean;
+  onChange(day: CalendarDay, isFasted: boolean): void;
   onLayout?(event: LayoutChangeEvent): void;
 }
 
 export const CalendarRow = memo(function CalendarRowView({
-  hijriYear,
+  date,
   dayNumber,
+  isUnconfirmed,
   times,
   today,
   isFasted,
   isStacked,
+  onChange,
   onLayout,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const {fastLog} = useServices();
   const styles = useStyles();
-  const isToday = times.date === today;
-  // A new Hijri adjustment can move a logged day into the future; it can still be cleared.
-  const isDisabled = times.date > today && !isFasted;
+  const isToday = date === today;
+  const isOutside = dayNumber === null;
+  const dateText = formatDate(date, 'short');
+  // Travel westwards can put a logged day in the future; it can still be cleared.
+  const isDisabled = isFasted === undefined || (date > today && !isFasted);
   return (
     <View
-      testID={`calendar-day-${dayNumber}`}
+      testID={isOutside ? 'calendar-outside' : `calendar-day-${dayNumber}`}
       style={[tableStyles.row, styles.row, isToday && styles.todayRow]}
       onLayout={onLayout}
     >
@@ -93,29 +96,40 @@ export const CalendarRow = memo(function CalendarRowView({
           <AppText
             role="heading"
             aria-label={
-              isToday ? t('times.calendar.todayLabel', {dayNumber}) : undefined
+              isToday && !isOutside
+                ? t('times.calendar.todayLabel', {dayNumber})
+                : undefined
             }
             variant="smallStrong"
             color={isToday ? 'primary' : 'heading'}
           >
-            {t('times.calendar.day', {dayNumber})}
+            {isOutside
+              ? t('times.calendar.outside')
+              : t('times.calendar.day', {dayNumber})}
           </AppText>
           <AppText variant="caption" color="muted">
-            {formatDate(times.date, 'short')}
+            {dateText}
           </AppText>
+          {isUnconfirmed && (
+            <AppText variant="caption" color="muted">
+              {t('times.calendar.unconfirmed')}
+            </AppText>
+          )}
         </View>
         <TimeCell times={times} boundary="suhoor" isStacked={isStacked} />
         <TimeCell times={times} boundary="iftar" isStacked={isStacked} />
       </View>
       <Tappable
         role="checkbox"
-        aria-checked={isFasted}
-        aria-label={t('times.calendar.fastedLabel', {dayNumber})}
+        aria-checked={isFasted === true}
+        aria-label={
+          isOutside
+            ? t('times.calendar.fastedOnDate', {date: dateText})
+            : t('times.calendar.fastedLabel', {dayNumber})
+        }
         disabled={isDisabled}
         style={[tableStyles.fasted, styles.checkbox]}
-        onPress={() =>
-          fastLog.setFasted({hijriYear, day: dayNumber}, !isFasted)
-        }
+        onPress={() => onChange({date, dayNumber, isUnconfirmed}, !isFasted)}
       >
         <Icon
           name={isFasted ? 'checkbox-marked' : 'checkbox-blank-outline'}

@@ -1,36 +1,36 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Banner} from '../../components/Banner';
 import {IconButton} from '../../components/IconButton';
-import {Loading} from '../../components/Loading';
 import {Screen} from '../../components/Screen';
 import {ZoneNote} from '../../components/times/ZoneNote';
-import {useServices} from '../../contexts/ServicesContext';
-import {comingRamadan, ramadanOf} from '../../domain/calendar/ramadan';
-import {getFastedDayNumbers} from '../../domain/times/fastLog';
-import {useCached} from '../../hooks/useCached';
+import {
+  getNearestRamadan,
+  getUnfinishedRamadan,
+  ramadanOf,
+} from '../../domain/calendar/ramadan';
 import {useClock} from '../../hooks/useClock';
-import {useSetting} from '../../hooks/useSetting';
-import {useStore} from '../../hooks/useStore';
-import {useTimesConfig} from '../../hooks/useTimesConfig';
+import {useHijriCalendar} from '../../hooks/useHijriCalendar';
 import {space} from '../../theme';
 import {Calendar} from './Calendar';
+import {useFastLog} from './useFastLog';
 
 export function RamadanScreen(): ReactElement {
   const {t} = useTranslation();
-  const {fastLog} = useServices();
-  const fastedDays = useCached(useStore(fastLog), fastLog.loadEntries);
-  const config = useTimesConfig();
+  const {fastedDates, hasFailed, loadEntries} = useFastLog();
   const today = useClock('today');
-  const hijriAdjust = useSetting('hijriAdjust');
+  const calendar = useHijriCalendar();
 
-  const latestYear = comingRamadan(today, hijriAdjust).year;
-  const loggedYears = fastedDays?.map(entry => entry.hijriYear) ?? [];
+  const latestYear = getUnfinishedRamadan(today, calendar).year;
+  const loggedYears =
+    fastedDates?.map(date => getNearestRamadan(date, calendar).year) ?? [];
   const earliestYear = Math.min(latestYear - 1, ...loggedYears);
 
   // A selection expires at midnight, so a past year's times are not mistaken for today's.
   const [selection, setSelection] = useState<{year: number; date: string}>();
   const year = selection?.date === today ? selection.year : latestYear;
+  const ramadan = ramadanOf(year, calendar);
   const selectYear = (selectedYear: number): void =>
     setSelection({year: selectedYear, date: today});
 
@@ -58,19 +58,27 @@ export function RamadanScreen(): ReactElement {
       <View style={styles.zoneNote}>
         <ZoneNote capped />
       </View>
-      {config && fastedDays ? (
-        <Calendar
-          key={`${year} ${hijriAdjust} ${today}`}
-          ramadan={ramadanOf(year, hijriAdjust)}
-          config={config}
-          fastedDayNumbers={getFastedDayNumbers(fastedDays, year)}
-          onShowPreviousYear={() => selectYear(year - 1)}
-        />
-      ) : (
-        <Loading />
+      {hasFailed && (
+        <View style={styles.banner}>
+          <Banner
+            tone="warning"
+            icon="alert-circle-outline"
+            text={t('times.calendar.logUnreadable')}
+            actions={[{label: t('common.retry'), onPress: loadEntries}]}
+          />
+        </View>
       )}
+      <Calendar
+        key={`${ramadan.first} ${today}`}
+        ramadan={ramadan}
+        fastedDates={fastedDates}
+        onShowPreviousYear={() => selectYear(year - 1)}
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({zoneNote: {paddingHorizontal: space.s}});
+const styles = StyleSheet.create({
+  zoneNote: {paddingHorizontal: space.s},
+  banner: {paddingHorizontal: space.m},
+});

@@ -4,13 +4,14 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {ProgressRing} from '../../components/ProgressRing';
+import {DeepCard} from '../../components/times/DeepCard';
 import {Lantern} from '../../components/times/Lantern';
 import {daysBetween} from '../../domain/calendar/dates';
 import {formatDate} from '../../domain/calendar/format';
 import type {FastCounts} from '../../domain/times/fastLog';
 import {themedStyles} from '../../hooks/themedStyles';
 import {useSetting} from '../../hooks/useSetting';
-import {radius, shadow, space} from '../../theme';
+import {space} from '../../theme';
 import type {CivilDate, Ramadan} from '../../types/prayer';
 
 interface SummaryCardProps {
@@ -28,7 +29,7 @@ function SummaryCard({
   const styles = useStyles();
   const placeName = useSetting('placeName');
   return (
-    <View testID="ramadan-summary" style={styles.card}>
+    <DeepCard testID="ramadan-summary" style={styles.card}>
       <View style={styles.text}>
         {children}
         <AppText variant="caption" color="onDeepMuted" style={styles.dateRange}>
@@ -44,7 +45,7 @@ function SummaryCard({
       <View aria-hidden style={styles.artwork}>
         {artwork}
       </View>
-    </View>
+    </DeepCard>
   );
 }
 
@@ -106,17 +107,9 @@ export function ProgressSummary({
   );
 }
 
-const useStyles = themedStyles(({colors, largeText}) =>
+const useStyles = themedStyles(({largeText}) =>
   StyleSheet.create({
-    card: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: space.s,
-      padding: space.m,
-      borderRadius: radius.card,
-      backgroundColor: colors.deep,
-      boxShadow: shadow.card,
-    },
+    card: {flexDirection: 'row', alignItems: 'center'},
     text: {flex: 1},
     dateRange: {marginTop: space.s},
     artwork: {display: largeText ? 'none' : 'flex'},

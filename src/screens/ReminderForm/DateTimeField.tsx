@@ -25,7 +25,7 @@ export function DateTimeField({
   error,
   ...pickerProps
 }: Props): ReactElement {
-  const {mode, label, value, onChange} = pickerProps;
+  const {mode, label} = pickerProps;
   const {DateTimePicker} = useServices().device;
   const {dark} = useTheme();
   const uses24Hour = useClock('uses24Hour');
@@ -34,8 +34,6 @@ export function DateTimeField({
 
   function togglePicker(): void {
     Keyboard.dismiss();
-    // The iOS picker does not report the value that it opens with.
-    onChange(value);
     setIsOpen(!isOpen);
   }
 

@@ -2,31 +2,37 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import type {ReminderErrors} from '../../domain/alarms/reminderDraft';
+import {MAX_REMINDER_OFFSET_MIN, MAX_TITLE_LENGTH} from '../../types/alarms';
 
 const FIELDS = ['title', 'fixedTime', 'offset', 'date'] as const;
+const LIMITS = {
+  maxLength: MAX_TITLE_LENGTH,
+  maxMinutes: MAX_REMINDER_OFFSET_MIN,
+};
 
-/** Names the invalid fields, which may be scrolled out of view. */
+/** Repeats the errors beside Save, because their fields may be scrolled out of view. */
 export function ErrorSummary({
   errors,
 }: {
   errors: ReminderErrors;
 }): ReactElement | null {
   const {t} = useTranslation();
-  const labels = FIELDS.filter(field => errors[field]).map(field =>
-    t(`alarms.form.labels.${field}`),
+  const reasons = FIELDS.flatMap(field => errors[field] ?? []).map(error =>
+    t(`alarms.errors.${error}`, LIMITS),
   );
-  if (labels.length === 0) {
+  if (reasons.length === 0) {
     return null;
   }
   return (
     <AppText
       capped
+      testID="error-summary"
       aria-live="polite"
       variant="small"
       color="danger"
       align="center"
     >
-      {t('alarms.form.errorSummary', {fields: labels.join(', ')})}
+      {t('alarms.form.errorSummary', {reasons: reasons.join(' ')})}
     </AppText>
   );
 }

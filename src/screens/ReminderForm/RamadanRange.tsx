@@ -1,11 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
-import {
-  findNextOccurrence,
-  getRamadanRange,
-  type Timetable,
-} from '../../domain/alarms/occurrences';
+import {findNextOccurrence} from '../../domain/alarms/occurrences';
+import {getRamadanRange} from '../../domain/alarms/ramadanRange';
+import type {Timetable} from '../../domain/alarms/timetable';
 import {formatDate} from '../../domain/calendar/format';
 import {useClock} from '../../hooks/useClock';
 import type {Recurrence} from '../../types/alarms';
@@ -21,20 +19,14 @@ export function RamadanRange({
   timetable,
 }: Props): ReactElement | null {
   const {t} = useTranslation();
-  const {anchor, repeat} = recurrence;
   const next = findNextOccurrence(recurrence, useClock('minute'), timetable);
-  if (repeat !== 'ramadan' || !next) {
+  if (recurrence.repeat !== 'ramadan' || !next) {
     return null;
   }
-  const {first, last} = getRamadanRange(
-    anchor,
-    next.date,
-    timetable.config.hijriAdjust,
-  );
-  const key = anchor === 'isha' ? 'ramadanNights' : 'ramadanDays';
+  const {kind, first, last} = getRamadanRange(recurrence, next.date, timetable);
   return (
     <AppText testID="ramadan-range" variant="small">
-      {t(`alarms.form.${key}`, {
+      {t(`alarms.form.ramadanRange.${kind}`, {
         first: formatDate(first, 'medium'),
         last: formatDate(last, 'medium'),
       })}

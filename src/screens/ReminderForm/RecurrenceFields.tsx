@@ -2,9 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {OffsetField} from '../../components/alarms/OffsetField';
 import {Choice} from '../../components/Choice';
-import type {
-  ReminderDraft,
-  ReminderErrors,
+import {
+  setReminderAnchor,
+  type ReminderDraft,
+  type ReminderErrors,
 } from '../../domain/alarms/reminderDraft';
 import {formatDate, formatTimeOfDay} from '../../domain/calendar/format';
 import {useClock} from '../../hooks/useClock';
@@ -31,7 +32,7 @@ export function RecurrenceFields({
     <>
       <AnchorField
         value={draft.anchor}
-        onChange={anchor => onChange({anchor})}
+        onChange={anchor => onChange(setReminderAnchor(draft, anchor))}
       />
       {draft.anchor === 'fixed' && (
         <DateTimeField

@@ -2,12 +2,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AlarmBanner} from '../../components/alarms/AlarmBanner';
 import {EnabledField} from '../../components/alarms/EnabledField';
+import {MuteNote} from '../../components/alarms/MuteNote';
 import {NextOccurrenceCard} from '../../components/alarms/NextOccurrenceCard';
 import {UnsavedChangesGuard} from '../../components/alarms/UnsavedChangesGuard';
 import {Button} from '../../components/Button';
 import {Field} from '../../components/Field';
 import {Screen} from '../../components/Screen';
-import {Footnote} from '../../components/times/Footnote';
 import {useTimetable} from '../../hooks/useTimetable';
 import {MAX_TITLE_LENGTH} from '../../types/alarms';
 import type {ScreenProps} from '../../types/routes';
@@ -57,6 +57,7 @@ export function ReminderFormScreen({
         <NextOccurrenceCard
           recurrence={recurrence}
           enabled={draft.enabled}
+          channel="beep"
           timetable={timetable}
         >
           <RamadanRange recurrence={recurrence} timetable={timetable} />
@@ -67,7 +68,7 @@ export function ReminderFormScreen({
         value={draft.enabled}
         onChange={enabled => updateDraft({enabled})}
       />
-      <Footnote icon="volume-off" text={t('alarms.muteNote')} />
+      <MuteNote channel="beep" />
       <UnsavedChangesGuard
         initialDraft={form.initialDraft}
         draft={draft}

@@ -1,7 +1,6 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useServices} from '../../contexts/ServicesContext';
-import type {Timetable} from '../../domain/alarms/occurrences';
+import type {Timetable} from '../../domain/alarms/timetable';
 import {
   createReminderDraft,
   validateReminderDraft,
@@ -22,13 +21,6 @@ const DEFAULT_FIELDS: ReminderFields = {
   enabled: true,
 };
 
-const SUHOOR_FIELDS: ReminderFields = {
-  ...DEFAULT_FIELDS,
-  anchor: 'suhoor',
-  offsetMin: -45,
-  repeat: 'ramadan',
-};
-
 interface ReminderForm {
   isEditing: boolean;
   initialDraft: ReminderDraft;
@@ -46,21 +38,13 @@ export function useReminderForm(
   params: StackRoutes['ReminderForm'],
   timetable: Timetable,
 ): ReminderForm {
-  const {t} = useTranslation();
-  const {reminders, notices} = useServices();
+  const {reminders} = useServices();
   const today = useClock('today');
   const now = useClock('minute');
-  const isPreset = params !== undefined && 'preset' in params;
-  const existing =
-    params && 'id' in params
-      ? reminders.get()?.find(({id}) => id === params.id)
-      : undefined;
-  const [initialDraft] = useState(() => {
-    const defaults = isPreset
-      ? {...SUHOOR_FIELDS, title: t('alarms.form.suhoorTitle')}
-      : DEFAULT_FIELDS;
-    return createReminderDraft(existing ?? defaults, today);
-  });
+  const existing = reminders.get()?.find(({id}) => id === params?.id);
+  const [initialDraft] = useState(() =>
+    createReminderDraft(existing ?? DEFAULT_FIELDS, today),
+  );
   const [draft, setDraft] = useState(initialDraft);
   const [wasRejected, setWasRejected] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -68,6 +52,7 @@ export function useReminderForm(
     draft,
     now,
     timetable,
+    existing,
   );
   const immediateErrors =
     errors.title === 'titleTooLong' ? {title: errors.title} : {};
@@ -78,13 +63,9 @@ export function useReminderForm(
       return;
     }
     setIsSubmitted(true);
-    const didSave = await (existing
+    await (existing
       ? reminders.update(existing.id, fields)
       : reminders.add(fields));
-    // A preset form returns to Today, which does not list reminders.
-    if (didSave && isPreset) {
-      notices.show({text: t('alarms.form.presetSaved')});
-    }
   }
 
   return {

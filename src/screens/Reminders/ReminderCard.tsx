@@ -7,7 +7,8 @@ import {Card} from '../../components/Card';
 import {IconButton} from '../../components/IconButton';
 import {Tappable} from '../../components/Tappable';
 import {Toggle} from '../../components/Toggle';
-import type {Timetable} from '../../domain/alarms/occurrences';
+import {getReminderChannel} from '../../domain/alarms/channels';
+import type {Timetable} from '../../domain/alarms/timetable';
 import {themedStyles} from '../../hooks/themedStyles';
 import {useClock} from '../../hooks/useClock';
 import {space} from '../../theme';
@@ -32,7 +33,13 @@ export function ReminderCard({
   const {t} = useTranslation();
   const {title, enabled} = reminder;
   const uses24Hour = useClock('uses24Hour');
-  const nextOccurrence = useNextOccurrenceLabel(reminder, enabled, timetable);
+  const nextOccurrence = useNextOccurrenceLabel({
+    recurrence: reminder,
+    enabled,
+    channel: getReminderChannel(reminder),
+    timetable,
+    reminderId: reminder.id,
+  });
   const styles = useStyles();
   return (
     <Card flush testID="reminder-row">

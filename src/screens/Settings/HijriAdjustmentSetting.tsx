@@ -8,6 +8,7 @@ import {formatDate} from '../../domain/calendar/format';
 import {hijriDate} from '../../domain/calendar/hijri';
 import {comingRamadan} from '../../domain/calendar/ramadan';
 import {useClock} from '../../hooks/useClock';
+import {useHijriCalendar} from '../../hooks/useHijriCalendar';
 import {useSetting} from '../../hooks/useSetting';
 import {HIJRI_ADJUST} from '../../types/settings';
 
@@ -16,7 +17,8 @@ export function HijriAdjustmentSetting(): ReactElement {
   const {settings} = useServices();
   const today = useClock('today');
   const adjustment = useSetting('hijriAdjust');
-  const ramadan = comingRamadan(today, adjustment);
+  const calendar = useHijriCalendar();
+  const ramadan = comingRamadan(today, calendar);
   const tense = ramadan.first < today ? 'started' : 'starts';
   return (
     <Card>
@@ -43,7 +45,7 @@ export function HijriAdjustmentSetting(): ReactElement {
       </AppText>
       <AppText variant="small" color="muted">
         {t('settings.hijriAdjustment.hint', {
-          date: t('times.hijriDate', {...hijriDate(today, adjustment)}),
+          date: t('times.hijriDate', {...hijriDate(today, calendar)}),
         })}
       </AppText>
     </Card>

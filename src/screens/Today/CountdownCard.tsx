@@ -1,32 +1,14 @@
-import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {formatRelativeDay} from '../../components/times/labels';
-import {formatCountdown} from '../../domain/calendar/format';
 import {dateAt} from '../../domain/calendar/zones';
 import type {NextPrayer} from '../../domain/times/schedule';
 import {useClock, useFormatTime} from '../../hooks/useClock';
 import {space} from '../../theme';
-
-/** The only component that renders every second, and only while its screen is focused. */
-function Countdown({endInstant}: {endInstant: number}): ReactElement {
-  const now = useClock(useIsFocused() ? 'second' : 'minute');
-  return (
-    <AppText
-      capped
-      testID="countdown"
-      role="timer"
-      variant="figures"
-      color="heading"
-      style={styles.digits}
-    >
-      {formatCountdown(endInstant - now)}
-    </AppText>
-  );
-}
+import {Countdown} from './Countdown';
 
 export function CountdownCard({prayer, instant}: NextPrayer): ReactElement {
   const {t} = useTranslation();
@@ -35,12 +17,14 @@ export function CountdownCard({prayer, instant}: NextPrayer): ReactElement {
   const date = dateAt(instant, useClock('zone'));
   return (
     <Card testID="next-prayer" tone="soft" style={styles.card}>
-      <View>
-        <AppText variant="captionStrong" color="primary" style={styles.label}>
-          {t('times.today.nextPrayer', {prayer: t(`common.prayers.${prayer}`)})}
-        </AppText>
-        <Countdown endInstant={instant} />
-      </View>
+      <Countdown
+        label={t('times.today.nextPrayer', {
+          prayer: t(`common.prayers.${prayer}`),
+        })}
+        labelColor="primary"
+        color="heading"
+        endInstant={instant}
+      />
       <View>
         <AppText variant="caption" color="muted">
           {formatRelativeDay(t, date, today)}
@@ -62,6 +46,4 @@ const styles = StyleSheet.create({
     gap: 0,
     paddingVertical: space.s + space.xs,
   },
-  label: {textTransform: 'uppercase', letterSpacing: 1},
-  digits: {fontVariant: ['tabular-nums']},
 });

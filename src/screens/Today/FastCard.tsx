@@ -1,22 +1,24 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
+import {DeepCard} from '../../components/times/DeepCard';
 import {formatDuration, formatRelativeDay} from '../../components/times/labels';
 import {Lantern} from '../../components/times/Lantern';
 import {TimeQualifiers} from '../../components/times/TimeQualifiers';
 import {useTheme} from '../../contexts/ThemeContext';
 import {
+  getNextBoundary,
   isBoundaryEstimated,
-  type FastStatus,
+  type Fast,
 } from '../../domain/times/fastStatus';
 import {themedStyles} from '../../hooks/themedStyles';
 import {useClock, useFormatTime} from '../../hooks/useClock';
-import {radius, shadow, space} from '../../theme';
+import {space} from '../../theme';
 import type {DayTimes, FastBoundary} from '../../types/prayer';
+import {Countdown} from './Countdown';
+import {DateCorrection} from './DateCorrection';
+import {WakeUpButton} from './WakeUpButton';
 
 interface BoundaryTimeProps {
   times: DayTimes;
@@ -45,44 +47,54 @@ function BoundaryTime({times, boundary}: BoundaryTimeProps): ReactElement {
   );
 }
 
-export function FastCard({
-  currentFast,
+interface Props {
+  fast: Fast;
+  completedFast?: Fast;
+  /** Shows the ticking countdown in place of the line of text. */
+  hasCountdown: boolean;
+}
+
+function FastProgress({
+  fast,
   completedFast,
-}: FastStatus): ReactElement | null {
+  hasCountdown,
+}: Props): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {largeText} = useTheme();
-  const styles = useStyles();
   const formatTime = useFormatTime();
   const now = useClock('minute');
-  const today = useClock('today');
-  const completedAt = completedFast && formatTime(completedFast.times.iftar);
-
-  if (!currentFast) {
-    return completedAt ? (
-      <Banner
-        icon="star-crescent"
-        text={t('times.fast.ramadanCompleted', {time: completedAt})}
+  const boundary = getNextBoundary(fast, now);
+  const endInstant = fast.times[boundary];
+  if (hasCountdown) {
+    return (
+      <Countdown
+        label={t(`times.fast.countdown.${boundary}`)}
+        labelColor="onDeepMuted"
+        color="onDeep"
+        endInstant={endInstant}
       />
-    ) : null;
+    );
   }
-
-  const {dayNumber, times} = currentFast;
-
-  function getProgressText(): string {
-    if (now >= times.suhoor) {
-      const duration = formatDuration(t, times.iftar - now);
-      return t('times.fast.untilIftar', {duration});
-    }
-    if (completedAt) {
-      return t('times.fast.completed', {time: completedAt});
-    }
-    const duration = formatDuration(t, times.suhoor - now);
-    return t('times.fast.untilSuhoorEnds', {duration});
-  }
-
   return (
-    <View testID="fast-card" style={styles.card}>
+    <AppText variant="small" color="onDeepMuted">
+      {completedFast && boundary === 'suhoor'
+        ? t('times.fast.completed', {
+            time: formatTime(completedFast.times.iftar),
+          })
+        : t(`times.fast.until.${boundary}`, {
+            duration: formatDuration(t, endInstant - now),
+          })}
+    </AppText>
+  );
+}
+
+export function FastCard(props: Props): ReactElement {
+  const {t} = useTranslation();
+  const {largeText} = useTheme();
+  const styles = useStyles();
+  const today = useClock('today');
+  const {ramadan, dayNumber, isUnconfirmed, times} = props.fast;
+  return (
+    <DeepCard testID="fast-card">
       {!largeText && (
         <View style={styles.lantern}>
           <Lantern height={58} />
@@ -94,7 +106,7 @@ export function FastCard({
         color="lime"
         style={styles.title}
       >
-        {t('times.fast.title', {
+        {t(isUnconfirmed ? 'times.fast.unconfirmedTitle' : 'times.fast.title', {
           dayNumber,
           relativeDay: formatRelativeDay(t, times.date, today),
         })}
@@ -103,42 +115,18 @@ export function FastCard({
         <BoundaryTime times={times} boundary="suhoor" />
         <BoundaryTime times={times} boundary="iftar" />
       </View>
-      <View style={styles.footer}>
-        <AppText variant="small" color="onDeepMuted" style={styles.progress}>
-          {getProgressText()}
-        </AppText>
-        <Button
-          kind="tonal"
-          icon="alarm"
-          label={t('times.fast.wakeMe')}
-          onPress={() =>
-            navigation.navigate('ReminderForm', {preset: 'suhoor'})
-          }
-        />
-      </View>
-    </View>
+      <FastProgress {...props} />
+      <WakeUpButton ramadan={ramadan} />
+      <DateCorrection fast={props.fast} />
+    </DeepCard>
   );
 }
 
-const useStyles = themedStyles(({colors, largeText}) =>
+const useStyles = themedStyles(({largeText}) =>
   StyleSheet.create({
-    card: {
-      gap: space.s,
-      padding: space.m,
-      borderRadius: radius.card,
-      backgroundColor: colors.deep,
-      boxShadow: shadow.card,
-    },
     lantern: {position: 'absolute', top: 0, right: space.m},
     title: {marginRight: largeText ? 0 : space.xxl},
     boundaries: {flexDirection: 'row', flexWrap: 'wrap', gap: space.s},
     boundary: {flexGrow: 1, maxWidth: '100%'},
-    footer: {
-      flexDirection: largeText ? 'column' : 'row',
-      alignItems: largeText ? 'stretch' : 'center',
-      justifyContent: 'space-between',
-      gap: space.s,
-    },
-    progress: {flexShrink: 1},
   }),
 );

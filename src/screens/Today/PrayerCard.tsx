@@ -3,19 +3,21 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
+import {AdjustmentNotes} from '../../components/times/AdjustmentNotes';
 import {Footnote} from '../../components/times/Footnote';
 import {ZoneNote} from '../../components/times/ZoneNote';
 import type {NextPrayer} from '../../domain/times/schedule';
 import {space} from '../../theme';
-import {PRAYERS, type DayTimes} from '../../types/prayer';
+import {PRAYERS, type DayTimes, type TimesConfig} from '../../types/prayer';
 import {PrayerRow} from './PrayerRow';
 
 interface Props {
   times: DayTimes;
+  config: TimesConfig;
   nextPrayer: NextPrayer;
 }
 
-export function PrayerCard({times, nextPrayer}: Props): ReactElement {
+export function PrayerCard({times, config, nextPrayer}: Props): ReactElement {
   const {t} = useTranslation();
   return (
     <Card tone="tint" flush style={styles.card}>
@@ -36,6 +38,7 @@ export function PrayerCard({times, nextPrayer}: Props): ReactElement {
         />
       ))}
       <ZoneNote />
+      <AdjustmentNotes days={[times]} config={config} />
       {times.estimated.length > 0 && (
         <Footnote icon="information-outline" text={t('times.estimatedNote')} />
       )}

@@ -12,6 +12,7 @@ import {themedStyles} from '../../hooks/themedStyles';
 import {useFormatTime} from '../../hooks/useClock';
 import {radius, space} from '../../theme';
 import type {DayTimes, Prayer} from '../../types/prayer';
+import {AlarmSummary} from './AlarmSummary';
 
 interface Props {
   prayer: Prayer;
@@ -38,20 +39,23 @@ export function PrayerRow({prayer, times, isNext}: Props): ReactElement {
       >
         <Icon name={PRAYER_ICONS[prayer]} />
         <View style={styles.content}>
-          <View>
-            <AppText variant={isNext ? 'strong' : 'body'} color={color}>
-              {t(`common.prayers.${prayer}`)}
+          <View style={styles.nameAndTime}>
+            <View>
+              <AppText variant={isNext ? 'strong' : 'body'} color={color}>
+                {t(`common.prayers.${prayer}`)}
+              </AppText>
+              <TimeQualifiers
+                instant={times[prayer]}
+                date={times.date}
+                isEstimated={times.estimated.includes(prayer)}
+                color="muted"
+              />
+            </View>
+            <AppText testID={`time-${prayer}`} variant="strong" color={color}>
+              {formatTime(times[prayer])}
             </AppText>
-            <TimeQualifiers
-              instant={times[prayer]}
-              date={times.date}
-              isEstimated={times.estimated.includes(prayer)}
-              color="muted"
-            />
           </View>
-          <AppText testID={`time-${prayer}`} variant="strong" color={color}>
-            {formatTime(times[prayer])}
-          </AppText>
+          <AlarmSummary prayer={prayer} />
         </View>
       </Tappable>
       <AlarmToggle prayer={prayer} />
@@ -78,14 +82,13 @@ const useStyles = themedStyles(({colors, largeText}) =>
       gap: space.s + space.xs,
       paddingHorizontal: space.s,
     },
-    content: {
-      flex: 1,
+    content: {flex: 1, paddingVertical: space.xs},
+    nameAndTime: {
       flexDirection: largeText ? 'column' : 'row',
       flexWrap: largeText ? 'nowrap' : 'wrap',
       alignItems: largeText ? 'stretch' : 'center',
       justifyContent: 'space-between',
       columnGap: space.xs,
-      paddingVertical: space.xs,
     },
   }),
 );

@@ -1,11 +1,15 @@
 import {useMemo, type ReactElement} from 'react';
 import {AlarmBanner} from '../../components/alarms/AlarmBanner';
-import {getFastStatus} from '../../domain/times/fastStatus';
+import {LocationChangeBanner} from '../../components/location/LocationChangeBanner';
+import {StartDelayBanner} from '../../components/times/StartDelayBanner';
+import {comingRamadan} from '../../domain/calendar/ramadan';
+import {getFastStatus, getNextBoundary} from '../../domain/times/fastStatus';
 import {prayerTimes} from '../../domain/times/prayerTimes';
 import {findNextPrayer, getAdjacentDays} from '../../domain/times/schedule';
 import {useClock} from '../../hooks/useClock';
 import type {TimesConfig} from '../../types/prayer';
 import {CountdownCard} from './CountdownCard';
+import {EidBanner} from './EidBanner';
 import {FastCard} from './FastCard';
 import {PrayerCard} from './PrayerCard';
 
@@ -16,12 +20,26 @@ export function Timetable({config}: {config: TimesConfig}): ReactElement {
   const times = useMemo(() => prayerTimes(today, config), [today, config]);
   const days = useMemo(() => getAdjacentDays(today, config), [today, config]);
   const nextPrayer = findNextPrayer(days, now);
+  const {currentFast, completedFast} = getFastStatus(days, now, config);
+  const isCountdownOnFastCard =
+    currentFast?.times[getNextBoundary(currentFast, now)] ===
+    nextPrayer.instant;
   return (
     <>
-      <PrayerCard times={times} nextPrayer={nextPrayer} />
-      <CountdownCard {...nextPrayer} />
+      {currentFast ? (
+        <FastCard
+          fast={currentFast}
+          completedFast={completedFast}
+          hasCountdown={isCountdownOnFastCard}
+        />
+      ) : (
+        <StartDelayBanner ramadan={comingRamadan(today, config.calendar)} />
+      )}
+      {completedFast && !currentFast && <EidBanner lastFast={completedFast} />}
+      <LocationChangeBanner />
       <AlarmBanner />
-      <FastCard {...getFastStatus(days, now, config)} />
+      <PrayerCard times={times} config={config} nextPrayer={nextPrayer} />
+      {!isCountdownOnFastCard && <CountdownCard {...nextPrayer} />}
     </>
   );
 }

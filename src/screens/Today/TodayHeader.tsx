@@ -11,6 +11,7 @@ import {formatDate} from '../../domain/calendar/format';
 import {hijriDate} from '../../domain/calendar/hijri';
 import {themedStyles} from '../../hooks/themedStyles';
 import {useClock} from '../../hooks/useClock';
+import {useHijriCalendar} from '../../hooks/useHijriCalendar';
 import {useSetting} from '../../hooks/useSetting';
 import {column, radius, space} from '../../theme';
 import {getHeaderPalette, HeaderArtwork} from './HeaderArtwork';
@@ -27,7 +28,7 @@ export function TodayHeader(): ReactElement {
   const styles = useStyles();
   const today = useClock('today');
   const placeName = useSetting('placeName');
-  const hijriAdjust = useSetting('hijriAdjust');
+  const calendar = useHijriCalendar();
   const mosqueWidth = Math.min(
     useWindowDimensions().width * MOSQUE_WIDTH_RATIO,
     MAX_MOSQUE_WIDTH,
@@ -75,7 +76,7 @@ export function TodayHeader(): ReactElement {
             variant="heading"
             color="onDeep"
           >
-            {t('times.hijriDate', {...hijriDate(today, hijriAdjust)})}
+            {t('times.hijriDate', {...hijriDate(today, calendar)})}
           </AppText>
           <AppText testID="gregorian-date" variant="small" color="onDeep">
             {formatDate(today, 'full')}

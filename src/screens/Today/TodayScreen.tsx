@@ -3,13 +3,13 @@ import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {LocationChangeBanner} from '../../components/location/LocationChangeBanner';
 import {SectionTitle} from '../../components/SectionTitle';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useRebuildOnZoneChange} from '../../hooks/useRebuildOnZoneChange';
 import {useTimesConfig} from '../../hooks/useTimesConfig';
 import {column, space} from '../../theme';
 import {getHeaderPalette} from './HeaderArtwork';
+import {KhatmRow} from './KhatmRow';
 import {Shortcuts} from './Shortcuts';
 import {Timetable} from './Timetable';
 import {HEADER_OVERLAP, TodayHeader} from './TodayHeader';
@@ -39,8 +39,8 @@ export function TodayScreen(): ReactElement {
       <ScrollView ref={scrollRef} bounces={false}>
         <TodayHeader />
         <View style={styles.content}>
-          <LocationChangeBanner />
           {config && <Timetable config={config} />}
+          <KhatmRow />
           <SectionTitle>{t('times.today.more')}</SectionTitle>
           <Shortcuts />
         </View>

@@ -2,6 +2,7 @@ import {alarmSettingsSchema, type AlarmSettings} from '../../types/alarms';
 import type {NotificationPermissions} from '../../types/alarmsDevice';
 import type {Store, StoredRecord} from '../../types/store';
 import type {Core} from '../core';
+import type {TimesServices} from '../times';
 import {createPermissionsStore} from './permissions';
 import {openReminderStore, type ReminderStore} from './reminders';
 import {startAlarmScheduler, type AlarmScheduler} from './scheduler';
@@ -15,7 +16,9 @@ export interface AlarmsServices {
   requestNotificationPermission(): Promise<boolean>;
 }
 
-export function openAlarmsServices(core: Core): AlarmsServices {
+export function openAlarmsServices(
+  core: Core & Pick<TimesServices, 'timesSettings'>,
+): AlarmsServices {
   const {notifications} = core.device;
   const alarmSettings = core.storage.openRecord({
     key: 'alarms',
@@ -24,6 +27,7 @@ export function openAlarmsServices(core: Core): AlarmsServices {
   const reminders = openReminderStore(core);
   const permissions = createPermissionsStore(notifications);
   const alarmScheduler = startAlarmScheduler(core, {
+    timesSettings: core.timesSettings,
     alarmSettings,
     reminders,
     permissions,

@@ -17,7 +17,7 @@ export function createPermissionsStore(
   const {get, set, subscribe} = createStore<NotificationPermissions>({
     status: 'granted',
     canScheduleExact: true,
-    hasBlockedChannel: false,
+    blockedChannels: [],
   });
   return {
     get,

@@ -1,42 +1,58 @@
 import {getFingerprint} from '../../domain/alarms/fingerprint';
 import type {PlannedNotification} from '../../types/alarms';
 import type {
-  NotificationCenter,
   NotificationPermissions,
   PendingNotification,
 } from '../../types/alarmsDevice';
+import type {Device} from '../../types/device';
 
-/** Applies the difference between `pending` and `plan`. Resolves to whether every operation succeeded. */
+export interface SyncResult {
+  /** Whether every trigger that the plan lacks was cancelled. */
+  didCancel: boolean;
+  /** The planned notifications that could not be scheduled. */
+  failedIds: string[];
+}
+
+/** Applies the difference between `pending` and `plan`. Logs each failure, and never rejects. */
 export type SyncTriggers = (
   plan: PlannedNotification[],
   pending: PendingNotification[],
   permissions: NotificationPermissions,
-) => Promise<boolean>;
+) => Promise<SyncResult>;
 
-const resolveToSuccess = (operation: Promise<void>): Promise<boolean> =>
-  operation.then(
-    () => true,
-    () => false,
-  );
-
-export function createTriggerSync(center: NotificationCenter): SyncTriggers {
+export function createTriggerSync({
+  notifications: center,
+  logError,
+}: Pick<Device, 'notifications' | 'logError'>): SyncTriggers {
   /**
    * The `isExact` value of each trigger that this process has scheduled, by id.
    * A trigger from an earlier process may have been disarmed by a force-stop.
    */
   const armedModes = new Map<string, boolean>();
 
-  const cancelTriggers = async (triggers: {id: string}[]): Promise<boolean> =>
-    triggers.length === 0 ||
-    resolveToSuccess(center.cancelPending(triggers.map(({id}) => id)));
+  async function cancelTriggers(triggers: {id: string}[]): Promise<boolean> {
+    try {
+      if (triggers.length > 0) {
+        await center.cancelPending(triggers.map(({id}) => id));
+      }
+      return true;
+    } catch (error) {
+      logError('Cancelling notifications', error);
+      return false;
+    }
+  }
 
   async function scheduleTrigger(
     notification: PlannedNotification,
     isExact: boolean,
   ): Promise<void> {
     armedModes.delete(notification.id);
-    await center.schedule(notification, isExact);
-    armedModes.set(notification.id, isExact);
+    try {
+      await center.schedule(notification, isExact);
+      armedModes.set(notification.id, isExact);
+    } catch (error) {
+      logError(`Scheduling the notification "${notification.id}"`, error);
+    }
   }
 
   return async (plan, pending, {status, canScheduleExact}) => {
@@ -55,18 +71,20 @@ export function createTriggerSync(center: NotificationCenter): SyncTriggers {
     );
     if (status !== 'granted') {
       // Current triggers remain, so they fire if the user restores the permission without opening the app.
-      return cancelTriggers([...obsolete, ...outdated]);
+      const didCancel = await cancelTriggers([...obsolete, ...outdated]);
+      return {didCancel, failedIds: []};
     }
 
     // Cancelling first frees capacity. Outdated triggers are replaced in place, so a kill leaves no gap.
     const didCancel = await cancelTriggers(obsolete);
-    await Promise.allSettled(
+    await Promise.all(
       plan
         .filter(planned => !isCurrent(planned) || !isArmed(planned))
         .map(planned => scheduleTrigger(planned, canScheduleExact)),
     );
     // An outdated trigger whose replacement failed would fire at the wrong time.
     await cancelTriggers(outdated.filter(planned => !isArmed(planned)));
-    return didCancel && plan.every(isArmed);
+    const failed = plan.filter(planned => !isArmed(planned));
+    return {didCancel, failedIds: failed.map(({id}) => id)};
   };
 }
