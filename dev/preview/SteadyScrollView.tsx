@@ -66,5 +66,11 @@ export function SteadyScrollView({
         : maintainContentPosition(view.current?.getScrollableNode(), minIndex),
     [minIndex],
   );
-  return <ScrollView ref={view} {...props} />;
+  // The mouse stands in for a finger.
+  const mouseHandlers = {
+    onMouseDown: props.onTouchStart,
+    onMouseUp: props.onTouchEnd,
+    onMouseLeave: props.onTouchCancel,
+  };
+  return <ScrollView ref={view} {...props} {...mouseHandlers} />;
 }

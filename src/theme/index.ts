@@ -6,4 +6,4 @@ export {
   MAX_FONT_SIZE,
   type Theme,
 } from './theme';
-export {fonts, type TextVariant} from './type';
+export {editionFaces, fonts, scriptFonts, type TextVariant} from './type';

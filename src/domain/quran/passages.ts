@@ -1,15 +1,24 @@
+import {sajdahs} from '../../assets/quran/index.json';
 import type {VerseId} from '../../types/quran';
 import {
   divisionOf,
   endOfDivision,
-  LAST_VERSE,
   PAGE_STARTS,
+  QUARTER_STARTS,
   SURAHS,
 } from './structure';
 
-/** A passage is what flows as one paragraph in the recitation view: one surah's verses on one page. */
+/**
+ * A passage is one paragraph of the flowing view. It ends wherever a heading or a marker stands, so
+ * that each is next to its own verse: at a surah, a page or a hizb quarter, and after a sajdah.
+ */
 const STARTS = [
-  ...new Set([...PAGE_STARTS, ...SURAHS.map(surah => surah.firstVerse)]),
+  ...new Set([
+    ...SURAHS.map(surah => surah.firstVerse),
+    ...PAGE_STARTS,
+    ...QUARTER_STARTS,
+    ...sajdahs.map(verseId => verseId + 1),
+  ]),
 ].sort((a, b) => a - b);
 
 export const PASSAGE_COUNT = STARTS.length;
@@ -21,60 +30,4 @@ export function versesOfPassage(passage: number): {
   last: VerseId;
 } {
   return {first: STARTS[passage - 1], last: endOfDivision(STARTS, passage)};
-}
-
-export interface TextLine {
-  text: string;
-  y: number;
-  height: number;
-}
-
-export interface PassageLine extends TextLine {
-  /** The verse that the line opens in. */
-  within: VerseId;
-  /** The verses whose first word is on this line. */
-  begins: VerseId[];
-}
-
-/** Finds the verses on each laid-out line by counting the ornaments that end them. */
-export function versesOnLines(
-  first: VerseId,
-  lines: TextLine[],
-): PassageLine[] {
-  let verse = first;
-  let begun = false;
-  return lines.map(line => {
-    const within = verse;
-    const begins: VerseId[] = [];
-    line.text.split(/[\u0660-\u0669]+/).forEach((words, ornamentsBefore) => {
-      if (ornamentsBefore > 0) {
-        verse += 1;
-        begun = false;
-      }
-      if (!begun && words.trim() !== '') {
-        begins.push(verse);
-        begun = true;
-      }
-    });
-    return {...line, within, begins};
-  });
-}
-
-/**
- * The verse being read when the view's top is `offset` into a passage. Several
- * verses can begin on the top line; `current` stays if it is one of them.
- */
-export function verseAtOffset(
-  passage: number,
-  lines: PassageLine[],
-  offset: number,
-  current: VerseId,
-): VerseId {
-  const line = lines.find(({y, height}) => y + height / 2 > offset);
-  if (!line) {
-    return Math.min(versesOfPassage(passage).last + 1, LAST_VERSE);
-  }
-  return line.begins.includes(current)
-    ? current
-    : (line.begins[0] ?? line.within);
 }

@@ -1,9 +1,16 @@
 import type {VerseId} from '../../types/quran';
 import {toArabicDigits} from '../digits';
+import type {ScriptId} from './editions/registry';
 import {referenceOf} from './structure';
 
 /** Verse 1:1 of the bundled Uthmani text. */
 export const BASMALA = 'بِسۡمِ ٱللَّهِ ٱلرَّحۡمَٰنِ ٱلرَّحِيمِ';
+
+/** Verse 1:1 in each script, without its ending, for headings. */
+export const BASMALAS: Record<ScriptId, string> = {
+  uthmani: BASMALA,
+  indopak: 'بِسْمِ اللّٰهِ الرَّحْمٰنِ الرَّحِيْمِ',
+};
 
 const NO_BREAK_SPACE = '\u00a0';
 const RIGHT_TO_LEFT_OVERRIDE = '\u202e';
@@ -31,7 +38,7 @@ export const formatVerseNumber = (ayah: number): string =>
 export function formatVerseText(
   verseId: VerseId,
   text: string,
-  script: 'uthmani' | 'indopak',
+  script: ScriptId,
 ): string {
   if (script === 'indopak') {
     // Android splits shaping at bidi controls, so the override covers the signs too.

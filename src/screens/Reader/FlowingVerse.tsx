@@ -2,27 +2,37 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {verseTestId} from '../../components/quran/labels';
 import {useServices} from '../../contexts/ServicesContext';
-import {withOrnament} from '../../domain/quran/verseText';
 import {themedStyles} from '../../hooks/themedStyles';
 import {useStorePart} from '../../hooks/useStore';
-import type {Verse} from '../../types/quran';
+import type {VerseId} from '../../types/quran';
 import {useReader} from './ReaderContext';
 
+interface Props {
+  verseId: VerseId;
+  text: string;
+}
+
 /** A verse inside a passage. The one that reading resumed at is green; a bookmarked one is highlighted. */
-export function FlowingVerse({verse}: {verse: Verse}): ReactElement {
+export function FlowingVerse({verseId, text}: Props): ReactElement {
   const {bookmarks, device} = useServices();
-  const {start, getGestures} = useReader();
+  const {startVerseId, getGestures} = useReader();
   const styles = useStyles();
-  const marked = useStorePart(bookmarks, marks => marks?.has(verse.id));
+  const isBookmarked = useStorePart(
+    bookmarks,
+    all => all?.has(verseId) ?? false,
+  );
   return (
     <device.MeasuredText
-      testID={verseTestId('verse', verse.id)}
-      // Screen readers reach a nested Text only as a link.
-      role="link"
-      style={[verse.id === start && styles.resumed, marked && styles.marked]}
-      {...getGestures(verse.id)}
+      testID={verseTestId('verse', verseId)}
+      // iOS would highlight the verse at the start of every scroll.
+      suppressHighlighting
+      style={[
+        verseId === startVerseId && styles.resumed,
+        isBookmarked && styles.bookmarked,
+      ]}
+      {...getGestures(verseId)}
     >
-      {withOrnament(verse)}
+      {text}
     </device.MeasuredText>
   );
 }
@@ -30,6 +40,6 @@ export function FlowingVerse({verse}: {verse: Verse}): ReactElement {
 const useStyles = themedStyles(({colors}) =>
   StyleSheet.create({
     resumed: {color: colors.primary},
-    marked: {backgroundColor: colors.tint},
+    bookmarked: {backgroundColor: colors.tint},
   }),
 );

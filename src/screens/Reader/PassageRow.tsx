@@ -1,106 +1,130 @@
-import {createContext, Fragment, useRef, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {
+  createContext,
+  Fragment,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ArabicText} from '../../components/ArabicText';
 import {useRequired} from '../../contexts/required';
-import {
-  versesOfPassage,
-  versesOnLines,
-  type PassageLine,
-  type TextLine,
-} from '../../domain/quran/passages';
+import {versesOfPassage} from '../../domain/quran/passages';
 import {
   citationOf,
   isSajdah,
-  juzOf,
   LAST_VERSE,
   pageOf,
-  startsJuz,
   startsPage,
+  startsQuarter,
   surahOf,
 } from '../../domain/quran/structure';
+import {
+  findVerseBounds,
+  type TextLine,
+  type VerseBounds,
+} from '../../domain/quran/verseBounds';
+import {formatVerseText} from '../../domain/quran/verseText';
 import {themedStyles} from '../../hooks/themedStyles';
-import {useVerses} from '../../hooks/useVerses';
-import {column, space} from '../../theme';
+import {i18n} from '../../locales';
+import {createStore} from '../../services/store';
+import {column, scriptFonts, space} from '../../theme';
+import {AccessiblePassage} from './AccessiblePassage';
 import {FlowingVerse} from './FlowingVerse';
-import {Marker} from './Marker';
+import {DivisionMarkers, Marker} from './Marker';
+import {PortionEnd} from './PortionEnd';
 import {useReader} from './ReaderContext';
 import {SurahHeading} from './SurahHeading';
+import {useVerseContents} from './verseContent';
 
-/** Takes a passage's lines, placed from the top of its row. */
-export type ReportLines = (passage: number, lines: PassageLine[]) => void;
+/** Takes the bounds of a passage's verses, measured from the top of its row. */
+export type ReportBounds = (passage: number, bounds: VerseBounds[]) => void;
 
-export const PassageLinesContext = createContext<ReportLines | null>(null);
+export const ReportBoundsContext = createContext<ReportBounds | null>(null);
 
-interface TextLayout {
+interface Measurement {
   top?: number;
   lines?: TextLine[];
 }
 
 export function PassageRow({row: passage}: {row: number}): ReactElement | null {
-  const {t} = useTranslation();
-  const {arabicSize} = useReader();
-  const reportLines = useRequired(PassageLinesContext);
+  const {t} = i18n;
+  const reader = useReader();
+  const reportBounds = useRequired(ReportBoundsContext);
   const styles = useStyles();
-  const layout = useRef<TextLayout>({});
+  const measurement = useRef<Measurement>({});
+  // A store, so that measuring the text does not render it again.
+  const [verseBounds] = useState(() => createStore<VerseBounds[]>([]));
   const {first, last} = versesOfPassage(passage);
-  const verses = useVerses(first, last);
-  if (!verses) {
+  const contents = useVerseContents(reader, first, last);
+  if (!contents) {
     return null;
   }
+  const texts = contents.map(({arabic}) =>
+    formatVerseText(arabic.id, arabic.text, reader.script),
+  );
 
-  // The text's place and its lines arrive as two events, in either order.
-  const measured = (part: TextLayout): void => {
-    const {top, lines} = Object.assign(layout.current, part);
-    if (top !== undefined && lines) {
-      const placed = lines.map(({text, y, height}) => ({
+  // The text's position and its lines arrive as two events, in either order.
+  const updateMeasurement = (update: Measurement): void => {
+    const {top, lines} = Object.assign(measurement.current, update);
+    if (top !== undefined && lines?.length) {
+      const rowLines = lines.map(({text, y, height}) => ({
         text,
         y: top + y,
         height,
       }));
-      reportLines(passage, versesOnLines(first, placed));
+      verseBounds.set(findVerseBounds(first, texts, rowLines));
+      reportBounds(passage, verseBounds.get());
     }
   };
 
   const surah = surahOf(first);
-  const juzStart = verses.find(({id}) => startsJuz(id))?.id;
-  const sajdah = verses.find(({id}) => isSajdah(id))?.id;
   return (
-    <View testID={`passage-${passage}`} style={styles.row}>
-      {juzStart !== undefined && (
-        <View style={styles.centred}>
-          <Marker kind="juz">{`${t('quran.juz', {number: juzOf(juzStart)})} · ${citationOf(juzStart)}`}</Marker>
-        </View>
-      )}
-      {surah.firstVerse === first && <SurahHeading surah={surah} />}
-      <ArabicText
-        testID="passage-text"
-        font="quran"
-        size={arabicSize}
-        align="center"
-        onLayout={({nativeEvent}) => measured({top: nativeEvent.layout.y})}
-        onTextLayout={({nativeEvent}) => measured({lines: nativeEvent.lines})}
-      >
-        {verses.map(verse => (
-          <Fragment key={verse.id}>
-            {verse.id > first && ' '}
-            <FlowingVerse verse={verse} />
-          </Fragment>
-        ))}
-      </ArabicText>
-      {sajdah !== undefined && (
-        <View style={styles.centred}>
-          <Marker kind="sajdah">{`${t('quran.sajdah')} · ${citationOf(sajdah)}`}</Marker>
-        </View>
-      )}
-      {(last === LAST_VERSE || startsPage(last + 1)) && (
-        <View style={styles.centred}>
-          <View style={styles.rule} />
-          <Marker kind="page">{t('quran.page', {number: pageOf(last)})}</Marker>
-          <View style={styles.rule} />
-        </View>
-      )}
-    </View>
+    <>
+      <View testID={`passage-${passage}`} style={styles.row}>
+        {startsQuarter(first) && (
+          <View style={styles.markers}>
+            <DivisionMarkers verseId={first} />
+          </View>
+        )}
+        {surah.firstVerse === first && <SurahHeading surah={surah} />}
+        <AccessiblePassage contents={contents} verseBounds={verseBounds} />
+        <ArabicText
+          aria-hidden
+          testID="passage-text"
+          font={scriptFonts[reader.script]}
+          size={reader.arabicSize}
+          align="center"
+          onLayout={({nativeEvent}) =>
+            updateMeasurement({top: nativeEvent.layout.y})
+          }
+          onTextLayout={({nativeEvent}) =>
+            updateMeasurement({lines: nativeEvent.lines})
+          }
+        >
+          {texts.map((text, index) => (
+            <Fragment key={index}>
+              {index > 0 && ' '}
+              <FlowingVerse verseId={first + index} text={text} />
+            </Fragment>
+          ))}
+        </ArabicText>
+        {isSajdah(last) && (
+          <View style={styles.markers}>
+            <Marker kind="sajdah">{`${t('quran.sajdah')} · ${citationOf(last)}`}</Marker>
+          </View>
+        )}
+        {(last === LAST_VERSE || startsPage(last + 1)) && (
+          <View style={styles.markers}>
+            <View style={styles.rule} />
+            <Marker kind="page">
+              {t('quran.page', {number: pageOf(last)})}
+            </Marker>
+            <View style={styles.rule} />
+          </View>
+        )}
+      </View>
+      <PortionEnd verseId={last} />
+    </>
   );
 }
 
@@ -112,10 +136,12 @@ const useStyles = themedStyles(({colors}) =>
       paddingHorizontal: space.m,
       paddingVertical: space.s,
     },
-    centred: {
+    markers: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       alignItems: 'center',
       justifyContent: 'center',
+      gap: space.xs,
     },
     rule: {flex: 1, height: 1, backgroundColor: colors.softBorder},
   }),

@@ -1,17 +1,27 @@
 import {createContext} from 'react';
 import {useRequired} from '../../contexts/required';
-import type {TranslationId, VerseId} from '../../types/quran';
+import type {
+  ScriptId,
+  TranslationId,
+} from '../../domain/quran/editions/registry';
+import type {VerseId} from '../../types/quran';
 import type {ReaderActions} from './ReaderActions';
 
-/** What the rows of one laid-out text share. It never changes while they are mounted. */
-export interface Reader extends ReaderActions {
-  /** The verse that the text opened at. */
-  start: VerseId;
+/** Everything that decides the heights of the rows. */
+export interface TextLayout {
+  script: ScriptId;
+  translationId: TranslationId | null;
+  showTransliteration: boolean;
   arabicSize: number;
   translationSize: number;
-  translation: TranslationId | null;
+  fontScale: number;
   width: number;
-  height: number;
+}
+
+/** What the rows of one laid-out text share. It never changes while they are mounted. */
+export interface Reader extends ReaderActions, TextLayout {
+  /** The verse that the text opened at. */
+  startVerseId: VerseId;
 }
 
 export const ReaderContext = createContext<Reader | null>(null);

@@ -1,38 +1,66 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
-import {juzAndPage} from '../../components/quran/labels';
+import {formatQuarter} from '../../components/quran/formatQuarter';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {Tappable} from '../../components/Tappable';
 import {useServices} from '../../contexts/ServicesContext';
-import {surahOf} from '../../domain/quran/structure';
+import {
+  juzOf,
+  pageOf,
+  QUARTER_STARTS,
+  quarterOf,
+  surahOf,
+} from '../../domain/quran/structure';
 import {themedStyles} from '../../hooks/themedStyles';
-import {useSetting} from '../../hooks/useSetting';
 import {useStorePart} from '../../hooks/useStore';
+import {CAPPED_FONT_SCALE, space, TOUCH_TARGET} from '../../theme';
 import type {VerseId} from '../../types/quran';
 import type {Store} from '../../types/store';
 import {OptionsSheet} from './OptionsSheet';
+import {TranslationButton} from './TranslationButton';
 
 interface Props {
   position: Store<VerseId>;
 }
 
-function Whereabouts({position}: Props): ReactElement {
+/** The width of "Juz 30 · ¾ Hizb 60 · Page 604" at the default text size. */
+const MAX_DETAIL_WIDTH = 192;
+const BUTTONS_WIDTH = 3 * TOUCH_TARGET + 2 * space.xs;
+
+function PositionButton({position}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   const surah = useStorePart(position, surahOf);
-  const detail = useStorePart(position, verse => juzAndPage(t, verse));
+  const pageNumber = useStorePart(position, pageOf);
+  const quarterStart = QUARTER_STARTS[useStorePart(position, quarterOf) - 1];
+  const juz = t('quran.juz', {number: juzOf(quarterStart)});
+  const divisions = `${juz} · ${formatQuarter(t, quarterStart)}`;
+  const page = t('quran.page', {number: pageNumber});
+
+  // The line count depends on the window alone, so the header's height is constant while reading.
+  const {width} = useWindowDimensions();
+  const fontScale = Math.min(
+    useServices().device.useFontScale(),
+    CAPPED_FONT_SCALE,
+  );
+  const fitsOneLine = width - BUTTONS_WIDTH >= MAX_DETAIL_WIDTH * fontScale;
   return (
     <Tappable
       testID="go-to"
-      aria-label={`${surah.nameEn}, ${detail}. ${t('quran.goTo.open')}`}
-      style={styles.whereabouts}
-      onPress={() => navigation.navigate('GoTo', {surah: surah.number})}
+      aria-label={`${surah.nameEn}, ${divisions} · ${page}. ${t('quran.goTo.open')}`}
+      style={styles.position}
+      onPress={() =>
+        navigation.navigate('GoTo', {
+          surah: surah.number,
+          verseId: position.get(),
+        })
+      }
     >
       <View style={styles.name}>
         <AppText
@@ -46,40 +74,15 @@ function Whereabouts({position}: Props): ReactElement {
         </AppText>
         <Icon name="chevron-down" size={20} />
       </View>
-      <AppText capped variant="caption" color="muted" numberOfLines={1}>
-        {detail}
+      <AppText
+        capped
+        variant="caption"
+        color="muted"
+        numberOfLines={fitsOneLine ? 1 : 2}
+      >
+        {`${divisions}${fitsOneLine ? ' · ' : '\n'}${page}`}
       </AppText>
     </Tappable>
-  );
-}
-
-function TranslationButton(): ReactElement {
-  const {t} = useTranslation();
-  const {settings, notices} = useServices();
-  const shown = useSetting('showTranslation');
-  const toggle = (): void => {
-    if (shown && settings.get().readerView === 'verses') {
-      notices.show({
-        text: t('quran.options.recitationOffer'),
-        action: {
-          label: t('quran.options.recitationAccept'),
-          run: () =>
-            settings.update({showTranslation: false, readerView: 'recitation'}),
-        },
-      });
-    }
-    settings.update({showTranslation: !shown});
-  };
-  return (
-    <IconButton
-      testID="toggle-translation"
-      icon={shown ? 'translate' : 'translate-off'}
-      color={shown ? 'primary' : 'muted'}
-      label={t(
-        shown ? 'quran.reader.hideTranslation' : 'quran.reader.showTranslation',
-      )}
-      onPress={toggle}
-    />
   );
 }
 
@@ -90,7 +93,7 @@ export function ReaderHeader({position}: Props): ReactElement {
   return (
     <View style={styles.bar}>
       <ScreenHeader
-        title={<Whereabouts position={position} />}
+        title={<PositionButton position={position} />}
         actions={
           <>
             <TranslationButton />
@@ -110,7 +113,7 @@ export function ReaderHeader({position}: Props): ReactElement {
 const useStyles = themedStyles(({colors}) =>
   StyleSheet.create({
     bar: {borderBottomWidth: 1, borderBottomColor: colors.divider},
-    whereabouts: {justifyContent: 'center'},
+    position: {justifyContent: 'center'},
     name: {flexDirection: 'row', alignItems: 'center'},
     shrinks: {flexShrink: 1},
   }),

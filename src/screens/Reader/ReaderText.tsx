@@ -1,18 +1,17 @@
-import {memo, useMemo, type ReactElement} from 'react';
-import {useWindowDimensions} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {memo, useEffect, useState, type ReactElement} from 'react';
 import {Loading} from '../../components/Loading';
 import {useServices} from '../../contexts/ServicesContext';
 import {passageOf, versesOfPassage} from '../../domain/quran/passages';
 import {LAST_VERSE} from '../../domain/quran/structure';
 import {useSetting} from '../../hooks/useSetting';
-import {useVerses} from '../../hooks/useVerses';
-import {column} from '../../theme';
 import type {VerseId} from '../../types/quran';
 import type {Store} from '../../types/store';
+import {FlowingList} from './FlowingList';
+import {PageView} from './page/PageView';
 import type {ReaderActions} from './ReaderActions';
-import {ReaderContext} from './ReaderContext';
-import {RecitationList} from './RecitationList';
+import {ReaderContext, type Reader, type TextLayout} from './ReaderContext';
+import {useTextLayout} from './useTextLayout';
+import {useVerseContents} from './verseContent';
 import {VerseList} from './VerseList';
 
 interface Props {
@@ -20,60 +19,62 @@ interface Props {
   actions: ReaderActions;
 }
 
-const VERSES_ON_A_SCREEN = 8;
+const VERSES_PER_SCREEN = 8;
 
-/** Whatever changes the rows' sizes lays the text out afresh, starting from the verse at the top. */
-export const ReaderText = memo(function MemoReaderText({
+/** Opens at the reading position and reads `layout` once. */
+function LaidOutText({
   position,
   actions,
-}: Props): ReactElement {
-  const {device} = useServices();
-  const chosen = useSetting('translation');
-  const translation = useSetting('showTranslation') ? chosen : null;
-  const recitation = useSetting('readerView') === 'recitation' && !translation;
-  const arabicSize = useSetting('arabicSize');
-  const translationSize = useSetting('translationSize');
-  const fontScale = device.useFontScale();
-  const {width: windowWidth, height} = useWindowDimensions();
-  const {left, right} = useSafeAreaInsets();
-  const width = windowWidth - left - right;
-
-  const {key, reader} = useMemo(() => {
-    const sizes = {translation, arabicSize, translationSize, height};
-    return {
-      key: JSON.stringify([sizes, width, recitation, fontScale]),
-      reader: {
-        ...actions,
-        ...sizes,
-        width: Math.min(width, column.maxWidth),
-        start: position.get(),
-      },
-    };
-  }, [
-    actions,
-    position,
-    translation,
-    arabicSize,
-    translationSize,
-    width,
-    height,
-    recitation,
-    fontScale,
-  ]);
-
-  const passage = versesOfPassage(passageOf(reader.start));
-  const opening = useVerses(
-    recitation ? passage.first : reader.start,
-    recitation
-      ? passage.last
-      : Math.min(reader.start + VERSES_ON_A_SCREEN, LAST_VERSE),
-  );
-  if (!opening) {
+  layout,
+  isFlowing,
+}: Props & {layout: TextLayout; isFlowing: boolean}): ReactElement {
+  const [reader] = useState((): Reader => ({
+    ...actions,
+    ...layout,
+    startVerseId: position.get(),
+  }));
+  const {startVerseId} = reader;
+  const {first, last} = isFlowing
+    ? versesOfPassage(passageOf(startVerseId))
+    : {
+        first: startVerseId,
+        last: Math.min(startVerseId + VERSES_PER_SCREEN, LAST_VERSE),
+      };
+  if (!useVerseContents(reader, first, last)) {
     return <Loading />;
   }
   return (
-    <ReaderContext key={key} value={reader}>
-      {recitation ? <RecitationList /> : <VerseList />}
+    <ReaderContext value={reader}>
+      {isFlowing ? <FlowingList /> : <VerseList />}
     </ReaderContext>
+  );
+}
+
+/** The verse and flowing views. A change of view or of the rows' sizes reopens the text at the reading position. */
+function ScrollingText(props: Props & {isFlowing: boolean}): ReactElement {
+  const {position, isFlowing} = props;
+  const {prepareReader} = useServices();
+  const layout = useTextLayout();
+  useEffect(
+    () => position.subscribe(() => prepareReader(position.get())),
+    [position, prepareReader],
+  );
+  return (
+    <LaidOutText
+      key={JSON.stringify([isFlowing, layout])}
+      layout={layout}
+      {...props}
+    />
+  );
+}
+
+export const ReaderText = memo(function MemoReaderText(
+  props: Props,
+): ReactElement {
+  const view = useSetting('readerView');
+  return view === 'pages' ? (
+    <PageView {...props} />
+  ) : (
+    <ScrollingText isFlowing={view === 'recitation'} {...props} />
   );
 });

@@ -23,6 +23,11 @@ const STAR_SIZE = 0.5;
 const STAR_INSET = 0.2;
 const TITLE_SIZE = 0.46;
 
+/** The narrowest band that holds the cartouche and both stars. */
+export const MIN_BAND_ASPECT_RATIO = 5.5;
+
+const BORDER_WIDTH = 1;
+
 function Star({size}: {size: number}): ReactElement {
   const {colors} = useTheme();
   return (
@@ -34,7 +39,7 @@ function Star({size}: {size: number}): ReactElement {
 
 interface Props {
   surah: Surah;
-  /** Points. The band fills its parent's width, which must be at least 5.5 times `height`. */
+  /** Points. The band fills its parent's width, which must be at least `MIN_BAND_ASPECT_RATIO` times `height`. */
   height: number;
 }
 
@@ -84,8 +89,6 @@ export function SurahBand({surah, height}: Props): ReactElement {
     </View>
   );
 }
-
-const BORDER_WIDTH = 1;
 
 const useStyles = themedStyles(({colors}) =>
   StyleSheet.create({

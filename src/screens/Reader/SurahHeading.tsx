@@ -1,72 +1,61 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {AppText} from '../../components/AppText';
+import {StyleSheet, Text, View} from 'react-native';
 import {ArabicText} from '../../components/ArabicText';
 import {surahFacts} from '../../components/quran/labels';
 import {hasBasmalaHeading} from '../../domain/quran/structure';
-import {BASMALA} from '../../domain/quran/verseText';
+import {BASMALAS} from '../../domain/quran/verseText';
 import {themedStyles} from '../../hooks/themedStyles';
-import {radius, space} from '../../theme';
+import {i18n} from '../../locales';
+import {scriptFonts, space} from '../../theme';
 import type {Surah} from '../../types/quran';
 import {useReader} from './ReaderContext';
+import {MIN_BAND_ASPECT_RATIO, SurahBand} from './SurahBand';
+
+const BAND_HEIGHT = 48;
 
 export function SurahHeading({surah}: {surah: Surah}): ReactElement {
-  const {t} = useTranslation();
-  const {arabicSize, translation} = useReader();
+  const {script, arabicSize, fontScale, width} = useReader();
   const styles = useStyles();
+  const maxBandHeight = (width - 2 * space.m) / MIN_BAND_ASPECT_RATIO;
   return (
     <View testID={`surah-heading-${surah.number}`} style={styles.heading}>
-      <View style={styles.plate}>
-        <View style={styles.frame}>
-          <ArabicText size={26} color="heading" align="center">
-            {t('quran.surahInArabic', {name: surah.nameAr})}
-          </ArabicText>
-          <AppText variant="strong" color="heading" align="center">
-            {surah.meaning === surah.nameEn
-              ? surah.nameEn
-              : `${surah.nameEn} · ${surah.meaning}`}
-          </AppText>
-          <AppText variant="caption" color="muted" align="center">
-            {surahFacts(t, surah)}
-          </AppText>
-        </View>
-      </View>
-      {translation && (
-        <AppText variant="caption" color="muted" align="center">
-          {t(`quran.translations.${translation}.credit`)}
-        </AppText>
-      )}
+      <SurahBand
+        surah={surah}
+        height={Math.floor(Math.min(BAND_HEIGHT * fontScale, maxBandHeight))}
+      />
+      <Text allowFontScaling={false} style={styles.name}>
+        {surah.meaning === surah.nameEn
+          ? surah.nameEn
+          : `${surah.nameEn} · ${surah.meaning}`}
+      </Text>
+      <Text allowFontScaling={false} style={styles.facts}>
+        {surahFacts(i18n.t, surah)}
+      </Text>
       {hasBasmalaHeading(surah) && (
         <ArabicText
           testID="basmala"
-          font="quran"
+          font={scriptFonts[script]}
           size={arabicSize}
           align="center"
+          style={styles.basmala}
         >
-          {BASMALA}
+          {BASMALAS[script]}
         </ArabicText>
       )}
     </View>
   );
 }
 
-const useStyles = themedStyles(({colors}) =>
+const useStyles = themedStyles(({colors, scaledType}) =>
   StyleSheet.create({
-    heading: {gap: space.s},
-    plate: {
-      padding: space.xs,
-      borderRadius: radius.card,
-      backgroundColor: colors.tint,
+    heading: {paddingTop: space.xs},
+    name: {
+      ...scaledType.smallStrong,
+      marginTop: space.s,
+      color: colors.heading,
+      textAlign: 'center',
     },
-    frame: {
-      gap: 2,
-      paddingHorizontal: space.m,
-      paddingTop: space.xs,
-      paddingBottom: space.m,
-      borderRadius: radius.l,
-      borderWidth: 1,
-      borderColor: colors.artwork,
-    },
+    facts: {...scaledType.caption, color: colors.muted, textAlign: 'center'},
+    basmala: {marginTop: space.s},
   }),
 );

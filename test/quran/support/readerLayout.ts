@@ -1,34 +1,32 @@
-import {act, screen, within} from '@testing-library/react-native';
-import {parseTestId} from './citations';
+import {act, screen} from '@testing-library/react-native';
+import {layOutCell, layOutPassage} from './cellLayout';
 import {createScrollView} from './scrollView';
 
 const VIEWPORT_HEIGHT = 700;
-const LINE_HEIGHT = 60;
-const CHARACTERS_PER_LINE = 60;
 const MAX_SCROLL_STEPS = 500;
-
-const getText = node =>
-  typeof node === 'string' ? node : node.children.map(getText).join('');
 
 const getHostChildren = node =>
   node.children.flatMap(child =>
     typeof child.type === 'string' ? [child] : getHostChildren(child),
   );
 
-function measureCell(cell) {
-  const [verse] = within(cell).queryAllByTestId(/^verse-/, {
-    includeHiddenElements: true,
-  });
-  const lineCount = 2 + Math.ceil(getText(cell).length / CHARACTERS_PER_LINE);
-  return {
-    key: verse ? parseTestId(verse.props.testID) : 'end',
-    height: lineCount * LINE_HEIGHT + (cell.props.style?.minHeight ?? 0),
-  };
+/** The flowing view mounts its list only after it has measured the opening passage. */
+async function findList() {
+  const [element] = await screen.findAllByTestId(
+    /^(reader-list|passage-text)$/,
+    {includeHiddenElements: true},
+  );
+  if (element.props.testID === 'passage-text') {
+    await act(async () => layOutPassage(element).emitEvents());
+  }
+  return screen.findByTestId('reader-list');
 }
 
 /** Sends layout and scroll events to the mounted reader, because the test renderer emits neither. */
 export async function layOutReader() {
-  const list = await screen.findByTestId('reader-list');
+  const list = await findList();
+  /** The verses of the mounted rows, each with its row's key and its offset in that row. */
+  let verses: {citation: string; rowKey: string; offset: number}[] = [];
   const scrollView = createScrollView(VIEWPORT_HEIGHT);
   const emitEvent = (handler, nativeEvent) =>
     act(async () => handler({nativeEvent}));
@@ -44,14 +42,13 @@ export async function layOutReader() {
     const content = {
       above: spacer.props.style.marginTop,
       below: list.props.contentContainerStyle.paddingBottom,
-      rows: cells.map(measureCell),
+      rows: cells.map(layOutCell),
     };
     const scrollAdjustment = scrollView.mountContent(content);
-    await act(async () =>
-      cells.forEach((cell, index) =>
-        cell.props.onLayout({nativeEvent: {layout: content.rows[index]}}),
-      ),
+    verses = content.rows.flatMap(row =>
+      row.verses.map(verse => ({...verse, rowKey: row.key})),
     );
+    await act(async () => content.rows.forEach(row => row.emitEvents()));
     if (scrollAdjustment !== 0) {
       await emitScrollEvent();
     }
@@ -73,10 +70,16 @@ export async function layOutReader() {
     await layOutUntilStable();
   }
 
+  /** Returns the offset of the verse's start from the viewport's top, or undefined if it is unmounted. */
+  function getVerseOffset(citation: string) {
+    const verse = verses.find(candidate => candidate.citation === citation);
+    return verse && scrollView.getRowOffset(verse.rowKey)! + verse.offset;
+  }
+
   /** Scrolls forward until `citation` is mounted, then aligns it with the viewport's top. */
   async function scrollToVerse(citation: string) {
     for (let step = 0; step < MAX_SCROLL_STEPS; step += 1) {
-      const offset = scrollView.getRowOffset(citation);
+      const offset = getVerseOffset(citation);
       if (offset === 0) {
         return;
       }
@@ -87,14 +90,22 @@ export async function layOutReader() {
     );
   }
 
-  /** Returns the top row's citation, with "+<offset>" if it is partly scrolled out. */
+  /** Returns the top verse's citation, with "+<offset>" if it is partly scrolled out. */
   function getTopVerse() {
-    const {key} = scrollView.getTopRow()!;
-    const hiddenHeight = -scrollView.getRowOffset(key)!;
-    return hiddenHeight ? `${key}+${hiddenHeight}` : key;
+    const {citation} =
+      verses.find(verse => getVerseOffset(verse.citation) === 0) ??
+      verses.findLast(verse => getVerseOffset(verse.citation)! < 0)!;
+    const hiddenHeight = -getVerseOffset(citation)!;
+    return hiddenHeight ? `${citation}+${hiddenHeight}` : citation;
   }
 
   await emitEvent(list.props.onLayout, {layout: {height: VIEWPORT_HEIGHT}});
   await layOutUntilStable();
-  return {layOutUntilStable, scrollBy, scrollToVerse, getTopVerse};
+  return {
+    layOutUntilStable,
+    scrollBy,
+    scrollToVerse,
+    getTopVerse,
+    getVerseOffset,
+  };
 }

@@ -1,11 +1,13 @@
 import {editions} from './editions';
 import {goTo} from './goTo';
+import {mushaf} from './mushaf';
 import {reading} from './reading';
 import {search} from './search';
 
 export const quran = {
   ...editions,
   ...goTo,
+  ...mushaf,
   ...reading,
   ...search,
   juz: 'Juz {{number}}',
@@ -29,13 +31,15 @@ export const quran = {
     title: 'Reading settings',
     arabicSize: 'Arabic size',
     translationSize: 'Translation size',
-    translation: 'Translation',
-    off: 'Off',
     view: 'View',
-    verses: 'Verse by verse',
-    recitation: 'Recitation',
-    recitationOffer: 'Translation hidden',
-    recitationAccept: 'Recitation view',
-    gestures: 'Tap a verse to bookmark it. Press and hold to copy or share it.',
+    views: {verses: 'Verses', recitation: 'Flowing', pages: 'Page'},
+    viewHints: {
+      verses:
+        'Tap a verse to bookmark it. Press and hold it for notes, copying and sharing.',
+      recitation:
+        'The Arabic alone, as continuous text. Tap a verse to bookmark it. Press and hold it for its translation.',
+      pages:
+        'The 15-line Madani page, in the Uthmani script, sized to fit your screen. Tap a verse to bookmark it. Press and hold it for its translation.',
+    },
   },
 } as const;

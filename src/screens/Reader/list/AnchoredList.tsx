@@ -2,44 +2,51 @@ import {
   memo,
   startTransition,
   useEffect,
+  useRef,
   useState,
   type ComponentType,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {View} from 'react-native';
+import {Dimensions, View} from 'react-native';
 import {useServices} from '../../../contexts/ServicesContext';
 import {RowWindow, type Frame, type RowWindowOptions} from './RowWindow';
 
-export interface AnchoredListProps extends Omit<RowWindowOptions, 'onFrame'> {
+export interface AnchoredListProps extends Omit<
+  RowWindowOptions,
+  'onFrame' | 'viewportHeight'
+> {
   /** May render nothing until its data is loaded. */
   Row: ComponentType<{row: number}>;
   /** Follows the last row, in enough room for that row to reach the top. */
-  end: ReactNode;
+  footer: ReactNode;
 }
 
 /** Index 0 is the space above the rows. */
-const HOLD_STILL = {minIndexForVisible: 1};
+const ANCHOR_CONFIG = {minIndexForVisible: 1};
 
 /** React Native merges commits that precede one UI frame into one mount, and has no mount event. */
 export const PREPEND_DELAY_MS = 200;
 
+/** The list counts as still after this long without a scroll event. */
+export const SCROLL_IDLE_MS = 120;
+
 /** How much of the last row stays in view at the very end. */
-const LAST_ROW_SHOWN = 40;
+const LAST_ROW_VISIBLE_HEIGHT = 40;
 
 interface CellProps {
-  rows: RowWindow;
+  rowWindow: RowWindow;
   row: number;
   minHeight?: number;
   children: ReactNode;
 }
 
-function Cell({rows, row, minHeight, children}: CellProps): ReactElement {
+function Cell({rowWindow, row, minHeight, children}: CellProps): ReactElement {
   return (
     <View
       style={minHeight !== undefined && {minHeight}}
       onLayout={({nativeEvent: {layout}}) =>
-        layout.height > 0 && rows.didMeasure(row, layout.height)
+        layout.height > 0 && rowWindow.setRowHeight(row, layout.height)
       }
     >
       {children}
@@ -48,61 +55,69 @@ function Cell({rows, row, minHeight, children}: CellProps): ReactElement {
 }
 
 const RowCell = memo(function MemoRowCell({
-  rows,
+  rowWindow,
   row,
   Row,
-}: Pick<CellProps, 'rows' | 'row'> & Pick<AnchoredListProps, 'Row'>) {
+}: Pick<CellProps, 'rowWindow' | 'row'> & Pick<AnchoredListProps, 'Row'>) {
   return (
-    <Cell rows={rows} row={row}>
+    <Cell rowWindow={rowWindow} row={row}>
       <Row row={row} />
     </Cell>
   );
 });
 
-/** Opens with `start` at the top. Its geometry is read once: give it a new key when rows change size. */
+/** Opens with `startRow` at the top. Its options are read once: give it a new key when rows change size. */
 export function AnchoredList({
   Row,
-  end,
+  footer,
   rowCount,
-  guess,
+  estimateRowHeight,
   ...options
 }: AnchoredListProps): ReactElement {
   const {SteadyScrollView} = useServices().device;
-  const endRow = rowCount + 1;
-  const [viewport, setViewport] = useState(options.viewport);
+  const footerRow = rowCount + 1;
+  const [viewportHeight, setViewportHeight] = useState(
+    () => Dimensions.get('window').height,
+  );
   const [nextFrame, setFrame] = useState<Frame>();
-  const [rows] = useState(
+  const [rowWindow] = useState(
     () =>
       new RowWindow({
         ...options,
-        rowCount: endRow,
-        guess: row => (row === endRow ? viewport : guess(row)),
+        rowCount: footerRow,
+        viewportHeight,
+        estimateRowHeight: row =>
+          row === footerRow ? viewportHeight : estimateRowHeight(row),
         // Rows are added off screen, so React may split their rendering across frames.
         onFrame: frame => startTransition(() => setFrame(frame)),
       }),
   );
-  const frame = nextFrame ?? rows.frame;
+  const frame = nextFrame ?? rowWindow.frame;
+  const idleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => {
-    const timer = setTimeout(() => rows.enablePrepending(), PREPEND_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [rows]);
-  useEffect(() => rows.didCommit(frame), [rows, frame]);
+    const timer = setTimeout(() => rowWindow.finishOpening(), PREPEND_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      clearTimeout(idleTimer.current);
+    };
+  }, [rowWindow]);
+  useEffect(() => rowWindow.commitFrame(frame), [rowWindow, frame]);
 
   const cells = Array.from(
     {length: frame.last - frame.first + 1},
     (_, index) => {
       const row = frame.first + index;
-      return row === endRow ? (
+      return row === footerRow ? (
         <Cell
           key={row}
-          rows={rows}
+          rowWindow={rowWindow}
           row={row}
-          minHeight={viewport - LAST_ROW_SHOWN}
+          minHeight={viewportHeight - LAST_ROW_VISIBLE_HEIGHT}
         >
-          {end}
+          {footer}
         </Cell>
       ) : (
-        <RowCell key={row} rows={rows} row={row} Row={Row} />
+        <RowCell key={row} rowWindow={rowWindow} row={row} Row={Row} />
       );
     },
   );
@@ -110,23 +125,31 @@ export function AnchoredList({
   return (
     <SteadyScrollView
       testID="reader-list"
-      maintainVisibleContentPosition={HOLD_STILL}
+      maintainVisibleContentPosition={ANCHOR_CONFIG}
       // The content is a moving window, so neither its top nor a scroll bar would mean anything.
       scrollsToTop={false}
       showsVerticalScrollIndicator={false}
-
       scrollEventThrottle={1}
       contentContainerStyle={{paddingBottom: frame.below}}
       onLayout={({nativeEvent: {layout}}) => {
         if (layout.height > 0) {
-          setViewport(layout.height);
-          rows.didResize(layout.height);
+          setViewportHeight(layout.height);
+          rowWindow.setViewportHeight(layout.height);
         }
       }}
-      onScroll={({nativeEvent: {contentOffset, contentSize}}) =>
-        contentSize.height > 0 &&
-        rows.didScroll(contentOffset.y, contentSize.height)
-      }
+      onScroll={({nativeEvent: {contentOffset, contentSize}}) => {
+        if (contentSize.height > 0) {
+          rowWindow.setScrollOffset(contentOffset.y, contentSize.height);
+        }
+        clearTimeout(idleTimer.current);
+        idleTimer.current = setTimeout(
+          () => rowWindow.finishScrolling(),
+          SCROLL_IDLE_MS,
+        );
+      }}
+      onTouchStart={() => rowWindow.setTouched(true)}
+      onTouchEnd={() => rowWindow.setTouched(false)}
+      onTouchCancel={() => rowWindow.setTouched(false)}
     >
       <View style={{marginTop: frame.above}} />
       {cells}

@@ -1,3 +1,7 @@
+import isEqual from 'fast-deep-equal';
+import {IDLE_OVERSCAN, planBatch, type Batch} from './mountPolicy';
+import {RowLayout, type RowPoint} from './RowLayout';
+
 /** Which rows to mount, and the space that stands for measured rows beyond them. */
 export interface Frame {
   first: number;
@@ -7,40 +11,36 @@ export interface Frame {
   below: number;
 }
 
-/** The row at the top of the view, and how far into it the view is. */
-export interface ViewTop {
-  row: number;
-  offset: number;
+export interface Viewport {
+  top: RowPoint;
+  bottom: RowPoint;
+  /** False when the first layout or a resize caused the report. */
+  isScroll: boolean;
 }
 
 export interface RowWindowOptions {
   /** Rows are numbered from 1. */
   rowCount: number;
-  start: number;
-  /** Initial offset of the viewport from the top of row `start`. */
+  startRow: number;
+  /** Initial offset of the viewport from the top of `startRow`. */
   startOffset: number;
-  viewport: number;
-  /** A rough height. It decides how many rows to mount at once, never where any row goes. */
-  guess(row: number): number;
+  /** An estimate, used until `setViewportHeight` is called. */
+  viewportHeight: number;
+  /** Decides how many rows to mount at once, never where a row goes. */
+  estimateRowHeight(row: number): number;
   onFrame(frame: Frame): void;
-  onMove(top: ViewTop): void;
+  onViewportChange(viewport: Viewport): void;
 }
 
-/** The rows that make up the scrollable content, less `cut` at the top. */
+/** The rows that make up the scrollable content, less `clippedHeight` at the top. */
 interface Extent {
-  head: number;
-  tail: number;
-  cut: number;
+  first: number;
+  last: number;
+  clippedHeight: number;
 }
 
-const SCREENS_AHEAD = 3;
-const SCREENS_BEHIND = 2;
-/** Growing in small steps keeps each frame short. */
-const SCREENS_PER_STEP = 0.25;
-const ROWS_PER_CATCH_UP = 20;
-const EXTENTS_REMEMBERED = 6;
-/** With no more than this of a row in view, the next one counts as the top. */
-const SLIVER = 4;
+const MAX_CATCH_UP_ROW_COUNT = 20;
+const MAX_EXTENT_COUNT = 6;
 
 /**
  * The geometry of a list that opens at any row without scrolling. It mounts
@@ -50,169 +50,209 @@ const SLIVER = 4;
  */
 export class RowWindow {
   frame: Frame;
-  private viewport: number;
-  private top: ViewTop;
+  private readonly options: RowWindowOptions;
+  private readonly layout: RowLayout;
   /** Newest first. A scroll event can describe content that has since grown. */
   private extents: Extent[];
-  private scroll?: {y: number; contentHeight: number};
-  private committed = false;
-  private canPrepend = false;
-  private readonly heights: number[];
-  private readonly options: RowWindowOptions;
+  private top: Pick<RowPoint, 'row' | 'offset'>;
+  private viewportHeight: number;
+  private velocity = 0;
+  private pendingScroll?: {y: number; contentHeight: number};
+  private hasPendingResize = false;
+  private isCommitted = false;
+  private isOpening = true;
+  private isScrolling = false;
+  private isTouched = false;
 
   constructor(options: RowWindowOptions) {
-    const {start, startOffset, viewport, rowCount} = options;
+    const {startRow, startOffset, viewportHeight, rowCount} = options;
     this.options = options;
-    this.heights = new Array<number>(rowCount + 1).fill(0);
-    this.viewport = viewport;
-    this.top = {row: start, offset: startOffset};
-    const last = this.rowsToFill(start - 1, 1, startOffset + viewport);
-    this.extents = [{head: start, tail: last, cut: startOffset}];
-    this.frame = {first: start, last, above: -startOffset, below: 0};
+    this.layout = new RowLayout(rowCount, startRow);
+    this.viewportHeight = viewportHeight;
+    this.top = {row: startRow, offset: startOffset};
+    const height = startOffset + viewportHeight;
+    const last = this.findBatchEnd(startRow - 1, {direction: 1, height});
+    this.extents = [{first: startRow, last, clippedHeight: startOffset}];
+    this.frame = {first: startRow, last, above: -startOffset, below: 0};
   }
 
   /**
-   * Allows rows before `start`. Call it only after the native scroll view has mounted the first
+   * Allows rows before `startRow`. Call it only after the native scroll view has mounted the first
    * frame: without an anchor from an earlier mount, it would show the prepended row at the top.
    */
-  enablePrepending(): void {
-    this.canPrepend = true;
+  finishOpening(): void {
+    this.isOpening = false;
     this.update();
   }
 
-  didCommit(frame: Frame): void {
-    this.committed = frame === this.frame;
+  commitFrame(frame: Frame): void {
+    this.isCommitted = frame === this.frame;
     this.update();
   }
 
-  didResize(viewport: number): void {
-    this.viewport = viewport;
+  setViewportHeight(height: number): void {
+    this.viewportHeight = height;
+    this.hasPendingResize = true;
     this.update();
   }
 
-  didMeasure(row: number, height: number): void {
-    this.heights[row] = height;
+  setRowHeight(row: number, height: number): void {
+    this.layout.setHeight(row, height);
     this.update();
   }
 
-  didScroll(y: number, contentHeight: number): void {
-    this.scroll = {y, contentHeight};
+  setScrollOffset(y: number, contentHeight: number): void {
+    this.pendingScroll = {y, contentHeight};
+    this.isScrolling = true;
+    this.update();
+  }
+
+  finishScrolling(): void {
+    this.isScrolling = false;
+    this.velocity = 0;
+    this.update();
+  }
+
+  /** A prepend emits a scroll event, which cancels a press, so none happens under a resting finger. */
+  setTouched(isTouched: boolean): void {
+    this.isTouched = isTouched;
     this.update();
   }
 
   private update(): void {
     const {first, last} = this.frame;
-    if (this.committed && !this.heights.slice(first, last + 1).includes(0)) {
-      this.followScroll();
-      this.show(this.nextFrame());
+    const isLaidOut = this.isCommitted && this.layout.isMeasured(first, last);
+    this.applyPendingScroll(isLaidOut);
+    if (!isLaidOut) {
+      return;
     }
-  }
-
-  private show(frame: Frame): void {
-    const keys = Object.keys(frame) as (keyof Frame)[];
-    if (keys.some(key => frame[key] !== this.frame[key])) {
+    if (this.hasPendingResize) {
+      this.hasPendingResize = false;
+      this.reportViewport(false);
+    }
+    const frame = this.buildFrame(...this.chooseRows());
+    if (!isEqual(frame, this.frame)) {
       this.frame = frame;
-      this.committed = false;
+      this.isCommitted = false;
       this.options.onFrame(frame);
     }
   }
 
-  private followScroll(): void {
-    if (!this.scroll) {
+  /** The event's content height identifies the extent that its offset is relative to. */
+  private applyPendingScroll(isLaidOut: boolean): void {
+    const {layout, pendingScroll} = this;
+    if (!pendingScroll) {
       return;
     }
-    const {y, contentHeight} = this.scroll;
-    this.scroll = undefined;
-    const misfits = this.extents.map(({head, tail, cut}) =>
-      Math.abs(this.heightOf(head, tail) - cut - contentHeight),
-    );
-    const extent = this.extents[misfits.indexOf(Math.min(...misfits))];
-    const top = this.locate(extent, Math.max(0, y) + extent.cut);
-    if (
-      top.row !== this.top.row ||
-      Math.abs(top.offset - this.top.offset) >= 1
-    ) {
-      this.top = top;
-      const left = this.heights[top.row] - top.offset;
-      this.options.onMove(left > SLIVER ? top : {row: top.row + 1, offset: 0});
+    const errors = this.extents.map(extent => {
+      const height = layout.getBottom(extent.last) - this.getExtentTop(extent);
+      return layout.isMeasured(extent.first, extent.last)
+        ? Math.abs(height - pendingScroll.contentHeight)
+        : Infinity;
+    });
+    const minError = Math.min(...errors);
+    if (!isLaidOut && minError >= 1) {
+      return;
+    }
+    this.pendingScroll = undefined;
+    const extent = this.extents[errors.indexOf(minError)];
+    const y = this.getExtentTop(extent) + Math.max(0, pendingScroll.y);
+    const distance = y - this.getViewportTop();
+    if (Math.abs(distance) >= 1) {
+      this.velocity = this.isScrolling ? distance : 0;
+      this.top = layout.findPoint(y);
+      this.reportViewport(true);
     }
   }
 
-  private nextFrame(): Frame {
-    const {frame, viewport, top} = this;
-    const extent = this.extents[0];
-    let {head, tail, cut} = extent;
-    const y = this.heightOf(head, top.row - 1) + top.offset;
-    const from = y - SCREENS_BEHIND * viewport;
-    const to = y + (1 + SCREENS_AHEAD) * viewport;
-    let first = this.locate(extent, from).row;
-    let last = this.locate(extent, to).row;
+  private reportViewport(isScroll: boolean): void {
+    const y = this.getViewportTop();
+    this.options.onViewportChange({
+      top: this.layout.findPoint(y),
+      bottom: this.layout.findPoint(y + this.viewportHeight),
+      isScroll,
+    });
+  }
 
-    // The scroll view steadies itself on the mounted row nearest the view, so that row must outlast each step.
-    if (last < frame.first) {
-      [first, last] = [
-        Math.max(first, frame.first - ROWS_PER_CATCH_UP),
-        frame.first,
-      ];
-    } else if (first > frame.last) {
-      [first, last] = [
-        frame.last,
-        Math.min(last, frame.last + ROWS_PER_CATCH_UP),
-      ];
-    } else {
-      const end = this.heightOf(head, tail);
-      const unfilled = y + viewport - end;
-      const step = SCREENS_PER_STEP * viewport;
-      // With the view unfilled there is no room to scroll, and so no way to hold the content still.
-      const mayGrowUp =
-        this.canPrepend && unfilled <= 0 && (cut > 0 || (from < 0 && head > 1));
-      const mayGrowDown = to > end && tail < this.options.rowCount;
-      if (mayGrowUp && (!mayGrowDown || y - cut <= -unfilled)) {
-        first = head = from < 0 ? this.rowsToFill(head, -1, step) : head;
-        cut = 0;
-      } else if (mayGrowDown) {
-        last = tail = this.rowsToFill(tail, 1, Math.max(step, unfilled));
-      }
-      if (mayGrowUp || mayGrowDown) {
-        this.extents = [{head, tail, cut}, ...this.extents].slice(
-          0,
-          EXTENTS_REMEMBERED,
-        );
-      }
+  /** Returns the first and last row to mount, and whether the content may extend upwards. */
+  private chooseRows(): [first: number, last: number, growsUpwards?: boolean] {
+    const {frame, layout, viewportHeight, velocity, isOpening} = this;
+    const top = this.getViewportTop();
+    const bottom = top + viewportHeight;
+    const first = Math.max(frame.first, this.findRow(top - IDLE_OVERSCAN));
+    const last = Math.min(frame.last, this.findRow(bottom + IDLE_OVERSCAN));
+
+    // The viewport has outrun the mounted rows. The scroll view anchors to the nearest one, which must outlast each step.
+    if (this.findRow(top) < frame.first) {
+      const limit = frame.first - MAX_CATCH_UP_ROW_COUNT;
+      const row = this.findRow(top - viewportHeight);
+      return [Math.max(row, limit), Math.max(last, frame.first)];
+    }
+    if (this.findRow(top) > frame.last) {
+      const limit = frame.last + MAX_CATCH_UP_ROW_COUNT;
+      const row = this.findRow(bottom + viewportHeight);
+      return [Math.min(first, frame.last), Math.min(row, limit)];
+    }
+
+    const isPressed = this.isTouched && velocity === 0;
+    const batch = planBatch({
+      viewportHeight,
+      velocity,
+      isOpening,
+      overscanAbove: top - layout.getTop(first) + Math.min(frame.above, 0),
+      overscanBelow: layout.getBottom(last) - bottom,
+      canMountAbove: !isOpening && !isPressed && (first > 1 || frame.above < 0),
+      canMountBelow: last < this.options.rowCount,
+    });
+    if (!batch) {
+      // Distant rows are unmounted with the next batch, which saves a commit.
+      return [frame.first, frame.last];
+    }
+    return batch.direction < 0
+      ? [this.findBatchEnd(first, batch), last, true]
+      : [first, this.findBatchEnd(last, batch)];
+  }
+
+  /** Extends the content to include rows `first` to `last`, and returns the frame that mounts them. */
+  private buildFrame(first: number, last: number, growsUpwards = false): Frame {
+    const {layout} = this;
+    const [previous] = this.extents;
+    const extent = {
+      first: Math.min(first, previous.first),
+      last: Math.max(last, previous.last),
+      clippedHeight: growsUpwards ? 0 : previous.clippedHeight,
+    };
+    if (!isEqual(extent, previous)) {
+      this.extents = [extent, ...this.extents].slice(0, MAX_EXTENT_COUNT);
     }
     return {
       first,
       last,
-      above: this.heightOf(head, first - 1) - cut,
-      below: this.heightOf(last + 1, tail),
+      above: layout.getTop(first) - this.getExtentTop(extent),
+      below: layout.getBottom(extent.last) - layout.getBottom(last),
     };
   }
 
-  private heightOf(first: number, last: number): number {
-    let sum = 0;
-    for (let row = first; row <= last; row += 1) {
-      sum += this.heights[row];
-    }
-    return sum;
+  private getViewportTop(): number {
+    return this.layout.getTop(this.top.row) + this.top.offset;
   }
 
-  private locate({head, tail}: Extent, y: number): ViewTop {
-    let row = head;
-    let offset = y;
-    while (row < tail && offset >= this.heights[row]) {
-      offset -= this.heights[row];
-      row += 1;
-    }
-    return {row, offset};
+  private getExtentTop({first, clippedHeight}: Extent): number {
+    return this.layout.getTop(first) + clippedHeight;
   }
 
-  /** The last of the rows beyond `edge` that are likely to fill `space`. */
-  private rowsToFill(edge: number, direction: 1 | -1, space: number): number {
-    const end = direction > 0 ? this.options.rowCount : 1;
-    let row = edge;
-    for (let filled = 0; filled < space && row !== end;) {
+  private findRow(y: number): number {
+    return this.layout.findPoint(y).row;
+  }
+
+  /** Returns the last of the rows beyond `edgeRow` that are estimated to fill the batch. */
+  private findBatchEnd(edgeRow: number, {direction, height}: Batch): number {
+    const limit = direction > 0 ? this.options.rowCount : 1;
+    let row = edgeRow;
+    let filledHeight = 0;
+    while (filledHeight < height && row !== limit) {
       row += direction;
-      filled += this.options.guess(row);
+      filledHeight += this.options.estimateRowHeight(row);
     }
     return row;
   }
