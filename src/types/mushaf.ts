@@ -32,6 +32,8 @@ export interface VerseLine {
   segments: LineSegment[];
   /** 1 for a justified line, and less for a centred one. */
   widthFraction: number;
+  /** The print writes Al-Fatihah larger than the rest. */
+  isEnlarged: boolean;
 }
 
 export type PageLine =

@@ -4,6 +4,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {verseTitle} from '../../components/quran/labels';
 import {Tappable} from '../../components/Tappable';
+import {useTheme} from '../../contexts/ThemeContext';
 import {referenceOf, surahOf, SURAHS} from '../../domain/quran/structure';
 import {themedStyles} from '../../hooks/themedStyles';
 import {radius, space, TOUCH_TARGET} from '../../theme';
@@ -19,6 +20,7 @@ const MAX_COLUMN_COUNT = 5;
 /** The surahs, beside the verse numbers of the selected one. */
 export function VersePicker({verseId}: {verseId: VerseId}): ReactElement {
   const {t} = useTranslation();
+  const {largeText} = useTheme();
   const styles = useStyles();
   const [selectedSurah, setSelectedSurah] = useState(surahOf(verseId));
   const current = referenceOf(verseId);
@@ -39,7 +41,8 @@ export function VersePicker({verseId}: {verseId: VerseId}): ReactElement {
       >
         <AppText
           capped
-          variant={isSelected ? 'smallStrong' : 'small'}
+          // The longest names need the smaller variant to stay on one line.
+          variant={largeText ? 'caption' : 'small'}
           color={isSelected ? 'onPrimary' : 'heading'}
           numberOfLines={2}
         >

@@ -62,6 +62,7 @@ export function buildPageLines(
       kind: 'verses',
       segments: line.map(readSegment),
       widthFraction: layout.centredLines[`${page}:${index + 1}`] ?? 1,
+      isEnlarged: page === 1,
     };
   });
 }

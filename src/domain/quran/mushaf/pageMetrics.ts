@@ -6,12 +6,13 @@ export const PAGE_FOOTER_HEIGHT = 30;
 /** The median line is 16 em wide and the widest 22, which this compresses to 80%. */
 const TEXT_WIDTH_EM = 17.5;
 /** A page whose height limits the font size spreads its lines up to this width. */
-const MAX_TEXT_WIDTH_EM = 19;
+const MAX_TEXT_WIDTH_EM = 20;
 /** Holds the marks that overhang a line's ends, and keeps a line from wrapping if a platform shapes it wider. */
-export const SIDE_MARGIN_EM = 0.6;
+const SIDE_MARGIN_EM = 0.6;
 /** Marks reach 1.22 em above the baseline and 0.62 below, and phones clip them at the line's box. */
 const MIN_LINE_HEIGHT_EM = 1.95;
 const MAX_LINE_HEIGHT_EM = 2.5;
+const ENLARGEMENT = 1.18;
 
 export interface Viewport {
   width: number;
@@ -24,6 +25,7 @@ export interface PageMetrics {
   width: number;
   height: number;
   fontSize: number;
+  enlargedFontSize: number;
   lineHeight: number;
   /** The width of a justified line. */
   textWidth: number;
@@ -57,10 +59,9 @@ export function computePageMetrics({
           sizeForWidth * MAX_LINE_HEIGHT_EM,
         ),
       );
-  const fontSize = snapFontSize(
-    Math.min(sizeForWidth, lineHeight / MIN_LINE_HEIGHT_EM),
-    pixelRatio,
-  );
+  const fitFontSize = (size: number): number =>
+    snapFontSize(Math.min(size, lineHeight / MIN_LINE_HEIGHT_EM), pixelRatio);
+  const fontSize = fitFontSize(sizeForWidth);
   const textWidth = Math.min(
     width - 2 * SIDE_MARGIN_EM * fontSize,
     MAX_TEXT_WIDTH_EM * fontSize,
@@ -73,6 +74,7 @@ export function computePageMetrics({
     width,
     height,
     fontSize,
+    enlargedFontSize: fitFontSize(ENLARGEMENT * sizeForWidth),
     lineHeight,
     textWidth,
     bodyHeight,

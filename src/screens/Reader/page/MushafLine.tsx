@@ -21,13 +21,15 @@ const BAND_HEIGHT = 0.88;
  * margins are therefore inside the box, where they prevent both wrapping and clipping.
  */
 function LineText({
+  fontSize,
   scaleX,
   children,
 }: {
+  fontSize: number;
   scaleX: number;
   children: ReactNode;
 }): ReactElement {
-  const {width, fontSize, lineHeight} = usePageContext().metrics;
+  const {width, lineHeight} = usePageContext().metrics;
   const styles = useStyles();
   const boxWidth = width / scaleX;
   return (
@@ -49,29 +51,32 @@ function LineText({
 
 /** Verse numbers are green, and so is the whole of the verse that was opened. */
 function JustifiedVerses({
-  line: {segments, widthFraction},
+  line,
   openedVerseId,
 }: {
   line: VerseLine;
   openedVerseId: VerseId | null;
 }): ReactElement {
-  const {fontSize, textWidth} = usePageContext().metrics;
+  const {metrics} = usePageContext();
+  const fontSize = line.isEnlarged
+    ? metrics.enlargedFontSize
+    : metrics.fontSize;
   const styles = useStyles();
   const {separator, scaleX, segmentWidthsEm} = justifyLine(
-    segments,
-    (widthFraction * textWidth) / fontSize,
+    line,
+    metrics.textWidth / fontSize,
   );
   return (
     <>
-      {segments.map((segment, index) => (
+      {line.segments.map((segment, index) => (
         <VerseSegment
           key={segment.verseId}
           segment={segment}
           width={segmentWidthsEm[index] * fontSize}
         />
       ))}
-      <LineText scaleX={scaleX}>
-        {segments.map(({verseId, words, endsVerse}, index) => {
+      <LineText fontSize={fontSize} scaleX={scaleX}>
+        {line.segments.map(({verseId, words, endsVerse}, index) => {
           const text = (index > 0 ? separator : '') + words.join(separator);
           const number = endsVerse ? words[words.length - 1] : '';
           const greenText = verseId === openedVerseId ? text : number;
@@ -98,7 +103,7 @@ export const MushafLine = memo(function MemoMushafLine({
   line,
   openedVerseId,
 }: Props): ReactElement {
-  const {lineHeight, textWidth} = usePageContext().metrics;
+  const {fontSize, lineHeight, textWidth} = usePageContext().metrics;
   const styles = useStyles();
   return (
     <View testID="mushaf-line" style={[styles.line, {height: lineHeight}]}>
@@ -111,7 +116,9 @@ export const MushafLine = memo(function MemoMushafLine({
         </View>
       )}
       {line.kind === 'basmala' && (
-        <LineText scaleX={MAX_SCALE_X}>{BASMALA}</LineText>
+        <LineText fontSize={fontSize} scaleX={MAX_SCALE_X}>
+          {BASMALA}
+        </LineText>
       )}
       {line.kind === 'verses' && (
         <JustifiedVerses line={line} openedVerseId={openedVerseId} />

@@ -50,6 +50,7 @@ export function PageFooter({page, isCurrent, turnToPage}: Props): ReactElement {
   const label = i18n.t('quran.page', {number: page});
   return (
     <View
+      testID="mushaf-footer"
       style={[
         styles.footer,
         page % 2 === 1 && styles.rightHand,
@@ -58,7 +59,8 @@ export function PageFooter({page, isCurrent, turnToPage}: Props): ReactElement {
     >
       <View
         accessible
-        role="slider"
+        // iOS gives `role="slider"` no adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={i18n.t('quran.mushaf.turnPage')}
         aria-valuemin={1}
         aria-valuemax={PAGE_COUNT}
