@@ -49,6 +49,3 @@ export function formatVerseText(
   }
   return `${text}${NO_BREAK_SPACE}${formatVerseNumber(referenceOf(verseId).ayah)}`;
 }
-
-export const withOrnament = (verse: {id: VerseId; arabic: string}): string =>
-  formatVerseText(verse.id, verse.arabic, 'uthmani');

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppearanceChoice} from '../../components/AppearanceChoice';
 import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
 import {Choice} from '../../components/Choice';
 import {ScriptChoice} from '../../components/quran/editions/ScriptChoice';
 import {TranslationRow} from '../../components/quran/editions/TranslationRow';
@@ -12,13 +13,21 @@ import {useServices} from '../../contexts/ServicesContext';
 import {useSetting} from '../../hooks/useSetting';
 import {space} from '../../theme';
 import {READER_VIEWS} from '../../types/readerSettings';
-import {TextSizeOptions} from './TextSizeOptions';
+import {SizeStepper} from './SizeStepper';
+import {useTextLayout} from './useTextLayout';
+import {useVerseContents} from './verseContent';
+import {VerseTexts} from './VerseTexts';
+
+/** 112:1, which is short enough to stay on one line. */
+const SAMPLE_VERSE_ID = 6222;
 
 /** The reader's settings. It offers only those that affect the chosen view. */
 export function OptionsSheet({onClose}: {onClose(): void}): ReactElement {
   const {t} = useTranslation();
   const {settings} = useServices();
   const view = useSetting('readerView');
+  const layout = useTextLayout();
+  const sample = useVerseContents(layout, SAMPLE_VERSE_ID)?.[0];
   return (
     <Sheet title={t('quran.options.title')} onClose={onClose}>
       <View style={styles.view}>
@@ -35,7 +44,15 @@ export function OptionsSheet({onClose}: {onClose(): void}): ReactElement {
           {t(`quran.options.viewHints.${view}`)}
         </AppText>
       </View>
-      {view !== 'pages' && <TextSizeOptions />}
+      {view !== 'pages' && sample && (
+        <Card tone="soft" testID="reading-sample">
+          <VerseTexts isStandalone content={sample} layout={layout} />
+        </Card>
+      )}
+      {view !== 'pages' && <SizeStepper setting="arabicSize" />}
+      {(layout.translationId || layout.showTransliteration) && (
+        <SizeStepper setting="translationSize" />
+      )}
       <TranslationRow />
       {view !== 'pages' && <ScriptChoice />}
       {view === 'verses' && <TransliterationToggle />}
