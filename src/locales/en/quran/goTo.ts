@@ -1,7 +1,4 @@
-import {mushaf} from './mushaf';
-
 export const goTo = {
-  ...mushaf,
   goTo: {
     title: 'Go to',
     tabs: {verse: 'Verse', page: 'Page', juz: 'Juz and hizb'},

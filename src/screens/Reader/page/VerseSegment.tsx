@@ -5,10 +5,8 @@ import {useServices} from '../../../contexts/ServicesContext';
 import {themedStyles} from '../../../hooks/themedStyles';
 import {useStorePart} from '../../../hooks/useStore';
 import type {LineSegment} from '../../../types/mushaf';
+import {LONG_PRESS_DELAY_MS, PRESS_DELAY_MS} from '../pressDelays';
 import {usePageContext} from './PageContext';
-
-/** A swipe starts within this time, so it never highlights the verse under the finger. */
-const PRESS_DELAY_MS = 130;
 
 interface Props {
   segment: LineSegment;
@@ -33,6 +31,7 @@ export function VerseSegment({
       focusable={false}
       tabIndex={-1}
       unstable_pressDelay={PRESS_DELAY_MS}
+      delayLongPress={LONG_PRESS_DELAY_MS}
       style={[
         styles.segment,
         {width},
