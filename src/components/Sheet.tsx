@@ -1,10 +1,12 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {useEffect, type ReactElement, type ReactNode} from 'react';
+import {useContext, useEffect, type ReactElement, type ReactNode} from 'react';
+import {ErrorBoundaryContext} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, Pressable, StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useServices} from '../contexts/ServicesContext';
+import {useGuardedPress} from '../contexts/TapGuardContext';
 import {themedStyles} from '../hooks/themedStyles';
 import {column, radius, space} from '../theme';
 import {AppText} from './AppText';
@@ -23,6 +25,9 @@ export function Sheet({title, onClose, children}: Props): ReactElement {
   const {lifecycle} = useServices().device;
   const {top, bottom} = useSafeAreaInsets();
   const styles = useStyles();
+  const onScrimPress = useGuardedPress(onClose);
+  // A Portal's children mount at its host, outside the screen's error boundary.
+  const errorBoundary = useContext(ErrorBoundaryContext);
   useEffect(() => lifecycle.onBack(onClose), [lifecycle, onClose]);
   return (
     <Portal>
@@ -40,7 +45,7 @@ export function Sheet({title, onClose, children}: Props): ReactElement {
             accessible={false}
             tabIndex={-1}
             style={styles.fill}
-            onPress={onClose}
+            onPress={onScrimPress}
           />
           <BottomSheet
             enablePanDownToClose
@@ -72,7 +77,9 @@ export function Sheet({title, onClose, children}: Props): ReactElement {
                     onPress={onClose}
                   />
                 </View>
-                {children}
+                <ErrorBoundaryContext value={errorBoundary}>
+                  {children}
+                </ErrorBoundaryContext>
               </View>
             </BottomSheetScrollView>
           </BottomSheet>

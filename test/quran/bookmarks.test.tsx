@@ -61,7 +61,7 @@ describe('in the reader', () => {
     expect(hasBookmarkIcon('2:255')).toBe(false);
   });
 
-  test('R6: only tapped verses are listed, in Quran order', async () => {
+  test('only tapped verses are listed, in Quran order', async () => {
     for (const citation of ['10:1', '2:255', '2:30']) {
       await app.navigate('Reader', {verse: parseCitation(citation)});
       await tapVerse(citation);
@@ -73,7 +73,7 @@ describe('in the reader', () => {
     expect(getListedCitations()).toEqual(['2:30', '2:255', '10:1']);
   });
 
-  test('R7: five fast taps store one bookmark', async () => {
+  test('five fast taps store one bookmark', async () => {
     const row = getVerseRow('2:255');
     await act(async () => {
       for (let tapCount = 0; tapCount < 5; tapCount += 1) {
@@ -88,6 +88,12 @@ describe('in the reader', () => {
     expect(records.map(({surah, ayah}) => ({surah, ayah}))).toEqual([
       {surah: 2, ayah: 255},
     ]);
+  });
+
+  test('a tap on a surah’s title adds no bookmark', async () => {
+    await app.navigate('Reader', {verse: parseCitation('36:1')});
+    await pressElement(screen.findByRole('heading', {name: /Ya-Sin/}));
+    expect(app.services.bookmarks.get().size).toBe(0);
   });
 
   test('a touch that stops a scroll adds no bookmark', async () => {
@@ -107,7 +113,7 @@ describe('in the bookmark list', () => {
     await launchBookmarkList(['2:255']);
     await screen.findByText(/There is no god except He/);
     expect(screen.getByTestId('bookmark-2-255')).toHaveTextContent(
-      /Al-Baqara 2:255.*There is no god except He/,
+      /Al-Baqarah 2:255.*There is no god except He/,
     );
   });
 

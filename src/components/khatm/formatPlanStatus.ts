@@ -1,5 +1,4 @@
 import type {TFunction} from 'i18next';
-import {formatDate} from '../../domain/calendar/format';
 import type {PlanStatus, Portion} from '../../domain/quran/reading/portion';
 
 /** As "Today: pages 42–62 · 9 left". */
@@ -19,12 +18,7 @@ export function formatPlanStatus(t: TFunction, status: PlanStatus): string {
     case 'active':
       return formatPortion(t, status);
     case 'upcoming':
-      return t('quran.khatm.plan.pace', {
-        date: t('quran.khatm.plan.starts', {
-          date: formatDate(status.startDate, 'short'),
-        }),
-        count: status.pagesPerDay,
-      });
+      return t('quran.khatm.plan.upcoming', {count: status.pagesPerDay});
     case 'expired':
       return t('quran.khatm.plan.expired', {count: status.unreadPageCount});
   }

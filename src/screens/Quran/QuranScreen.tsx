@@ -1,19 +1,26 @@
-import {useState, type ReactElement} from 'react';
+import {useScrollToTop} from '@react-navigation/native';
+import type {FlashListRef} from '@shopify/flash-list';
+import {useCallback, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {DivisionRow} from '../../components/quran/DivisionRow';
 import {QuranList} from '../../components/quran/QuranList';
-import {QuranSearch} from '../../components/quran/QuranSearch';
+import {
+  QuranSearch,
+  type QuranSearchHandle,
+} from '../../components/quran/QuranSearch';
 import {SurahRow} from '../../components/quran/SurahRow';
 import {Screen} from '../../components/Screen';
 import {Segments} from '../../components/Segments';
 import {JUZ_STARTS, SURAHS} from '../../domain/quran/structure';
 import {space} from '../../theme';
+import type {VerseId} from '../../types/quran';
 import {BookmarkRow} from './BookmarkRow';
 import {BookmarksHeader} from './BookmarksHeader';
+import {NoteSheet} from './NoteSheet';
 import {ReadingOverview} from './ReadingOverview';
+import {useListedBookmarks} from './useListedBookmarks';
 import {usePrepareReader} from './usePrepareReader';
-import {useSortedBookmarks} from './useSortedBookmarks';
 
 const LISTS = ['surah', 'juz', 'bookmarks'] as const;
 type List = (typeof LISTS)[number];
@@ -23,55 +30,100 @@ const NUMBERS = {
   juz: JUZ_STARTS.map((_, index) => index + 1),
 };
 
-const ROWS: Record<List, (info: {item: number}) => ReactElement> = {
-  surah: ({item}) => (
-    <SurahRow testID={`surah-${item}`} surah={SURAHS[item - 1]} />
-  ),
-  juz: ({item}) => (
-    <DivisionRow testID={`juz-${item}`} kind="juz" number={item} />
-  ),
-  bookmarks: ({item}) => <BookmarkRow verse={item} />,
-};
-
 export function QuranScreen(): ReactElement {
   const {t} = useTranslation();
   const [list, setList] = useState<List>('surah');
-  const bookmarks = useSortedBookmarks(list === 'bookmarks');
+  const [filter, setFilter] = useState('');
+  const [noteVerseId, setNoteVerseId] = useState<VerseId>();
+  const bookmarks = useListedBookmarks(list === 'bookmarks', filter);
+  const searchRef = useRef<QuranSearchHandle>(null);
+  const listRef = useRef<FlashListRef<number>>(null);
+  const switchOffset = useRef(0);
   usePrepareReader();
+  useScrollToTop(
+    useRef({
+      scrollToTop() {
+        Keyboard.dismiss();
+        searchRef.current?.clear();
+        setFilter('');
+        listRef.current?.scrollToOffset({offset: 0});
+      },
+    }),
+  );
+
+  const renderItem = useCallback(
+    ({item}: {item: number}) => {
+      switch (list) {
+        case 'surah':
+          return <SurahRow testID={`surah-${item}`} surah={SURAHS[item - 1]} />;
+        case 'juz':
+          return (
+            <DivisionRow testID={`juz-${item}`} kind="juz" number={item} />
+          );
+        case 'bookmarks':
+          return <BookmarkRow verseId={item} onEditNote={setNoteVerseId} />;
+      }
+    },
+    [list],
+  );
+
+  // Otherwise the cards above the filter and the keyboard below it leave no room for its results.
+  const scrollToSwitch = (): void =>
+    listRef.current?.scrollToOffset({
+      offset: switchOffset.current,
+      animated: true,
+    });
+
   return (
     <Screen title={t('common.tabs.Quran')} scroll={false}>
-      <QuranSearch label={t('quran.search.label')}>
+      <QuranSearch ref={searchRef} label={t('quran.search.label')}>
         <QuranList
+          ref={listRef}
           data={list === 'bookmarks' ? bookmarks : NUMBERS[list]}
-          renderItem={ROWS[list]}
+          renderItem={renderItem}
           ListHeaderComponent={
             <View style={styles.header}>
               <ReadingOverview />
-              <Segments
-                tabs
-                label={t('quran.lists.label')}
-                options={LISTS.map(value => ({
-                  value,
-                  label: t(`quran.lists.${value}`),
-                }))}
-                value={list}
-                onChange={setList}
-              />
-              {list === 'bookmarks' && (
-                <BookmarksHeader count={bookmarks?.length} />
-              )}
+              <View
+                style={styles.controls}
+                onLayout={({nativeEvent}) => {
+                  switchOffset.current = nativeEvent.layout.y;
+                }}
+              >
+                <Segments
+                  tabs
+                  label={t('quran.lists.label')}
+                  options={LISTS.map(value => ({
+                    value,
+                    label: t(`quran.lists.${value}`),
+                  }))}
+                  value={list}
+                  onChange={setList}
+                />
+                {list === 'bookmarks' && (
+                  <BookmarksHeader
+                    matchCount={bookmarks.length}
+                    filter={filter}
+                    onFilterChange={setFilter}
+                    onFilterFocus={scrollToSwitch}
+                  />
+                )}
+              </View>
             </View>
           }
         />
       </QuranSearch>
+      {noteVerseId !== undefined && (
+        <NoteSheet
+          verseId={noteVerseId}
+          onClose={() => setNoteVerseId(undefined)}
+        />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    gap: space.m - space.xs,
-    paddingHorizontal: space.m,
-    paddingVertical: space.xs,
-  },
+  header: {gap: space.s, paddingVertical: space.xs},
+  controls: {gap: space.s, paddingHorizontal: space.m},
 });

@@ -1,10 +1,10 @@
-import type {AccessibilityProps} from 'react-native';
+import type {AccessibilityProps, GestureResponderEvent} from 'react-native';
 import type {VerseId} from '../../types/quran';
 import type {VerseRange} from '../../types/reading';
 
 export interface VerseGestures {
   onPressIn(): void;
-  onPress(): void;
+  onPress(event?: GestureResponderEvent): void;
   onLongPress(): void;
 }
 

@@ -1,41 +1,81 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../components/Card';
-import {MenuRow} from '../../components/MenuRow';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {BookmarksUnavailable} from '../../components/bookmarks/BookmarksUnavailable';
+import {NoteField} from '../../components/bookmarks/NoteField';
+import {VerseOpening} from '../../components/bookmarks/VerseOpening';
+import {Button} from '../../components/Button';
+import {VerseTranslation} from '../../components/quran/editions/VerseTranslation';
 import {verseTitle} from '../../components/quran/labels';
-import {VerseExcerpt} from '../../components/quran/VerseExcerpt';
 import {Sheet} from '../../components/Sheet';
 import {useServices} from '../../contexts/ServicesContext';
-import type {Verse} from '../../types/quran';
+import {getTextEdition} from '../../domain/quran/editions/registry';
+import {useBookmarksStatus} from '../../hooks/useBookmarksStatus';
+import {useEditionVerses} from '../../hooks/useEditionVerses';
+import {useSetting} from '../../hooks/useSetting';
+import {space} from '../../theme';
+import type {VerseId} from '../../types/quran';
+import {VerseSheetActions} from './VerseSheetActions';
 
-const ICONS = {copy: 'content-copy', share: 'share-variant'} as const;
+/** A longer translation would push the actions out of view, so it follows them. */
+const MAX_LEADING_TRANSLATION_LENGTH = 240;
 
-export function VerseSheet({
-  verse,
-  onClose,
-}: {
-  verse: Verse;
+interface Props {
+  verseId: VerseId;
   onClose(): void;
-}): ReactElement {
+}
+
+/** Shows the chosen translation whether or not the reader does. */
+export function VerseSheet({verseId, onClose}: Props): ReactElement | null {
   const {t} = useTranslation();
-  const {sendVerse} = useServices();
+  const {khatm} = useServices();
+  const {status, retry} = useBookmarksStatus();
+  const editionId = useSetting('translation');
+  const translationSize = useSetting('translationSize');
+  const verse = useEditionVerses(editionId, verseId)?.[0];
+  if (!verse) {
+    return null;
+  }
+  const isTranslationLeading =
+    verse.text.length <= MAX_LEADING_TRANSLATION_LENGTH;
+  const verseText = (
+    <View>
+      <VerseOpening verseId={verseId} wordCount={5} size={22} />
+      <VerseTranslation
+        isStandalone
+        editionId={editionId}
+        verse={verse}
+        size={translationSize}
+      />
+      <AppText variant="caption" color="muted" style={styles.translator}>
+        {getTextEdition(editionId, verse).name}
+      </AppText>
+    </View>
+  );
   return (
-    <Sheet title={verseTitle(verse.id)} onClose={onClose}>
-      <VerseExcerpt verse={verse} />
-      <Card tone="soft" flush>
-        {(['copy', 'share'] as const).map(how => (
-          <MenuRow
-            key={how}
-            icon={ICONS[how]}
-            title={t(`quran.send.${how}`)}
-            trailing={false}
-            onPress={() => {
-              onClose();
-              sendVerse(how, verse);
-            }}
-          />
-        ))}
-      </Card>
+    <Sheet title={verseTitle(verseId)} onClose={onClose}>
+      {isTranslationLeading && verseText}
+      {status === 'ready' && <NoteField verseId={verseId} />}
+      {status === 'unavailable' && <BookmarksUnavailable onRetry={retry} />}
+      <View style={styles.actions}>
+        <VerseSheetActions verseId={verseId} onClose={onClose} />
+        <Button
+          kind="tonal"
+          icon="flag-outline"
+          label={t('quran.khatm.moveHere')}
+          onPress={() => {
+            onClose();
+            khatm.moveTo(verseId);
+          }}
+        />
+      </View>
+      {!isTranslationLeading && verseText}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  translator: {padding: space.xs, paddingBottom: 0},
+  actions: {gap: space.s},
+});

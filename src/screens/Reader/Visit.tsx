@@ -3,6 +3,7 @@ import {useErrorBoundary} from 'react-error-boundary';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useServices} from '../../contexts/ServicesContext';
+import {useGuardedPress} from '../../contexts/TapGuardContext';
 import {themedStyles} from '../../hooks/themedStyles';
 import {createStore} from '../../services/store';
 import type {VerseId} from '../../types/quran';
@@ -24,11 +25,13 @@ export function Visit({verse}: StackRoutes['Reader']): ReactElement {
   const [position] = useState(() => createStore(verse));
   const [sheetVerseId, setSheetVerseId] = useState<VerseId>();
   const sitting = useSitting(verse);
+  const guardTap = useGuardedPress();
   const [actions] = useState(() =>
     createReaderActions(services, {
       position,
       sitting,
       openSheet: setSheetVerseId,
+      guardTap,
     }),
   );
 
@@ -55,7 +58,7 @@ export function Visit({verse}: StackRoutes['Reader']): ReactElement {
       <ReaderText position={position} actions={actions} />
       {sheetVerseId !== undefined && (
         <VerseSheet
-          verse={verses.get(sheetVerseId)!}
+          verseId={sheetVerseId}
           onClose={() => setSheetVerseId(undefined)}
         />
       )}

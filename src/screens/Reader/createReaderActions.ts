@@ -1,3 +1,4 @@
+import type {GestureResponderEvent} from 'react-native';
 import {i18n} from '../../locales';
 import type {Sitting} from '../../services/quran/readingSitting';
 import type {Services} from '../../services/services';
@@ -19,21 +20,26 @@ interface Options {
   position: WritableStore<VerseId>;
   sitting: Sitting;
   openSheet(verseId: VerseId): void;
+  /** Makes the second tap of a double tap do nothing. */
+  guardTap(event: GestureResponderEvent): void;
 }
 
 export function createReaderActions(
-  {bookmarks, sendVerse, verses, device}: Services,
-  {position, sitting, openSheet}: Options,
+  {bookmarks, sendVerse, device}: Services,
+  {position, sitting, openSheet, guardTap}: Options,
 ): ReaderActions {
   const scrolling = watchScrolling(device.clock.now);
   let touchStoppedScroll = false;
+
+  const hasNote = (verseId: VerseId): boolean =>
+    Boolean(bookmarks.get()?.get(verseId)?.note);
 
   /** A tap never deletes a note. */
   async function pressVerse(verseId: VerseId): Promise<void> {
     if (!(await bookmarks.ensureLoaded())) {
       return;
     }
-    if (bookmarks.get()?.get(verseId)?.note) {
+    if (hasNote(verseId)) {
       openSheet(verseId);
     } else {
       await bookmarks.toggle(verseId);
@@ -42,7 +48,7 @@ export function createReaderActions(
 
   function runAction(actionName: string, verseId: VerseId): void {
     if (actionName === 'copy' || actionName === 'share') {
-      sendVerse(actionName, verses.get(verseId)!);
+      sendVerse(actionName, verseId);
     } else if (actionName === 'more') {
       openSheet(verseId);
     } else if (actionName === 'bookmark') {
@@ -61,7 +67,15 @@ export function createReaderActions(
       onPressIn() {
         touchStoppedScroll = scrolling.isGliding();
       },
-      onPress: () => touchStoppedScroll || pressVerse(verseId),
+      onPress(event) {
+        if (touchStoppedScroll) {
+          return;
+        }
+        if (event && hasNote(verseId)) {
+          guardTap(event);
+        }
+        pressVerse(verseId);
+      },
       onLongPress: () => touchStoppedScroll || openSheet(verseId),
     }),
     getAccessibilityProps: verseId => ({

@@ -18,7 +18,7 @@ export interface Portion {
 }
 
 export type PlanStatus =
-  | {kind: 'upcoming'; startDate: CivilDate; pagesPerDay: number}
+  | {kind: 'upcoming'; pagesPerDay: number}
   | ({kind: 'active'} & Portion)
   | {kind: 'expired'; unreadPageCount: number};
 
@@ -44,7 +44,7 @@ export function getPlanStatus(
   const currentPage = pageOf(khatm.verseId);
   if (startDate !== null && date < startDate) {
     const pagesPerDay = countPagesPerDay(currentPage, startDate, finishDate);
-    return {kind: 'upcoming', startDate, pagesPerDay};
+    return {kind: 'upcoming', pagesPerDay};
   }
   if (date > finishDate) {
     return {kind: 'expired', unreadPageCount: countPagesFrom(currentPage)};

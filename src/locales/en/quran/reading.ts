@@ -42,7 +42,8 @@ export const reading = {
       noneHint: 'Read at your own pace',
       pace_one: '{{date}} · {{count}} page a day',
       pace_other: '{{date}} · {{count}} pages a day',
-      starts: 'Starts {{date}}',
+      upcoming_one: 'In Ramadan: {{count}} page a day',
+      upcoming_other: 'In Ramadan: {{count}} pages a day',
       expired_one: '{{count}} page left · Plan a new date',
       expired_other: '{{count}} pages left · Plan a new date',
       pastDate: 'Choose today or a later day.',
@@ -78,7 +79,7 @@ export const reading = {
       'Try a word from a note, a surah’s name or a reference such as 2:255.',
     note: {
       label: 'Note',
-      placeholder: 'Add a note to this verse',
+      placeholder: 'Add a note',
       add: 'Add a note to {{citation}}',
       edit: 'Edit the note on {{citation}}',
       length: 'Saved as you type · {{length, number}} of {{limit, number}}',

@@ -1,0 +1,22 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {NoteField} from '../../components/bookmarks/NoteField';
+import {Button} from '../../components/Button';
+import {verseTitle} from '../../components/quran/labels';
+import {Sheet} from '../../components/Sheet';
+import type {VerseId} from '../../types/quran';
+
+interface Props {
+  verseId: VerseId;
+  onClose(): void;
+}
+
+export function NoteSheet({verseId, onClose}: Props): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Sheet title={verseTitle(verseId)} onClose={onClose}>
+      <NoteField autoFocus verseId={verseId} />
+      <Button label={t('quran.bookmarks.note.done')} onPress={onClose} />
+    </Sheet>
+  );
+}
