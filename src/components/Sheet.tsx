@@ -14,13 +14,15 @@ import {IconButton} from './IconButton';
 
 interface Props {
   title: string;
+  /** Called when the sheet has slid into view, and whenever it settles there again. */
+  onOpen?(): void;
   onClose(): void;
   /** Rendered outside the navigator: hand navigation in as callbacks. */
   children: ReactNode;
 }
 
 /** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({title, onClose, children}: Props): ReactElement {
+export function Sheet({title, onOpen, onClose, children}: Props): ReactElement {
   const {t} = useTranslation();
   const {lifecycle} = useServices().device;
   const {top, bottom} = useSafeAreaInsets();
@@ -56,6 +58,7 @@ export function Sheet({title, onClose, children}: Props): ReactElement {
             handleComponent={null}
             backgroundComponent={null}
             style={styles.sheet}
+            onChange={index => index === 0 && onOpen?.()}
             onClose={onClose}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useState, type ReactElement, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View} from 'react-native';
 import {useServices} from '../../contexts/ServicesContext';
@@ -12,13 +12,13 @@ import {getDirectionStyle} from './getDirectionStyle';
 
 interface Props {
   verseId: VerseId;
-  autoFocus?: boolean;
+  ref?: Ref<TextInput>;
 }
 
 const countCharacters = (text: string): number => Array.from(text).length;
 
 /** Saves every edit, so no way of closing its sheet loses text. Mount it only once the bookmarks are loaded. */
-export function NoteField({verseId, autoFocus}: Props): ReactElement {
+export function NoteField({verseId, ref}: Props): ReactElement {
   const {t} = useTranslation();
   const {bookmarks} = useServices();
   const {colors} = useTheme();
@@ -59,7 +59,7 @@ export function NoteField({verseId, autoFocus}: Props): ReactElement {
       <TextInput
         multiline
         testID="note-input"
-        autoFocus={autoFocus}
+        ref={ref}
         aria-label={t('quran.bookmarks.note.label')}
         placeholder={t('quran.bookmarks.note.placeholder')}
         placeholderTextColor={colors.muted}

@@ -62,7 +62,7 @@ export function BookmarkRow({verseId, onEditNote}: Props): ReactElement {
         {showTranslation ? (
           <TranslationOpening verseId={verseId} />
         ) : (
-          <VerseOpening verseId={verseId} wordCount={4} size={16} />
+          <VerseOpening verseId={verseId} size={16} />
         )}
         {note ? (
           <View style={styles.note}>

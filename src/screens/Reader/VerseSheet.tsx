@@ -41,7 +41,7 @@ export function VerseSheet({verseId, onClose}: Props): ReactElement | null {
     verse.text.length <= MAX_LEADING_TRANSLATION_LENGTH;
   const verseText = (
     <View>
-      <VerseOpening verseId={verseId} wordCount={5} size={22} />
+      <VerseOpening verseId={verseId} size={22} />
       <VerseTranslation
         isStandalone
         editionId={editionId}

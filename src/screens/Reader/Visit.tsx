@@ -1,5 +1,4 @@
 import {useEffect, useState, type ReactElement} from 'react';
-import {useErrorBoundary} from 'react-error-boundary';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useServices} from '../../contexts/ServicesContext';
@@ -17,8 +16,7 @@ import {VerseSheet} from './VerseSheet';
 /** The reader from arriving at a verse to leaving or jumping. */
 export function Visit({verse}: StackRoutes['Reader']): ReactElement {
   const services = useServices();
-  const {verses, bookmarks} = services;
-  const {showBoundary} = useErrorBoundary();
+  const {bookmarks} = services;
   const {left, right, bottom} = useSafeAreaInsets();
   const styles = useStyles();
   // A store, not state: the header follows it, and no verse renders again.
@@ -38,14 +36,6 @@ export function Visit({verse}: StackRoutes['Reader']): ReactElement {
   useEffect(() => {
     bookmarks.ensureLoaded();
   }, [bookmarks]);
-
-  useEffect(
-    () =>
-      position.subscribe(() =>
-        verses.loadAround(position.get()).catch(showBoundary),
-      ),
-    [position, showBoundary, verses],
-  );
 
   return (
     <View

@@ -1,8 +1,12 @@
 import type {VerseId} from '../../../types/quran';
 import type {VerseBookmark} from '../../../types/reading';
-import {foldText} from '../search/fold';
+import {toLatinDigits} from '../../digits';
+import {foldArabic, foldEnglish, withoutAccents} from '../search/fold';
 import {findSurahs} from '../search/surahs';
 import {referenceOf, surahOf} from '../structure';
+
+const foldText = (text: string): string =>
+  foldArabic(foldEnglish(withoutAccents(toLatinDigits(text))));
 
 // Folding thousands of notes on every keystroke would stall typing.
 const foldedNotes = new WeakMap<VerseBookmark, string>();
@@ -36,6 +40,9 @@ export function filterBookmarks(
   bookmarks: VerseBookmark[],
   query: string,
 ): VerseBookmark[] {
+  if (query.trim() === '') {
+    return bookmarks;
+  }
   const phrase = foldText(query).trim();
   if (phrase === '') {
     return bookmarks.filter(({note}) => note.includes(query.trim()));
