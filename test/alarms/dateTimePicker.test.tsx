@@ -1,7 +1,7 @@
 import NativePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import {render, screen} from '@testing-library/react-native';
+import {fireEvent, render, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {DateTimePicker} from '../../src/device/alarms/DateTimePicker';
 
@@ -27,6 +27,14 @@ test.each([
   const nativeProps = screen.UNSAFE_getByType(NativePicker).props;
   nativeProps.onValueChange({}, nativeProps.value);
   expect(props.onChange).toHaveBeenCalledWith(value);
+});
+
+test('the iOS picker reports the value that it opens with only on Done', () => {
+  const props = buildProps('time', '12:00');
+  render(<DateTimePicker {...props} />);
+  expect(props.onChange).not.toHaveBeenCalled();
+  fireEvent.press(screen.getByText('Done'));
+  expect(props.onChange).toHaveBeenCalledWith('12:00');
 });
 
 describe('on Android', () => {

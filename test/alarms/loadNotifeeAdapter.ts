@@ -24,7 +24,7 @@ function createNativeModule() {
 }
 
 /** Loads the real adapter and Notifee's real JavaScript layer for `platform`. */
-export function loadNotifeeAdapter(platform: 'android' | 'ios') {
+export function loadNotifeeAdapter(platform: 'android' | 'ios', apiLevel = 35) {
   jest.resetModules();
   jest.doMock('react-native-permissions', () =>
     require('react-native-permissions/mock'),
@@ -38,6 +38,7 @@ export function loadNotifeeAdapter(platform: 'android' | 'ios') {
   const {state, nativeModule} = createNativeModule();
   const headlessTasks = new Map();
   Platform.OS = platform;
+  Object.defineProperty(Platform, 'Version', {value: apiLevel});
   NativeModules.NotifeeApiModule = nativeModule;
   jest
     .spyOn(AppRegistry, 'registerHeadlessTask')

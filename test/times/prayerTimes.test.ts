@@ -1,4 +1,4 @@
-import {MINUTE} from '../../src/domain/calendar/dates';
+import {addDays, MINUTE} from '../../src/domain/calendar/dates';
 import {dateAt, instantAt} from '../../src/domain/calendar/zones';
 import {methodOfCountry} from '../../src/domain/times/methods';
 import {prayerTimes} from '../../src/domain/times/prayerTimes';
@@ -106,6 +106,7 @@ test.each([
 test.each([
   ['2027-05-16', '2027-05-16T21:58:55Z'],
   ['2027-05-17', '2027-05-17T22:19:15Z'],
+  ['2027-07-26', '2027-07-26T22:17:25Z'],
   ['2027-07-27', '2027-07-27T22:02:07Z'],
 ])(
   'on %s, next to the midnight sun, Iftar in Tromsø follows the true sunset',
@@ -113,5 +114,22 @@ test.each([
     const delay = prayerTimes(date, TROMSO).iftar - Date.parse(sunset);
     expect(delay).toBeGreaterThanOrEqual(0);
     expect(delay).toBeLessThan(2 * MINUTE);
+  },
+);
+
+test.each([TROMSO.lat, 65.7, 67.28, 74.06, 78.22])(
+  'at latitude %d, Suhoor ends between the previous Iftar and Fajr all year',
+  lat => {
+    const config = {...TROMSO, lat, suhoorMarginMin: 20, country: 'TR'};
+    const days = Array.from({length: 365}, (_, index) =>
+      prayerTimes(addDays('2027-01-01', index), config),
+    );
+    const invalidDays = days
+      .slice(1)
+      .filter(
+        ({suhoor, fajr}, index) =>
+          suhoor <= days[index].iftar || suhoor >= fajr,
+      );
+    expect(invalidDays).toEqual([]);
   },
 );

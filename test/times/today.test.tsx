@@ -1,6 +1,7 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import * as appTextModule from '../../src/components/AppText';
-import {createPhone} from '../support/phone';
+import {createPhone, IN_LONDON} from '../support/phone';
+import {launchApp} from './support';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -42,3 +43,44 @@ test('returning to the foreground reads the date, zone and clock format again', 
   await act(async () => lifecycle.foreground());
   expect(screen.getByTestId('time-fajr')).toHaveTextContent('6:31 AM');
 });
+
+test('in Ramadan the fast card is first, and alarm warnings precede the toggles', async () => {
+  await launchApp({now: '2027-02-09T13:00Z', switches: {exact: 'denied'}});
+  const elements = screen.getAllByTestId(
+    /^(prayer-fajr|alarm-banner|fast-card)$/,
+  );
+  expect(elements.map(({props}) => props.testID)).toEqual([
+    'fast-card',
+    'alarm-banner',
+    'prayer-fajr',
+  ]);
+});
+
+test.each([
+  ['Iftar', '2027-02-09T16:00Z', 10],
+  ['Suhoor ends', '2027-02-09T04:00Z', 0],
+])(
+  'the fast card has the only countdown to "%s"',
+  async (label, now, suhoorMarginMin) => {
+    await launchApp({now, settings: {...IN_LONDON, suhoorMarginMin}});
+    expect(screen.getByTestId('fast-card')).toHaveTextContent(
+      new RegExp(`${label} in01:`),
+    );
+    expect(screen.queryByTestId('next-prayer')).toBeNull();
+  },
+);
+
+test.each([
+  [{sound: 'silent'}, 'Silent alarm'],
+  [{offsetMin: -10}, 'Alarm 10 min before'],
+  [{sound: 'silent', offsetMin: 5}, 'Silent alarm 5 min after'],
+])(
+  'a Fajr alarm with %j is the only one labelled, as "%s"',
+  async (change, expected) => {
+    const {alarmSettings} = (await launchApp({})).services;
+    await act(() =>
+      alarmSettings.update({fajr: {...alarmSettings.get().fajr, ...change}}),
+    );
+    expect(screen.getByTestId(/^alarm-summary-/)).toHaveTextContent(expected);
+  },
+);

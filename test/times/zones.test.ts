@@ -46,6 +46,20 @@ test('isKnownZone rejects a name that Intl lacks', () => {
   expect(isKnownZone('Europe/Atlantis')).toBe(false);
 });
 
+test.each([
+  ['GMT+05:30', 5.5],
+  ['GMT-0330', -3.5],
+  ['UTC+3', 3],
+  ['Etc/GMT+5', -5],
+])('%s is %d hours ahead of UTC', (zone, expectedHours) => {
+  expect(offsetAt(Date.UTC(2027, 1), zone)).toBe(expectedHours * HOUR);
+});
+
+test("a name that Intl lacks takes the system's offset", () => {
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValueOnce(-345);
+  expect(offsetAt(Date.UTC(2027, 1), 'Europe/Atlantis')).toBe(5.75 * HOUR);
+});
+
 describe('with the Intl behaviour of Hermes on iOS', () => {
   const {DateTimeFormat} = Intl;
   const instant = Date.parse('2027-02-09T12:00Z');

@@ -5,9 +5,9 @@ import {
   type Prayer,
   type TimesConfig,
 } from '../../types/prayer';
-import {addDays, HOUR, MINUTE} from '../calendar/dates';
+import {addDays, DAY, HOUR, MINUTE} from '../calendar/dates';
 import {ramadanDay} from '../calendar/ramadan';
-import {getElevationDelay} from './horizon';
+import {findSunset, getElevationDelay} from './horizon';
 import {methodOfCountry, METHODS, type Method} from './methods';
 import {getSunTimes, type SunTimes} from './sun';
 
@@ -16,7 +16,7 @@ export interface MethodTimes extends Pick<
   DayTimes,
   Prayer | 'estimated' | 'maghribMethod'
 > {
-  /** The solar midnight that starts the day. */
+  /** The earliest Fajr, at solar midnight. */
   dayStart: number;
   /** The first minute after sunset. */
   earliestMaghrib: number;
@@ -45,11 +45,20 @@ const risesAndSets = ({sunrise, dhuhr, sunset}: SunTimes): boolean =>
 const castsShadow = ({dhuhr, asr, sunset}: SunTimes): boolean =>
   sunset - dhuhr > SHORTEST_AFTERNOON && isBetween(dhuhr, asr, sunset);
 
-const getDayStart = ({dhuhr}: SunTimes): number =>
-  Math.round((dhuhr - HALF_DAY) / MINUTE) * MINUTE;
-
 const getNextMinute = (instant: number): number =>
   (Math.floor(instant / MINUTE) + 1) * MINUTE;
+
+/** A sunset in the last minutes before solar midnight postpones the start, so that Maghrib and Isha can follow it. */
+function getDayStart({dhuhr}: SunTimes, config: TimesConfig): number {
+  const midnight = Math.round((dhuhr - HALF_DAY) / MINUTE) * MINUTE;
+  if (Math.abs(config.lat) <= LAST_ORDINARY_LATITUDE) {
+    return midnight;
+  }
+  const previousEnd =
+    getNextMinute(findSunset(dhuhr - DAY, config)) +
+    MINUTES_BEFORE_DAY_END.maghrib * MINUTE;
+  return previousEnd > midnight ? previousEnd : midnight;
+}
 
 /** Adds the method's margin and rounds. Maghrib always rounds up, so Iftar never precedes sunset. */
 function applyMargin(method: Method, prayer: Prayer, instant: number): number {
@@ -74,13 +83,13 @@ export function getMethodTimes(
   const sun = isPolar ? getSunTimes(date, {...config, lat}) : localSun;
   // The last day of midnight sun has no sunrise, but it has a sunset, hours after that of latitude 65°.
   const sunset = localSun.sunset > sun.sunset ? localSun.sunset : sun.sunset;
-  const dayStart = getDayStart(localSun);
+  const dayStart = getDayStart(localSun, config);
 
   function limitToDay(instant: number, minutesBefore: number): number {
     if (instant < localSun.dhuhr + HALF_DAY - MIN_GAP) {
       return instant;
     }
-    const dayEnd = getDayStart(getSunTimes(addDays(date, 1), config));
+    const dayEnd = getDayStart(getSunTimes(addDays(date, 1), config), config);
     return Math.min(instant, dayEnd - minutesBefore * MINUTE);
   }
 
