@@ -1,16 +1,23 @@
-/** Generates `assets/data/cities` from the pinned GeoNames packages. */
+/** Generates `assets/data/cities` from the pinned GeoNames and country-coder packages. */
 import {writeFileSync} from 'node:fs';
+import {findCountry} from '../../src/domain/cities/borders';
 import {
   CITY_ASSETS,
-  COORDINATE_SCALE,
   type Area,
   type CitySearchIndex,
   type CityTable,
 } from '../../src/domain/cities/cityTable';
 import {buildKeyIndex} from '../../src/domain/cities/keyIndex';
-import {createSearchKey} from '../../src/domain/cities/searchKey';
-import {readGeoNames, type GeoName} from './geonames';
-import {getAlternateKeys, getAreaSearchTerms} from './searchTerms';
+import {readBorders} from './borders';
+import {findBoundaryLocalities} from './boundaryLocalities';
+import {readGeoNames, readLocalities, type GeoName} from './geonames';
+import {createPointColumns} from './pointColumns';
+import {
+  getAlternateKeys,
+  getAreaSearchTerms,
+  getPrimaryKeys,
+} from './searchTerms';
+import {findParentIds, rankCities} from './urbanAreas';
 
 function createArea(city: GeoName): Area {
   const {region, country, countryName, zone} = city;
@@ -22,21 +29,35 @@ function writeAsset(path: string, content: object): void {
   writeFileSync(`assets/data/${path}`, `${JSON.stringify(content)}\n`);
 }
 
-const cities = readGeoNames();
+const localities = readLocalities();
+const cities = rankCities(readGeoNames(localities));
+const boundaryLocalities = findBoundaryLocalities(localities, cities);
+const borders = readBorders(new Set(cities.map(({country}) => country)));
 const serializedAreas = cities.map(city => JSON.stringify(createArea(city)));
 const uniqueAreas = [...new Set(serializedAreas)];
 
 const table: CityTable = {
   names: cities.map(({name}) => name),
-  lats: cities.map(({lat}) => Math.round(lat * COORDINATE_SCALE)),
-  lngs: cities.map(({lng}) => Math.round(lng * COORDINATE_SCALE)),
+  ...createPointColumns(cities),
   elevationsM: cities.map(({elevationM}) => elevationM),
-  populations: cities.map(({population}) => Math.round(population / 1000)),
+  populations: cities.map(city => Math.ceil(city.urbanPopulation / 1000)),
   areaIds: serializedAreas.map(area => uniqueAreas.indexOf(area)),
   areas: uniqueAreas.map(area => JSON.parse(area)),
+  parentIds: findParentIds(cities),
+  localities: {
+    ...createPointColumns(boundaryLocalities),
+    cityIds: boundaryLocalities.map(({cityId}) => cityId),
+  },
+  borders,
+  borderCountries: Object.fromEntries(
+    cities.flatMap(city => {
+      const country = findCountry(borders, city);
+      return country && country !== city.country ? [[city.id, country]] : [];
+    }),
+  ),
 };
 const searchIndex: CitySearchIndex = {
-  primaryKeys: buildKeyIndex(cities.map(({name}) => [createSearchKey(name)])),
+  primaryKeys: buildKeyIndex(cities.map(getPrimaryKeys)),
   alternateKeys: buildKeyIndex(cities.map(getAlternateKeys)),
 };
 

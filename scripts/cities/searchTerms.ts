@@ -1,5 +1,9 @@
-import {createSearchKey, tokenizeName} from '../../src/domain/cities/searchKey';
+import {tokenizeName} from '../../src/domain/cities/searchKey';
 import type {GeoName} from './geonames';
+import type {RankedCity} from './urbanAreas';
+
+/** Shorter leading words, such as "Al", "San" and "New", do not name a city. */
+const MIN_SHORT_NAME_LENGTH = 4;
 
 /** Abbreviations such as "NYC" are indexed only for cities of this size; most others are airport codes. */
 const MIN_POPULATION_FOR_ABBREVIATION = 1_000_000;
@@ -43,8 +47,18 @@ function shouldIndexName(alternateName: string, population: number): boolean {
   );
 }
 
-/** Returns the search keys of `city`, except the key of its primary name. */
-export function getAlternateKeys(city: GeoName): string[] {
+/** Returns the keys of the name and of its leading words, by which people shorten it: "Newcastle", "Kuwait". */
+export function getPrimaryKeys({name}: GeoName): string[] {
+  const words = tokenizeName(name);
+  const shortNames = words
+    .map((_, wordCount) => words.slice(0, wordCount).join(''))
+    .filter(key => key.length >= MIN_SHORT_NAME_LENGTH);
+  // Without spaces, "Dar es Salaam" and "Daressalaam" have the same key.
+  return [words.join(''), ...shortNames];
+}
+
+/** Returns the search keys of `city`, except its primary keys. */
+export function getAlternateKeys(city: RankedCity): string[] {
   const spellings = [
     city.name,
     ...(city.rankInCountry <= CITIES_PER_COUNTRY ? getCountryNames(city) : []),
@@ -65,7 +79,7 @@ export function getAlternateKeys(city: GeoName): string[] {
       text.replaceAll(' ', ''),
     ),
   );
-  keys.delete(createSearchKey(city.name));
+  getPrimaryKeys(city).forEach(key => keys.delete(key));
   return [...keys].filter(key => key.length > 1);
 }
 

@@ -70,6 +70,27 @@ describe('namesakes', () => {
     expect(describeCity(results[0], results)).toBe(expectedArea);
   });
 
+  test.each([
+    ['Kuwait', 'Kuwait City, KW'],
+    ['Newcastle', 'Newcastle upon Tyne, GB'],
+    ['Mexico', 'Mexico City, MX'],
+    ['Santa Cruz', 'Santa Cruz de la Sierra, BO'],
+    ['Stoke', 'Stoke-on-Trent, GB'],
+    ['Geneva', 'Genève, CH'],
+    ['Hama', 'Hamah, SY'],
+    ['Lebanon', 'Beirut, LB'],
+    ['Bahrain', 'Manama, BH'],
+  ])('%p ranks %s, the largest with its suburbs, first', (query, expected) => {
+    expect(formatCity(searchCities(query)[0])).toBe(expected);
+  });
+
+  test.each(['Bath', 'Male', 'Van', 'York'])(
+    '%p ranks above larger cities whose names only contain it',
+    name => {
+      expect(searchCities(name)[0].name).toBe(name);
+    },
+  );
+
   test('namesakes in one region are described with coordinates', () => {
     const [london] = searchCities('London');
     const namesake = {...london, id: london.id + 1, lat: 53};

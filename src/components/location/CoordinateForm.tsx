@@ -1,14 +1,13 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../contexts/ServicesContext';
-import {findNearestCity} from '../../domain/cities/nearestCity';
+import {findEnclosingCity} from '../../domain/cities/nearestCity';
 import {formatCoordinates} from '../../domain/location/formatCoordinates';
 import {
   MAX_COORDINATE_LENGTH,
   parseCoordinates,
   type Axis,
 } from '../../domain/location/parseCoordinates';
-import {CITY_RADIUS_M} from '../../domain/location/resolveLocation';
 import {useLoaded} from '../../hooks/useLoaded';
 import type {Coordinates} from '../../types/location';
 import {AppText} from '../AppText';
@@ -29,12 +28,12 @@ function CoordinatePreview(coordinates: Coordinates): ReactElement | null {
   if (!table) {
     return null;
   }
-  const city = findNearestCity(table, coordinates, CITY_RADIUS_M);
+  const city = findEnclosingCity(table, coordinates);
   const formatted = formatCoordinates(coordinates);
   return city ? (
     <Banner
       icon="map-marker-check"
-      text={t('place.coordinates.nearCity', {
+      text={t('location.coordinates.nearCity', {
         coordinates: formatted,
         name: city.name,
         countryName: city.countryName,
@@ -44,7 +43,7 @@ function CoordinatePreview(coordinates: Coordinates): ReactElement | null {
     <Banner
       icon="map-marker-question"
       tone="warning"
-      text={t('place.coordinates.noNearbyCity', {coordinates: formatted})}
+      text={t('location.coordinates.noNearbyCity', {coordinates: formatted})}
     />
   );
 }
@@ -73,8 +72,8 @@ export function CoordinateForm({
     if (!wasSubmitted || !error) {
       return undefined;
     }
-    return t(`place.coordinates.errors.${error}`, {
-      ...t(`place.coordinates.${axis}`, {returnObjects: true}),
+    return t(`location.coordinates.errors.${error}`, {
+      ...t(`location.coordinates.${axis}`, {returnObjects: true}),
       max: MAX_COORDINATE_LENGTH,
     });
   }
@@ -84,7 +83,7 @@ export function CoordinateForm({
       {(['lat', 'lng'] as const).map(axis => (
         <Field
           key={axis}
-          label={t(`place.coordinates.${axis}.label`)}
+          label={t(`location.coordinates.${axis}.label`)}
           value={fields[axis]}
           error={getErrorMessage(axis)}
           // The numeric keypads lack the minus sign on iOS and hemisphere letters everywhere.
@@ -98,10 +97,10 @@ export function CoordinateForm({
         <CoordinatePreview {...coordinates} />
       ) : (
         <AppText variant="small" color="muted">
-          {t('place.coordinates.hint')}
+          {t('location.coordinates.hint')}
         </AppText>
       )}
-      <Button label={t('place.coordinates.submit')} onPress={submitForm} />
+      <Button label={t('location.coordinates.submit')} onPress={submitForm} />
     </>
   );
 }

@@ -1,67 +1,78 @@
 import type {City, Coordinates} from '../../types/location';
 import {distanceM, getLatitudeBounds} from '../geo';
-import {COORDINATE_SCALE, getCity, type CityTable} from './cityTable';
+import {findCountry} from './borders';
+import {
+  COORDINATE_SCALE,
+  getArea,
+  getCity,
+  getPoint,
+  type CityTable,
+  type PointColumns,
+} from './cityTable';
 
-/**
- * GeoNames lists some districts as cities, such as Eminönü in Istanbul. An entry
- * counts as a district of a city in the same area if the location is within
- * `maxDistanceM` of that city and their population ranks differ by `minRankRatio`.
- */
-const DISTRICT = {maxDistanceM: 12_000, minRankRatio: 30};
+/** A location belongs to a city only within this distance of its centre, a district or a locality. */
+export const CITY_RADIUS_M = 30_000;
 
 interface Candidate {
-  id: number;
+  cityId: number;
   distance: number;
 }
 
-function findCitiesInRadius(
-  table: CityTable,
+function findCandidates(
+  points: PointColumns & {cityIds?: number[]},
   center: Coordinates,
   radiusM: number,
 ): Candidate[] {
-  const {lats} = table;
+  const {lats, cityIds} = points;
   const bounds = getLatitudeBounds(center, radiusM);
   const minLat = bounds.minLat * COORDINATE_SCALE;
   const maxLat = bounds.maxLat * COORDINATE_SCALE;
   const candidates: Candidate[] = [];
-  for (let id = 0; id < lats.length; id++) {
-    if (lats[id] >= minLat && lats[id] <= maxLat) {
-      candidates.push({id, distance: distanceM(center, getCity(table, id))});
+  for (let index = 0; index < lats.length; index++) {
+    if (lats[index] >= minLat && lats[index] <= maxLat) {
+      candidates.push({
+        cityId: cityIds?.[index] ?? index,
+        distance: distanceM(center, getPoint(points, index)),
+      });
     }
   }
   return candidates.filter(({distance}) => distance < radiusM);
 }
 
-/** Returns the elevation of the nearest entry within `radiusM`, districts included; 0 if there is none. */
-export function findNearestElevationM(
-  table: CityTable,
-  coordinates: Coordinates,
-  radiusM: number,
-): number {
-  const [nearest] = findCitiesInRadius(table, coordinates, radiusM).sort(
-    (a, b) => a.distance - b.distance,
-  );
-  return nearest ? table.elevationsM[nearest.id] : 0;
+function sortByDistance(candidates: Candidate[]): number[] {
+  return candidates
+    .sort((a, b) => a.distance - b.distance)
+    .map(({cityId}) => cityId);
 }
 
-/** Returns the nearest city within `radiusM`, or its parent city if it is a district. */
+/** Returns the nearest entry within `radiusM`, which may be a district or across a border. */
 export function findNearestCity(
   table: CityTable,
   coordinates: Coordinates,
   radiusM: number,
 ): City | undefined {
-  const candidates = findCitiesInRadius(table, coordinates, radiusM);
-  if (candidates.length === 0) {
-    return undefined;
-  }
-  const nearest = candidates.reduce((a, b) =>
-    b.distance < a.distance ? b : a,
+  const cityId = sortByDistance(findCandidates(table, coordinates, radiusM)).at(
+    0,
   );
-  const parent = candidates.find(
-    ({id, distance}) =>
-      distance < DISTRICT.maxDistanceM &&
-      table.areaIds[id] === table.areaIds[nearest.id] &&
-      (id + 1) * DISTRICT.minRankRatio < nearest.id,
+  return cityId === undefined ? undefined : getCity(table, cityId);
+}
+
+/** Returns the city of the nearest centre, district or locality on the same side of any border. */
+export function findEnclosingCity(
+  table: CityTable,
+  coordinates: Coordinates,
+): City | undefined {
+  const country = findCountry(table.borders, coordinates);
+  const cityId = sortByDistance([
+    ...findCandidates(table, coordinates, CITY_RADIUS_M),
+    ...findCandidates(table.localities, coordinates, CITY_RADIUS_M),
+  ]).find(
+    id =>
+      country === undefined ||
+      country === getArea(table, id).country ||
+      country === table.borderCountries[id],
   );
-  return getCity(table, (parent ?? nearest).id);
+  return cityId === undefined
+    ? undefined
+    : getCity(table, table.parentIds[cityId] ?? cityId);
 }

@@ -5,38 +5,42 @@ import {getBucket, scanBucket, type KeyIndex} from './keyIndex';
 
 const MAX_RESULTS = 20;
 
+/** A city's score is its population times the weight of its best match, so "Bath" outranks the larger Bathinda. */
+const MATCH_WEIGHTS = {
+  primaryName: 1,
+  alternateName: 0.1,
+  primaryPrefix: 0.01,
+  // These are noisy, so they rank last: "Kano" is a prefix of one of New York's names.
+  alternatePrefix: 0,
+};
+
 /** Returns ranked ids of the cities that have a key starting with `nameKey` and an area matching all `areaTerms`. */
 function findCityIds(
   table: SearchableCityTable,
   {nameKey, areaTerms}: QuerySplit,
 ): number[] {
-  function findMatches(index: KeyIndex, pattern: string): number[] {
-    const cityIds = new Set<number>();
+  const scores = new Map<number, number>();
+  function addMatches(index: KeyIndex, pattern: string, weight: number): void {
+    const maxSize = scores.size + MAX_RESULTS;
     scanBucket(getBucket(index, nameKey), pattern, ({cityId}) => {
-      if (matchesArea(table, cityId, areaTerms)) {
-        cityIds.add(cityId);
+      if (!scores.has(cityId) && matchesArea(table, cityId, areaTerms)) {
+        scores.set(cityId, table.populations[cityId] * weight);
       }
-      return cityIds.size < MAX_RESULTS;
+      return scores.size < maxSize;
     });
-    return [...cityIds];
   }
 
-  const exactPattern = `|${nameKey}|`;
-  const prefixPattern = `|${nameKey}`;
-  const rankedIds = new Set([
-    ...findMatches(table.primaryKeys, exactPattern),
-    ...[
-      ...findMatches(table.primaryKeys, prefixPattern),
-      ...findMatches(table.alternateKeys, exactPattern),
-    ].sort((a, b) => a - b),
-  ]);
-  // Prefixes of alternate names are noisy, so they rank last: "Kano" is a prefix of one of New York's.
-  if (rankedIds.size < MAX_RESULTS) {
-    for (const cityId of findMatches(table.alternateKeys, prefixPattern)) {
-      rankedIds.add(cityId);
-    }
+  const {primaryKeys, alternateKeys} = table;
+  addMatches(primaryKeys, `|${nameKey}|`, MATCH_WEIGHTS.primaryName);
+  addMatches(alternateKeys, `|${nameKey}|`, MATCH_WEIGHTS.alternateName);
+  addMatches(primaryKeys, `|${nameKey}`, MATCH_WEIGHTS.primaryPrefix);
+  if (scores.size < MAX_RESULTS) {
+    addMatches(alternateKeys, `|${nameKey}`, MATCH_WEIGHTS.alternatePrefix);
   }
-  return [...rankedIds].slice(0, MAX_RESULTS);
+  return [...scores]
+    .sort(([idA, scoreA], [idB, scoreB]) => scoreB - scoreA || idA - idB)
+    .slice(0, MAX_RESULTS)
+    .map(([cityId]) => cityId);
 }
 
 /**

@@ -37,8 +37,3 @@ export function tokenizeName(name: string): string[] {
     .split(/[^\p{L}\p{N}]+/u)
     .filter(word => word !== '');
 }
-
-/** Omits spaces, so that "Dar es Salaam" and "Daressalaam" have the same key. */
-export function createSearchKey(name: string): string {
-  return tokenizeName(name).join('');
-}

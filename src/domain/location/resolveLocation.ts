@@ -1,33 +1,31 @@
 import type {City, Coordinates, SavedLocation} from '../../types/location';
+import {findCountry} from '../cities/borders';
 import type {CityTable} from '../cities/cityTable';
-import {findNearestCity, findNearestElevationM} from '../cities/nearestCity';
+import {findEnclosingCity, findNearestCity} from '../cities/nearestCity';
 import {formatCoordinates} from './formatCoordinates';
 
-/** A location takes the name and time zone of a city within this distance. */
-export const CITY_RADIUS_M = 30_000;
-/** The country only selects a suggested method, so rural locations use a more distant city. */
-const COUNTRY_RADIUS_M = 250_000;
+/** A location with no city within this distance counts as being at sea level. */
+const ELEVATION_RADIUS_M = 250_000;
 
-/** Adds a name, time zone and country to `coordinates`, which are kept unchanged. */
+/** Adds a name, time zone, country and elevation to `coordinates`, which are kept unchanged. */
 export function resolveLocation(
   table: CityTable,
   coordinates: Coordinates,
   locationSource: SavedLocation['locationSource'],
 ): SavedLocation {
-  const city = findNearestCity(table, coordinates, CITY_RADIUS_M);
-  const regionalCity =
-    city ?? findNearestCity(table, coordinates, COUNTRY_RADIUS_M);
+  const city = findEnclosingCity(table, coordinates);
+  const nearestCity = findNearestCity(table, coordinates, ELEVATION_RADIUS_M);
   return {
     lat: coordinates.lat,
     lng: coordinates.lng,
     placeName: city?.name ?? formatCoordinates(coordinates, 2),
     placeZone: city?.zone ?? null,
-    placeCountry: regionalCity?.country ?? null,
-    placeElevationM: findNearestElevationM(
-      table,
-      coordinates,
-      COUNTRY_RADIUS_M,
-    ),
+    placeCountry:
+      city?.country ??
+      findCountry(table.borders, coordinates) ??
+      nearestCity?.country ??
+      null,
+    placeElevationM: nearestCity?.elevationM ?? 0,
     locationSource,
   };
 }
