@@ -27,12 +27,24 @@ export function parseLocationSwitch(value: string): Coordinates | undefined {
 
 /**
  * The permission is granted by the `place` switch or by the first request,
- * unless the `location` switch is `denied`.
+ * unless the `location` switch is `denied`. While that switch is `slow`, results are withheld.
  */
 export function createLocationStandIns(world: World): LocationStandIns {
   let requestCount = 0;
 
+  function waitForSwitchChange(): Promise<void> {
+    return new Promise(resolve => {
+      const unsubscribe = world.switches.subscribe(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
   async function getLocation(): Promise<LocationResult> {
+    while (world.switches.get().location === 'slow') {
+      await waitForSwitchChange();
+    }
     const {place, location} = world.switches.get();
     if (location === 'denied' || (!place && requestCount === 0)) {
       return 'denied';

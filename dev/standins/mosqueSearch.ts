@@ -13,12 +13,13 @@ type SampleMosque = [
   lngOffset: number,
   name?: string,
   address?: string,
+  englishName?: string,
 ];
 
 const SAMPLE_MOSQUES: SampleMosque[] = [
   [0.003, 0.004, 'Central Mosque', '12 Market Street'],
   [-0.006, -0.009, 'Masjid an-Nur', '48 Station Road'],
-  [0.009, -0.015, 'مسجد الرحمة'],
+  [0.009, -0.015, 'مسجد الرحمة', undefined, 'Ar-Rahmah Mosque'],
   [-0.011, 0.019, 'Islamic Centre & Library (East Hall)', '3 Orchard Lane'],
   [0.016, 0.027],
   [-0.018, -0.033, 'Riverside Jamia Masjid', '201 Bridge Road'],
@@ -39,12 +40,12 @@ export function createMosqueSearch({switches}: World): MosqueSearchStandIn {
         return [];
       }
       const elements = SAMPLE_MOSQUES.map(
-        ([latOffset, lngOffset, name, address], index) => ({
+        ([latOffset, lngOffset, name, address, englishName], index) => ({
           type: 'node',
           id: index,
           lat: lat + latOffset,
           lon: lng + lngOffset,
-          tags: {name, 'addr:full': address},
+          tags: {name, 'name:en': englishName, 'addr:full': address},
         }),
       );
       return parseOverpassResponse({elements}, {lat, lng}, radiusM);

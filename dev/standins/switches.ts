@@ -13,8 +13,13 @@ export interface Switches {
 
 /** The values of each switch that has a fixed set; unset means that all is well. */
 export const SWITCH_VALUES = {
-  location: ['denied', 'off', 'timeout'],
-  notifications: ['denied', 'undetermined', 'channel-blocked', 'no-alarm-stream'],
+  location: ['denied', 'off', 'timeout', 'slow'],
+  notifications: [
+    'denied',
+    'undetermined',
+    'channel-blocked',
+    'no-alarm-stream',
+  ],
   exact: ['denied'],
   compass: ['none', 'low'],
   mosques: ['offline', 'refused', 'empty'],

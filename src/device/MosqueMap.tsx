@@ -41,7 +41,10 @@ export function MosqueMap({
           key={mosque.placeId}
           coordinate={toLatLng(mosque)}
           title={mosque.name}
-          description={mosque.address || undefined}
+          description={
+            [mosque.englishName, mosque.address].filter(Boolean).join(', ') ||
+            undefined
+          }
           pinColor={lightColors.artwork}
           onCalloutPress={() => onSelect(mosque)}
         />

@@ -6,11 +6,8 @@ import {
   requestMultiple,
   RESULTS,
 } from 'react-native-permissions';
-import type {
-  LocationError,
-  LocationResult,
-  LocationDevice,
-} from '../types/locationDevice';
+import type {LocationError} from '../types/location';
+import type {LocationResult, LocationDevice} from '../types/locationDevice';
 import {compass} from './compass';
 
 type GeolocationOptions = Parameters<typeof Geolocation.getCurrentPosition>[2];
@@ -44,8 +41,12 @@ async function getLocation(
     Geolocation.getCurrentPosition(
       ({coords}) => resolve({lat: coords.latitude, lng: coords.longitude}),
       ({code}) => resolve(ERRORS_BY_CODE[code] ?? 'off'),
-      // Without this flag, Android fails when Google Location Accuracy is disabled, even with GPS enabled.
-      {...options, forceRequestLocation: true},
+      {
+        ...options,
+        maximumAge: 60_000,
+        // Without this flag, Android fails when Google Location Accuracy is disabled, even with GPS enabled.
+        forceRequestLocation: true,
+      },
     ),
   );
 }
@@ -59,13 +60,11 @@ export function createLocationDevice(): LocationDevice {
           // Only `high` uses GPS, the only source available offline.
           accuracy: {android: 'high', ios: 'hundredMeters'},
           timeout: 20_000,
-          maximumAge: 60_000,
         }),
       getLocationWithoutPrompt: () =>
         getLocation(checkMultiple, {
           accuracy: {android: 'balanced', ios: 'hundredMeters'},
           timeout: 10_000,
-          maximumAge: 5 * 60_000,
           showLocationDialog: false,
         }),
     },

@@ -1,32 +1,27 @@
-import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
-import type {Coordinates} from '../types/location';
-import {useSetting} from './useSetting';
+import {useState} from 'react';
+import {useServices} from '../contexts/ServicesContext';
+import {getDeviceOrigin, getFixedOrigin} from '../domain/location/origin';
+import type {NamedLocation, Origin} from '../types/location';
+import {useStore} from './useStore';
 
-/** The point from which bearings and distances are measured. */
-export interface Origin extends Coordinates {
-  name: string;
-  /** False for the saved location. */
-  isCurrentPosition: boolean;
+interface OriginSelection {
+  origin: Origin;
+  isFollowingDevice: boolean;
+  /** Makes `origin` follow the device until `location` changes. It requests no fix. */
+  followDevice(): void;
 }
 
-/** Returns `currentPosition` if it is defined, otherwise the saved location. */
-export function useOrigin(currentPosition?: Coordinates): Origin {
-  const {t} = useTranslation();
-  const lat = useSetting('lat');
-  const lng = useSetting('lng');
-  const name = useSetting('placeName');
-  return useMemo(() => {
-    if (currentPosition) {
-      return {
-        ...currentPosition,
-        name: t('qibla.currentPosition'),
-        isCurrentPosition: true,
-      };
-    }
-    if (lat === null || lng === null) {
-      throw new Error(`Settings have no location: lat=${lat}, lng=${lng}`);
-    }
-    return {lat, lng, name, isCurrentPosition: false};
-  }, [currentPosition, lat, lng, name, t]);
+/** A `location` found by GPS gives way to the device's fix; a manual one stays until `followDevice`. */
+export function useOrigin(location: NamedLocation): OriginSelection {
+  const deviceLocation = useStore(useServices().deviceLocation);
+  const [overriddenLocation, setOverriddenLocation] = useState<NamedLocation>();
+  const isFollowingDevice =
+    location.locationSource === 'gps' || location === overriddenLocation;
+  return {
+    origin: isFollowingDevice
+      ? getDeviceOrigin(deviceLocation, location)
+      : getFixedOrigin(location),
+    isFollowingDevice,
+    followDevice: () => setOverriddenLocation(location),
+  };
 }

@@ -30,3 +30,28 @@ export type SavedLocation = Coordinates &
 
 export type NamedLocation = Coordinates &
   Pick<Settings, 'placeName' | 'locationSource'>;
+
+export type LocationError = 'denied' | 'off' | 'timeout';
+
+export interface Fix extends Coordinates {
+  /** Epoch milliseconds. */
+  timestamp: number;
+}
+
+export interface DeviceLocation {
+  /** The last good fix; null until there is one. It is never written to storage. */
+  fix: Fix | null;
+  /** The age of `fix` when this state was published. */
+  fixAgeMs: number;
+  isLocating: boolean;
+  /** The failure of the latest attempt; null while `isLocating`. */
+  error: LocationError | null;
+}
+
+/** The point from which bearings and distances are measured. */
+export interface Origin extends Coordinates, Omit<DeviceLocation, 'fix'> {
+  /** `lastKnown` is a fix too old to be `current`; `saved` is a location that the user saved or selected. */
+  source: 'current' | 'lastKnown' | 'saved';
+  /** The name of the saved location; null for a fix that is far from it. */
+  placeName: string | null;
+}

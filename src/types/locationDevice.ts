@@ -1,15 +1,13 @@
-import type {Coordinates} from './location';
+import type {Coordinates, LocationError} from './location';
 import type {Unsubscribe} from './store';
-
-export type LocationError = 'denied' | 'off' | 'timeout';
 
 export type LocationResult = Coordinates | LocationError;
 
-/** Failures resolve to a `LocationError`; neither method rejects. */
+/** Failures resolve to a `LocationError`; neither method rejects. A result is at most a minute old. */
 export interface LocationProvider {
   /** May prompt for the permission, or to enable location services. */
   requestLocation(): Promise<LocationResult>;
-  /** Uses low-power sources, and may return a cached location. */
+  /** Uses low-power sources only. */
   getLocationWithoutPrompt(): Promise<LocationResult>;
 }
 

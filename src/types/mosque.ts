@@ -8,6 +8,8 @@ export interface Mosque extends Coordinates {
   placeId: string;
   /** Empty if the element has no name tag. */
   name: string;
+  /** Set only if it adds to `name`. */
+  englishName?: string;
   /** Empty if the element has no address tags. */
   address: string;
   distanceM: number;

@@ -26,7 +26,7 @@ test('1. Location refused', async ({page}) => {
   await expect(page.getByTestId('open-location')).toContainText('London');
 });
 
-test('T9: an out-of-range latitude names the range', async ({page}) => {
+test('an out-of-range latitude names the range', async ({page}) => {
   await openManualEntry(page);
   await page.getByRole('tab', {name: 'Coordinates'}).click();
   await page.getByLabel('Latitude').fill('91');

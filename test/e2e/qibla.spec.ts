@@ -71,7 +71,7 @@ test('10. Mosque search refused', async ({page}) => {
   await expect(page.getByTestId('mosque-marker')).toHaveCount(6);
 });
 
-test('Q1: in New York, magnetic heading 71° points the needle straight ahead', async ({
+test('in New York, magnetic heading 71° points the needle straight ahead', async ({
   page,
 }) => {
   await openQibla(page, {place: NEW_YORK, heading: '71'});
@@ -81,7 +81,7 @@ test('Q1: in New York, magnetic heading 71° points the needle straight ahead', 
   await expectAccessible(page);
 });
 
-test('Q2: the dial takes the shortest rotation through a full circle', async ({
+test('the dial takes the shortest rotation through a full circle', async ({
   page,
 }) => {
   const initialRotation = 13.5;
@@ -98,7 +98,7 @@ test('Q2: the dial takes the shortest rotation through a full circle', async ({
   }
 });
 
-test('Q3: at the Kaaba, a message replaces the bearing', async ({page}) => {
+test('at the Kaaba, a message replaces the bearing', async ({page}) => {
   await openQibla(page, {place: '21.4225,39.8262'});
   await expect(page.getByText('You are at the Kaaba')).toBeVisible();
   await expect(page.getByText(/NaN/)).toHaveCount(0);

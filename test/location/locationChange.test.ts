@@ -19,7 +19,7 @@ async function startServices(phone = createPhone()) {
   const {services} = await phone.start();
   async function checkAt(coordinates) {
     phone.switches.set(createLocationSwitches(coordinates));
-    await services.savedLocation.checkForChange();
+    await services.deviceLocation.refreshFix();
     return services.savedLocation.pendingChange.get();
   }
   return {...services, phone, checkAt};
@@ -45,18 +45,18 @@ test('an offer does not change the saved location', async () => {
 });
 
 test('the check never requests the permission', async () => {
-  const {phone, savedLocation} = await startServices();
-  await savedLocation.checkForChange();
+  const {phone, deviceLocation} = await startServices();
+  await deviceLocation.refreshFix();
   expect(phone.location.getRequestCount()).toBe(0);
 });
 
 test.each(['denied', 'off', 'timeout'])(
   'nothing is offered after the error %p',
   async location => {
-    const {savedLocation} = await startServices(
+    const {savedLocation, deviceLocation} = await startServices(
       createPhone({switches: {...createLocationSwitches(PARIS), location}}),
     );
-    await savedLocation.checkForChange();
+    await deviceLocation.refreshFix();
     expect(savedLocation.pendingChange.get()).toBeNull();
   },
 );
@@ -118,4 +118,16 @@ test('a dismissal stored in record format 1 suppresses the offer', async () => {
   );
   const {checkAt} = await startServices(phone);
   expect(await checkAt(BIRMINGHAM)).toBeNull();
+});
+
+test('an offer stays, with a notice, if the city table cannot be read', async () => {
+  const {services} = await createPhone({
+    switches: createLocationSwitches(PARIS),
+  }).start(() => ({
+    readAsset: () => Promise.reject(new Error('ENOENT')),
+  }));
+  await services.deviceLocation.refreshFix();
+  await services.savedLocation.acceptChange();
+  expect(services.notices.get().text).toBe('Could not update your location.');
+  expect(services.savedLocation.pendingChange.get()).not.toBeNull();
 });

@@ -1,5 +1,13 @@
 import {createPhone} from '../support/phone';
-import {MAKKAH, MID_ATLANTIC, PARIS, RIYADH} from './fixtures';
+import {
+  KARACHI,
+  LONDON,
+  MAKKAH,
+  MID_ATLANTIC,
+  NEW_YORK,
+  PARIS,
+  RIYADH,
+} from './fixtures';
 
 /** Starts the services with London and Muslim World League saved. */
 async function startServices(phone = createPhone()) {
@@ -65,3 +73,56 @@ test.each([
     expect(offeredMethod.get()).toBe(expectedOffer);
   },
 );
+
+describe('after taking Umm al-Qura in Mecca', () => {
+  async function travelFrom(home, homeMethod) {
+    const {phone, saveCoordinates, selectMethod} = await startServices();
+    await saveCoordinates(home);
+    selectMethod(homeMethod);
+    await saveCoordinates(MAKKAH);
+    selectMethod('UmmAlQura');
+    await phone.saved();
+    return startServices(phone);
+  }
+
+  test.each([
+    ['MoonsightingCommittee', 'London', LONDON],
+    ['MoonsightingCommittee', 'Paris', PARIS],
+    ['MoonsightingCommittee', 'New York', NEW_YORK],
+    ['Egyptian', 'Paris', PARIS],
+    ['MuslimWorldLeague', 'Karachi', KARACHI],
+  ])('%s is offered back in %s', async (method, _, home) => {
+    const {saveCoordinates, offeredMethod} = await travelFrom(home, method);
+    await saveCoordinates(home);
+    expect(offeredMethod.get()).toBe(method);
+  });
+
+  test('a personal choice is offered in a country without a method', async () => {
+    const {saveCoordinates, offeredMethod} = await travelFrom(
+      NEW_YORK,
+      'MoonsightingCommittee',
+    );
+    await saveCoordinates(PARIS);
+    expect(offeredMethod.get()).toBe('MoonsightingCommittee');
+  });
+
+  test('the national method of home is not offered in a third country', async () => {
+    const {saveCoordinates, offeredMethod} = await travelFrom(
+      KARACHI,
+      'Karachi',
+    );
+    await saveCoordinates(PARIS);
+    expect(offeredMethod.get()).toBe('MuslimWorldLeague');
+  });
+
+  test('an unanswered offer at home does not replace the method remembered for it', async () => {
+    const {saveCoordinates, offeredMethod} = await travelFrom(
+      PARIS,
+      'Egyptian',
+    );
+    for (const stop of [PARIS, KARACHI, PARIS]) {
+      await saveCoordinates(stop);
+    }
+    expect(offeredMethod.get()).toBe('Egyptian');
+  });
+});

@@ -3,7 +3,7 @@ import {formatCoordinates} from '../../src/domain/location/formatCoordinates';
 import {parseCoordinates} from '../../src/domain/location/parseCoordinates';
 import {coordinatesArbitrary, LONDON, PROPERTY_OPTIONS} from './fixtures';
 
-describe('T9: coordinate input', () => {
+describe('coordinate input', () => {
   test.each([
     ['51,5074', 51.5074],
     ['−0.1278', -0.1278],

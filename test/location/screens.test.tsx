@@ -108,6 +108,20 @@ describe('Location', () => {
     });
   });
 
+  test('a selected city is saved with its elevation', async () => {
+    const {services, navigate} = await createPhone().launch();
+    await navigate('Location');
+    await enterText(screen.getByTestId('city-search'), 'bandung');
+    await pressLabels('Bandung');
+    expect(services.settings.get().placeElevationM).toBe(714);
+  });
+
+  test('reads no city data until the user types', async () => {
+    const phone = createPhone();
+    await (await phone.launch()).navigate('Location');
+    expect(phone.disk.assetReads.join()).not.toMatch(/cities/);
+  });
+
   test('a late GPS result does not overwrite a selected city', async () => {
     let resolveRequest;
     const {services, navigate} = await createPhone().launch(({location}) => ({

@@ -1,6 +1,6 @@
 import {Coordinates, Qibla} from 'adhan';
 import fc from 'fast-check';
-import {formatDistance} from '../../src/components/qibla/formatDistance';
+import {formatDistance} from '../../src/components/location/formatDistance';
 import {
   getShortestRotation,
   normalizeBearing,
@@ -43,7 +43,7 @@ describe('calculateQibla', () => {
     );
   });
 
-  test('Q3: returns null at the Kaaba', () => {
+  test('returns null at the Kaaba', () => {
     expect(calculateQibla(KAABA)).toBeNull();
   });
 
@@ -66,7 +66,7 @@ describe('getDeclination', () => {
 });
 
 describe('getShortestRotation', () => {
-  test('Q2: crosses north in both directions', () => {
+  test('crosses north in both directions', () => {
     expect(getShortestRotation(359, 1)).toBe(2);
     expect(getShortestRotation(1, 359)).toBe(-2);
   });

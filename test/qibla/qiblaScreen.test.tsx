@@ -1,5 +1,11 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {openScreen, pressText} from './screenHelpers';
+import {
+  GPS_SOURCE,
+  HOUR_MS,
+  openScreen,
+  pressText,
+  selectCity,
+} from './screenHelpers';
 
 test('without a compass, shows the magnetic bearing', async () => {
   await openScreen('Qibla', {switches: {compass: 'none'}});
@@ -76,6 +82,15 @@ describe('saved north of the Kaaba, with the device south of it', () => {
     expect(screen.getByTestId('qibla-bearing')).toHaveTextContent('180°');
   });
 
+  test('an outdated fix shows no bearing', async () => {
+    const {leaveAndReturn} = await openScreen('Qibla', {
+      switches,
+      settings: {...settings, ...GPS_SOURCE},
+    });
+    await leaveAndReturn({...switches, location: 'timeout'}, HOUR_MS);
+    expect(screen.getByText('Your exact position is needed')).toBeOnTheScreen();
+  });
+
   test('a failed position request names the cause', async () => {
     await openScreen('Qibla', {switches: {location: 'denied'}, settings});
     await pressText('Use my position');
@@ -83,4 +98,21 @@ describe('saved north of the Kaaba, with the device south of it', () => {
       await screen.findByText(/not allowed to use your position/),
     ).toBeOnTheScreen();
   });
+});
+
+test('a confirmation for Jeddah does not hold for Mecca', async () => {
+  await openScreen('Qibla', {
+    settings: {lat: 21.4901, lng: 39.1862, placeName: 'Jeddah'},
+  });
+  await pressText('Show the Qibla for Jeddah');
+  await pressText('Change location');
+  await selectCity('Mecca');
+  expect(screen.getByText('Show the Qibla for Mecca')).toBeOnTheScreen();
+});
+
+test('a location saved at the Kaaba does not claim that the user is still there', async () => {
+  await openScreen('Qibla', {
+    settings: {lat: 21.4225, lng: 39.8262, ...GPS_SOURCE},
+  });
+  expect(screen.getByText('Your exact position is needed')).toBeOnTheScreen();
 });

@@ -20,7 +20,7 @@ export function CityResults({query, onSelect}: Props): ReactElement {
     <>
       {status !== 'matches' && (
         <AppText aria-live="polite" variant="small" color="muted">
-          {t(`place.search.${status}`, {max: MAX_CITY_QUERY_LENGTH})}
+          {t(`location.search.${status}`, {max: MAX_CITY_QUERY_LENGTH})}
         </AppText>
       )}
       {cities.length > 0 && (

@@ -20,7 +20,7 @@ export function DetectLocationButton({
     <Button
       kind={kind}
       icon="crosshairs-gps"
-      label={t(isDetecting ? 'place.detecting' : 'place.detect')}
+      label={t(isDetecting ? 'location.detecting' : 'location.detect')}
       busy={isDetecting}
       onPress={startDetection}
     />

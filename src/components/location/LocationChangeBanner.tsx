@@ -1,27 +1,16 @@
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../../contexts/ServicesContext';
 import {useSetting} from '../../hooks/useSetting';
-import {useStore} from '../../hooks/useStore';
 import {Banner} from '../Banner';
 import {MethodOfferBanner} from './MethodOfferBanner';
+import {useLocationChangeOffer} from './useLocationChangeOffer';
 
-/**
- * Offers to update a stale location, then offers the new country's method.
- * The check runs in this component so that background tasks never read the location.
- */
+/** Offers to update a stale location, then offers the new country's method. */
 export function LocationChangeBanner(): ReactElement {
   const {t} = useTranslation();
-  const {savedLocation, device} = useServices();
-  const change = useStore(savedLocation.pendingChange);
-  const locationName = useSetting('placeName');
-
-  useEffect(() => {
-    savedLocation.checkForChange();
-    return device.lifecycle.onForeground(savedLocation.checkForChange);
-  }, [savedLocation, device]);
-
-  if (!change) {
+  const offer = useLocationChangeOffer();
+  const name = useSetting('placeName');
+  if (!offer) {
     return <MethodOfferBanner />;
   }
   return (
@@ -29,17 +18,8 @@ export function LocationChangeBanner(): ReactElement {
       testID="location-change-offer"
       icon="map-marker-distance"
       tone="warning"
-      text={t('place.change.text', {
-        name: locationName,
-        distanceKm: Math.ceil(change.distanceM / 1000),
-      })}
-      actions={[
-        {
-          label: t('place.change.dismiss'),
-          onPress: savedLocation.dismissChange,
-        },
-        {label: t('place.change.accept'), onPress: savedLocation.acceptChange},
-      ]}
+      text={t('location.change.text', {name, distanceKm: offer.distanceKm})}
+      actions={offer.actions}
     />
   );
 }

@@ -4,15 +4,14 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {useServices} from '../../contexts/ServicesContext';
 import {convertCityToLocation} from '../../domain/location/resolveLocation';
-import type {SavedLocation} from '../../types/location';
-import type {LocationError} from '../../types/locationDevice';
+import type {LocationError, SavedLocation} from '../../types/location';
 import {AppText} from '../AppText';
-import {Banner} from '../Banner';
 import {SearchBox} from '../SearchBox';
 import {Segments} from '../Segments';
 import {CityResults} from './CityResults';
 import {CoordinateForm} from './CoordinateForm';
 import {DetectLocationButton} from './DetectLocationButton';
+import {LocationErrorBanner} from './LocationErrorBanner';
 
 interface Props {
   /** The failure of a detection that ran before the picker opened. */
@@ -23,24 +22,6 @@ interface Props {
 }
 
 const ENTRY_MODES = ['city', 'coordinates'] as const;
-
-function LocationErrorBanner({error}: {error: LocationError}): ReactElement {
-  const {t} = useTranslation();
-  const {device} = useServices();
-  const openSettings = {
-    label: t('place.openSettings'),
-    onPress: () => device.openSettings(),
-  };
-  return (
-    <Banner
-      testID="location-error"
-      icon="map-marker-off"
-      tone="warning"
-      text={t(`place.errors.${error}`)}
-      actions={error === 'denied' ? [openSettings] : undefined}
-    />
-  );
-}
 
 /** Selects a location by city search, coordinates or GPS. It does not save the selection. */
 export function LocationPicker({
@@ -66,9 +47,14 @@ export function LocationPicker({
   const emptySearch = (
     <>
       <AppText variant="small" color="muted">
-        {t('place.search.hint')}
+        {t('location.search.hint')}
       </AppText>
-      {error && <LocationErrorBanner error={error} />}
+      {error && (
+        <LocationErrorBanner
+          error={error}
+          text={t(`location.errors.${error}`)}
+        />
+      )}
       <DetectLocationButton
         kind="tonal"
         onDetect={selectLocation}
@@ -82,10 +68,10 @@ export function LocationPicker({
     <>
       <Segments
         tabs
-        label={t('place.entryMode.label')}
+        label={t('location.entryMode.label')}
         options={ENTRY_MODES.map(value => ({
           value,
-          label: t(`place.entryMode.${value}`),
+          label: t(`location.entryMode.${value}`),
         }))}
         value={entryMode}
         onChange={setEntryMode}
@@ -94,7 +80,7 @@ export function LocationPicker({
         <>
           <SearchBox
             testID="city-search"
-            label={t('place.search.label')}
+            label={t('location.search.label')}
             value={query}
             onChangeText={setQuery}
           />

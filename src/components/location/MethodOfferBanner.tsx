@@ -9,27 +9,29 @@ export function MethodOfferBanner(): ReactElement | null {
   const {t} = useTranslation();
   const {methodSelection} = useServices();
   const offeredMethod = useStore(methodSelection.offeredMethod);
+  const isPrevious = useStore(methodSelection.isPreviousMethodOffered);
   const currentMethod = useSetting('method');
   const locationName = useSetting('placeName');
-  if (!offeredMethod) {
+  // A restore can change the method without answering the offer.
+  if (!offeredMethod || offeredMethod === currentMethod) {
     return null;
   }
   return (
     <Banner
       testID="method-offer"
       icon="weather-sunset"
-      text={t('place.method.offer', {
+      text={t(`location.method.${isPrevious ? 'offerPrevious' : 'offer'}`, {
         name: locationName,
         current: t(`times.methods.${currentMethod}`),
         offered: t(`times.methods.${offeredMethod}`),
       })}
       actions={[
         {
-          label: t('place.method.decline'),
+          label: t('location.method.decline'),
           onPress: () => methodSelection.selectMethod(currentMethod),
         },
         {
-          label: t('place.method.accept'),
+          label: t('location.method.accept'),
           onPress: () => methodSelection.selectMethod(offeredMethod),
         },
       ]}

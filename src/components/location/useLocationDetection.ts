@@ -1,8 +1,8 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useRef, useState} from 'react';
+import {useErrorBoundary} from 'react-error-boundary';
 import {useServices} from '../../contexts/ServicesContext';
-import type {SavedLocation} from '../../types/location';
-import type {LocationError} from '../../types/locationDevice';
+import type {LocationError, SavedLocation} from '../../types/location';
 
 export interface DetectionCallbacks {
   onDetect(location: SavedLocation): void;
@@ -19,7 +19,8 @@ export function useLocationDetection({
   onDetect,
   onError,
 }: DetectionCallbacks): LocationDetection {
-  const {savedLocation} = useServices();
+  const {deviceLocation, geocoder} = useServices();
+  const {showBoundary} = useErrorBoundary();
   const [isDetecting, setIsDetecting] = useState(false);
   const activeRequest = useRef<Promise<unknown> | null>(null);
 
@@ -29,8 +30,12 @@ export function useLocationDetection({
   }, []);
   useFocusEffect(useCallback(() => clearRequest, [clearRequest]));
 
-  async function startDetection(): Promise<void> {
-    const request = savedLocation.detectLocation();
+  async function detectLocation(): Promise<void> {
+    const request = deviceLocation
+      .requestFix()
+      .then<SavedLocation | LocationError>(fix =>
+        typeof fix === 'string' ? fix : geocoder.resolveLocation(fix, 'gps'),
+      );
     activeRequest.current = request;
     setIsDetecting(true);
     const result = await request;
@@ -45,5 +50,8 @@ export function useLocationDetection({
     }
   }
 
-  return {isDetecting, startDetection};
+  return {
+    isDetecting,
+    startDetection: () => detectLocation().catch(showBoundary),
+  };
 }

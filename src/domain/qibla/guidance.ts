@@ -1,6 +1,9 @@
 import {getShortestRotation} from './angles';
 
-export type Guidance = 'left' | 'right' | 'facing';
+export type Guidance = 'waiting' | 'left' | 'right' | 'facing';
+
+/** `unverified` and `inaccurate` mean that the needle points ahead, but may be wrong. */
+export type QualifiedGuidance = Guidance | 'unverified' | 'inaccurate';
 
 // Hysteresis: the gap between the thresholds keeps sensor noise from toggling `facing`.
 const FACING_ENTER_DEGREES = 3;
@@ -19,4 +22,18 @@ export function getGuidance(
     return 'facing';
   }
   return rotation > 0 ? 'right' : 'left';
+}
+
+/** Keeps `facing` only if both the origin and the sensor can be trusted. */
+export function qualifyGuidance(
+  guidance: Guidance,
+  conditions: {isOriginVerified: boolean; needsCalibration: boolean},
+): QualifiedGuidance {
+  if (guidance !== 'facing') {
+    return guidance;
+  }
+  if (!conditions.isOriginVerified) {
+    return 'unverified';
+  }
+  return conditions.needsCalibration ? 'inaccurate' : 'facing';
 }

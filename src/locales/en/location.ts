@@ -67,7 +67,8 @@ export const location = {
   },
   change: {
     text: 'You are about {{distanceKm, number}} km from {{name}}. Update your location to get the times for where you are?',
-    shortText: 'You are about {{distanceKm, number}} km from {{name}}.',
+    shortText:
+      'These times are for {{name}}, about {{distanceKm, number}}\u00A0km from you.',
     failed: 'Could not update your location.',
     accept: 'Update location',
     dismiss: 'Not now',

@@ -1,7 +1,12 @@
 export const mosques = {
   title: 'Nearby Mosques',
   within: 'Within {{distance}}',
-  locating: 'Finding your position',
+  locating: {
+    title: 'Finding your position',
+    hint: 'This can take a while indoors.',
+  },
+  enterLocation: 'Enter a location',
+  useSaved: 'Search near {{name}}',
   picker: {
     title: 'Search near',
     hint: 'This moves only the mosque search. Your prayer times stay as they are.',
@@ -28,8 +33,6 @@ export const mosques = {
   denied: {
     title: 'Enter your location manually',
     hint: 'Fanous has no permission to use your position, so it needs a place to search around.',
-    enter: 'Enter a location',
-    useSaved: 'Search near {{place}}',
   },
   privacy:
     'To search, Fanous sends this location, rounded to about 100 m, to an OpenStreetMap Overpass server, which also sees your IP address.',

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Banner} from '../../components/Banner';
 import {LocationPicker} from '../../components/location/LocationPicker';
 import {Screen} from '../../components/Screen';
 import {useServices} from '../../contexts/ServicesContext';
@@ -9,23 +10,36 @@ import {SavedLocationCard} from './SavedLocationCard';
 
 export function LocationScreen({
   navigation,
+  route,
 }: ScreenProps<'Location'>): ReactElement {
   const {t} = useTranslation();
   const {savedLocation, notices} = useServices();
+  const isMosqueSearch = route.params?.isMosqueSearch;
 
-  function saveAndClose(location: SavedLocation): void {
+  function selectLocation(location: SavedLocation): void {
     // A second tap during the closing transition must not pop the previous screen.
-    if (navigation.isFocused()) {
-      notices.show({text: t('place.saved', {name: location.placeName})});
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (isMosqueSearch) {
+      navigation.popTo('Mosques', {location});
+    } else {
+      notices.show({text: t('location.saved', {name: location.placeName})});
       savedLocation.saveLocation(location);
       navigation.goBack();
     }
   }
 
   return (
-    <Screen title={t('place.title')}>
-      <LocationPicker onSelect={saveAndClose}>
-        <SavedLocationCard />
+    <Screen
+      title={t(isMosqueSearch ? 'mosques.picker.title' : 'location.title')}
+    >
+      <LocationPicker onSelect={selectLocation}>
+        {isMosqueSearch ? (
+          <Banner icon="mosque" text={t('mosques.picker.hint')} />
+        ) : (
+          <SavedLocationCard />
+        )}
       </LocationPicker>
     </Screen>
   );

@@ -14,7 +14,7 @@ export function SavedLocationCard(): ReactElement {
   return (
     <Card testID="saved-location">
       <AppText variant="captionStrong" color="primary">
-        {t(`place.source.${locationSource}`)}
+        {t(`location.source.${locationSource}`)}
       </AppText>
       <AppText variant="heading" color="heading">
         {placeName}

@@ -1,67 +1,68 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {EmptyState} from '../../components/EmptyState';
 import {Loading} from '../../components/Loading';
-import {OriginRow} from '../../components/qibla/OriginRow';
-import {MosqueResults} from './MosqueResults';
-import {useSearchOrigin} from './useSearchOrigin';
+import {formatOrigin} from '../../components/location/formatOrigin';
+import {OriginBanner} from '../../components/location/OriginBanner';
+import {OriginRow} from '../../components/location/OriginRow';
+import type {Origin} from '../../types/location';
+import {LocationPrompt} from './LocationPrompt';
+import {MosqueList} from './MosqueList';
+import {SearchFailure} from './SearchFailure';
+import {useMosqueSearch} from './useMosqueSearch';
+import {useSearchCenter} from './useSearchCenter';
 
-/** Resolves the search origin. No request is sent until `MosqueResults` mounts. */
-export function MosqueFinder(): ReactElement {
+interface Props {
+  origin: Origin;
+  needsFix: boolean;
+  onRetry(): void;
+  onRequestFix(): void;
+}
+
+export function MosqueFinder({
+  origin,
+  needsFix,
+  onRetry,
+  onRequestFix,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {status, origin, requestPosition, selectSavedLocation} =
-    useSearchOrigin();
-  const [retryCount, setRetryCount] = useState(0);
+  const center = useSearchCenter(origin, needsFix);
+  const result = useMosqueSearch(center);
+  const openPicker = (): void =>
+    navigation.navigate('Location', {isMosqueSearch: true});
 
-  if (status === 'locating') {
-    return <Loading label={t('qibla.mosques.locating')} />;
+  if (result === 'offline') {
+    return <SearchFailure failure={result} onRetry={onRetry} />;
   }
-  if (status === 'denied') {
+  if (!center) {
     return (
-      <EmptyState
-        icon="map-marker-off-outline"
-        title={t('qibla.mosques.denied.title')}
-        hint={t('qibla.mosques.denied.hint')}
-      >
-        <Button
-          label={t('qibla.mosques.denied.enter')}
-          onPress={() => navigation.navigate('Location')}
-        />
-        <Button
-          kind="text"
-          label={t('qibla.mosques.denied.useSaved', {place: origin.name})}
-          onPress={selectSavedLocation}
-        />
-      </EmptyState>
+      <LocationPrompt
+        isDenied={origin.error === 'denied'}
+        onEnterLocation={openPicker}
+      />
     );
   }
-  const hasLocationError = status === 'off' || status === 'timeout';
-  const errorPrefix = hasLocationError
-    ? `${t(`qibla.locationError.${status}`)} `
-    : '';
   return (
     <>
       <Card flush>
-        <OriginRow origin={origin} />
+        <OriginRow origin={origin} onChangeLocation={openPicker} />
       </Card>
-      {status !== 'located' && (
-        <Banner
-          tone={hasLocationError ? 'warning' : 'soft'}
-          icon="information-outline"
-          text={errorPrefix + t('qibla.mosques.fromSaved')}
-          actions={[{label: t('qibla.usePosition'), onPress: requestPosition}]}
+      {origin.source !== 'current' && (
+        <OriginBanner origin={origin} onRequestFix={onRequestFix} />
+      )}
+      {result === undefined && <Loading label={t('mosques.searching')} />}
+      {result === 'unavailable' && (
+        <SearchFailure failure={result} onRetry={onRetry} />
+      )}
+      {Array.isArray(result) && (
+        <MosqueList
+          center={center}
+          centerLabel={formatOrigin(origin)}
+          mosques={result}
         />
       )}
-      <MosqueResults
-        key={retryCount}
-        origin={origin}
-        onRetry={() => setRetryCount(retryCount + 1)}
-      />
     </>
   );
 }

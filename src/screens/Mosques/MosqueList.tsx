@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
-import {formatDistance} from '../../components/qibla/formatDistance';
+import {formatDistance} from '../../components/location/formatDistance';
 import {SectionTitle} from '../../components/SectionTitle';
 import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
-import type {Origin} from '../../hooks/useOrigin';
+import type {Coordinates} from '../../types/location';
 import {
   MAX_MOSQUE_COUNT,
   SEARCH_RADIUS_M,
@@ -16,11 +16,16 @@ import {
 import {MosqueRow} from './MosqueRow';
 
 interface Props {
-  origin: Origin;
+  center: Coordinates;
+  centerLabel: string;
   mosques: Mosque[];
 }
 
-export function MosqueList({origin, mosques}: Props): ReactElement {
+export function MosqueList({
+  center,
+  centerLabel,
+  mosques,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const {dark} = useTheme();
   const {device, mosques: mosqueService} = useServices();
@@ -31,8 +36,8 @@ export function MosqueList({origin, mosques}: Props): ReactElement {
     return (
       <EmptyState
         icon="mosque"
-        title={t('qibla.mosques.none.title', {distance})}
-        hint={t('qibla.mosques.none.hint')}
+        title={t('mosques.none.title', {distance})}
+        hint={t('mosques.none.hint')}
       />
     );
   }
@@ -41,8 +46,8 @@ export function MosqueList({origin, mosques}: Props): ReactElement {
       {isMapAvailable && (
         <Card testID="mosque-map" tone="soft" flush style={styles.map}>
           <device.MosqueMap
-            origin={origin}
-            originLabel={origin.name}
+            origin={center}
+            originLabel={centerLabel}
             mosques={mosques}
             isDark={dark}
             onSelect={mosqueService.openDirections}
@@ -51,8 +56,8 @@ export function MosqueList({origin, mosques}: Props): ReactElement {
       )}
       <SectionTitle>
         {count === MAX_MOSQUE_COUNT
-          ? t('qibla.mosques.nearest', {count})
-          : t('qibla.mosques.count', {count, distance})}
+          ? t('mosques.nearest', {count})
+          : t('mosques.count', {count, distance})}
       </SectionTitle>
       <Card flush>
         {mosques.map((mosque, index) => (

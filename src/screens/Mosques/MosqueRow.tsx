@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
-import {formatDistance} from '../../components/qibla/formatDistance';
+import {formatDistance} from '../../components/location/formatDistance';
 import {Tappable} from '../../components/Tappable';
 import {themedStyles} from '../../hooks/themedStyles';
 import {radius, space} from '../../theme';
@@ -21,7 +21,7 @@ export function MosqueRow({mosque, hasDivider, onSelect}: Props): ReactElement {
   return (
     <Tappable
       testID="mosque"
-      accessibilityHint={t('qibla.mosques.directions')}
+      accessibilityHint={t('mosques.directions')}
       style={[styles.row, hasDivider && styles.divider]}
       onPress={() => onSelect(mosque)}
     >
@@ -29,6 +29,11 @@ export function MosqueRow({mosque, hasDivider, onSelect}: Props): ReactElement {
         <AppText variant="strong" color="heading" align="left">
           {mosque.name}
         </AppText>
+        {mosque.englishName ? (
+          <AppText variant="smallStrong" color="heading" align="left">
+            {mosque.englishName}
+          </AppText>
+        ) : null}
         {mosque.address ? (
           <AppText variant="small" color="muted" align="left">
             {mosque.address}

@@ -1,19 +1,34 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/Screen';
 import {useOrigin} from '../../hooks/useOrigin';
-import {useSetting} from '../../hooks/useSetting';
+import {useSavedLocation} from '../../hooks/useSavedLocation';
+import type {ScreenProps} from '../../types/routes';
 import {MosqueFinder} from './MosqueFinder';
 import {PrivacyNotice} from './PrivacyNotice';
 
-export function MosquesScreen(): ReactElement {
+/** A location selected here is a route parameter, so it never moves the prayer times. */
+export function MosquesScreen({route}: ScreenProps<'Mosques'>): ReactElement {
   const {t} = useTranslation();
-  const {lat, lng} = useOrigin();
-  const locationSource = useSetting('locationSource');
+  const savedLocation = useSavedLocation();
+  const {origin, isFollowingDevice, followDevice} = useOrigin(
+    route.params?.location ?? savedLocation,
+  );
+  const [attemptCount, setAttemptCount] = useState(0);
+  const restartSearch = (): void => setAttemptCount(attemptCount + 1);
   return (
-    <Screen title={t('qibla.mosques.title')}>
-      {/* `key` resets the search when the saved location changes. */}
-      <MosqueFinder key={`${locationSource}:${lat},${lng}`} />
+    <Screen title={t('mosques.title')}>
+      <MosqueFinder
+        // Each mount requests a fix if it needs one, and starts a new search.
+        key={`${attemptCount} ${isFollowingDevice}`}
+        origin={origin}
+        needsFix={isFollowingDevice}
+        onRetry={restartSearch}
+        onRequestFix={() => {
+          followDevice();
+          restartSearch();
+        }}
+      />
       <PrivacyNotice />
     </Screen>
   );

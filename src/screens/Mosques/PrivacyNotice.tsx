@@ -15,7 +15,7 @@ export function PrivacyNotice(): ReactElement {
     <View style={styles.container}>
       {messageKeys.map(key => (
         <AppText key={key} variant="caption" color="muted">
-          {t(`qibla.mosques.${key}`)}
+          {t(`mosques.${key}`)}
         </AppText>
       ))}
     </View>

@@ -19,7 +19,7 @@ export function LocationStep({
       />
       <Button
         kind="text"
-        label={t('place.onboarding.location.manual')}
+        label={t('onboarding.location.manual')}
         onPress={() => navigation.navigate('ManualLocationStep', {})}
       />
     </>
@@ -28,8 +28,8 @@ export function LocationStep({
     <StepScreen stepNumber={1} footer={footer}>
       <PermissionRationale
         icon="map-marker-radius"
-        title={t('place.onboarding.location.title')}
-        text={t('place.onboarding.location.text')}
+        title={t('onboarding.location.title')}
+        text={t('onboarding.location.text')}
       />
     </StepScreen>
   );

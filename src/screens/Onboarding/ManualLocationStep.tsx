@@ -10,7 +10,7 @@ export function ManualLocationStep({
 }: StepProps<'ManualLocationStep'>): ReactElement {
   const {t} = useTranslation();
   return (
-    <Screen title={t('place.onboarding.manualLocation.title')}>
+    <Screen title={t('onboarding.manualLocation.title')}>
       <LocationPicker
         initialError={route.params.error}
         onSelect={location => navigation.navigate('MethodStep', {location})}

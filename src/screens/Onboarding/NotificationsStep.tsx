@@ -26,13 +26,13 @@ export function NotificationsStep({
   const footer = (
     <>
       <Button
-        label={t('place.onboarding.notifications.allow')}
+        label={t('onboarding.notifications.allow')}
         busy={isRequesting}
         onPress={requestPermissionAndComplete}
       />
       <Button
         kind="text"
-        label={t('place.onboarding.notifications.skip')}
+        label={t('onboarding.notifications.skip')}
         onPress={completeOnboarding}
       />
     </>
@@ -41,8 +41,8 @@ export function NotificationsStep({
     <StepScreen stepNumber={3} footer={footer}>
       <PermissionRationale
         icon="bell-ring"
-        title={t('place.onboarding.notifications.title')}
-        text={t('place.onboarding.notifications.text')}
+        title={t('onboarding.notifications.title')}
+        text={t('onboarding.notifications.text')}
       />
     </StepScreen>
   );

@@ -25,7 +25,7 @@ export function StepScreen({
     <View
       accessible
       role="img"
-      aria-label={t('place.onboarding.progress', {
+      aria-label={t('onboarding.progress', {
         stepNumber,
         stepCount: STEP_NUMBERS.length,
       })}

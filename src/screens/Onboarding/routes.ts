@@ -1,6 +1,5 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {SavedLocation} from '../../types/location';
-import type {LocationError} from '../../types/locationDevice';
+import type {LocationError, SavedLocation} from '../../types/location';
 import type {Settings} from '../../types/settings';
 
 /** The selections are passed as route params and saved in one write by the last step. */

@@ -7,6 +7,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {useServices} from '../../contexts/ServicesContext';
 import {roundBearing} from '../../domain/qibla/angles';
 import {getDeclination} from '../../domain/qibla/declination';
+import {qualifyGuidance} from '../../domain/qibla/guidance';
 import type {Coordinates} from '../../types/location';
 import {Dial} from './Dial';
 import {GuidancePill} from './GuidancePill';
@@ -15,17 +16,28 @@ import {useCompass} from './useCompass';
 interface Props {
   origin: Coordinates;
   bearing: number;
+  originName: string;
+  /** False if the user may be elsewhere than `origin`. */
+  isOriginVerified: boolean;
 }
 
-export function Compass({origin, bearing}: Props): ReactElement {
+export function Compass({
+  origin: {lat, lng},
+  bearing,
+  originName,
+  isOriginVerified,
+}: Props): ReactElement {
   const {t} = useTranslation();
   const {clock} = useServices().device;
   const declination = useMemo(
-    () => getDeclination(origin, clock.now()),
-    [origin, clock],
+    () => getDeclination({lat, lng}, clock.now()),
+    [lat, lng, clock],
   );
-  const {heading, status, needsCalibration} = useCompass(bearing, declination);
-  if (status === 'unavailable') {
+  const {heading, guidance, needsCalibration} = useCompass(
+    bearing,
+    declination,
+  );
+  if (guidance === 'unavailable') {
     return (
       <>
         <EmptyState
@@ -44,10 +56,14 @@ export function Compass({origin, bearing}: Props): ReactElement {
       </>
     );
   }
+  const status = qualifyGuidance(guidance, {
+    isOriginVerified,
+    needsCalibration,
+  });
   return (
     <>
       <Dial heading={heading} bearing={bearing} status={status} />
-      <GuidancePill status={status} />
+      <GuidancePill status={status} originName={originName} />
       {needsCalibration ? (
         <Banner tone="warning" icon="infinity" text={t('qibla.calibrate')} />
       ) : (

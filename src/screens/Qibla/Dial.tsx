@@ -7,16 +7,16 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, {Path} from 'react-native-svg';
 import {useTheme} from '../../contexts/ThemeContext';
+import type {QualifiedGuidance} from '../../domain/qibla/guidance';
 import {themedStyles} from '../../hooks/themedStyles';
 import {radius, shadow, space} from '../../theme';
 import {DialFace} from './DialFace';
 import {Needle} from './Needle';
-import type {CompassStatus} from './useCompass';
 
 interface Props {
   heading: SharedValue<number>;
   bearing: number;
-  status: CompassStatus;
+  status: QualifiedGuidance;
 }
 
 const MIN_SIZE = 220;

@@ -11,22 +11,33 @@ const STATUS_ICONS = {
   left: 'arrow-left-top',
   right: 'arrow-right-top',
   facing: 'check-circle',
+  unverified: 'map-marker-outline',
+  inaccurate: 'infinity',
 } as const;
 
-export function GuidancePill({
-  status,
-}: {
+interface Props {
   status: keyof typeof STATUS_ICONS;
-}): ReactElement {
+  originName: string;
+}
+
+export function GuidancePill({status, originName}: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const isFacing = status === 'facing';
-  const color = isFacing ? 'onPrimary' : 'primary';
-  const label = t(`qibla.guidance.${status}`);
+  const isUnconfirmed = status === 'unverified' || status === 'inaccurate';
+  const baseColor = isUnconfirmed ? 'warning' : 'primary';
+  const color = isFacing ? 'onPrimary' : baseColor;
+  const label = t(`qibla.guidance.${status}`, {name: originName});
   // Screen reader users rely on these announcements in place of the needle.
   useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
   return (
-    <View style={[styles.pill, isFacing && styles.facing]}>
+    <View
+      style={[
+        styles.pill,
+        isFacing && styles.facing,
+        isUnconfirmed && styles.unconfirmed,
+      ]}
+    >
       <Icon name={STATUS_ICONS[status]} color={color} />
       <AppText capped variant="strong" color={color} style={styles.label}>
         {label}
@@ -50,6 +61,7 @@ const useStyles = themedStyles(({colors}) =>
       backgroundColor: colors.tint,
     },
     facing: {backgroundColor: colors.primary},
+    unconfirmed: {backgroundColor: colors.warningSoft},
     label: {flexShrink: 1},
   }),
 );

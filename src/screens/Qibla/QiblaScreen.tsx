@@ -1,63 +1,42 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
-import {EmptyState} from '../../components/EmptyState';
+import {formatDistance} from '../../components/location/formatDistance';
+import {OriginRow} from '../../components/location/OriginRow';
 import {MenuRow} from '../../components/MenuRow';
-import {formatDistance} from '../../components/qibla/formatDistance';
-import {OriginRow} from '../../components/qibla/OriginRow';
 import {Screen} from '../../components/Screen';
-import {calculateQibla, NEAR_KAABA_RADIUS_M} from '../../domain/qibla/qibla';
+import {useServices} from '../../contexts/ServicesContext';
+import {useFixRefresh} from '../../hooks/useFixRefresh';
+import {useOrigin} from '../../hooks/useOrigin';
+import {useSavedLocation} from '../../hooks/useSavedLocation';
 import {SEARCH_RADIUS_M} from '../../types/mosque';
 import type {ScreenProps} from '../../types/routes';
-import {Compass} from './Compass';
-import {PositionPrompt} from './PositionPrompt';
-import {QiblaSummary} from './QiblaSummary';
-import {useQiblaOrigin} from './useQiblaOrigin';
+import {QiblaDirection} from './QiblaDirection';
 
 export function QiblaScreen({navigation}: ScreenProps<'Qibla'>): ReactElement {
   const {t} = useTranslation();
-  const {origin, requestPosition} = useQiblaOrigin();
-  const [isOriginConfirmed, setIsOriginConfirmed] = useState(false);
+  const {deviceLocation} = useServices();
+  const {origin, followDevice} = useOrigin(useSavedLocation());
+  useFixRefresh();
 
-  function renderQibla(): ReactElement {
-    const qibla = calculateQibla(origin);
-    if (!qibla) {
-      return (
-        <EmptyState
-          icon="cube"
-          title={t('qibla.atKaaba.title')}
-          hint={t('qibla.atKaaba.hint')}
-        />
-      );
-    }
-    const isOriginExact = origin.isCurrentPosition || isOriginConfirmed;
-    if (qibla.distanceM < NEAR_KAABA_RADIUS_M && !isOriginExact) {
-      return (
-        <PositionPrompt
-          savedLocationName={origin.name}
-          onRequestPosition={requestPosition}
-          onConfirmSavedLocation={() => setIsOriginConfirmed(true)}
-        />
-      );
-    }
-    return (
-      <>
-        <Compass origin={origin} bearing={qibla.bearing} />
-        <QiblaSummary {...qibla} />
-      </>
-    );
+  function requestFix(): void {
+    followDevice();
+    deviceLocation.requestFix();
   }
 
   return (
     <Screen title={t('qibla.title')}>
-      {renderQibla()}
+      <QiblaDirection origin={origin} onRequestFix={requestFix} />
       <Card flush>
-        <OriginRow origin={origin} />
+        <OriginRow
+          origin={origin}
+          onChangeLocation={() => navigation.navigate('Location')}
+        />
         <MenuRow
           testID="qibla-mosques"
           icon="mosque"
-          title={t('qibla.mosques.title')}
-          detail={t('qibla.mosques.within', {
+          title={t('mosques.title')}
+          detail={t('mosques.within', {
             distance: formatDistance(SEARCH_RADIUS_M),
           })}
           onPress={() => navigation.navigate('Mosques')}

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {formatDistance} from '../../components/qibla/formatDistance';
+import {formatDistance} from '../../components/location/formatDistance';
 import {roundBearing} from '../../domain/qibla/angles';
 import type {Qibla} from '../../domain/qibla/qibla';
 import {space} from '../../theme';

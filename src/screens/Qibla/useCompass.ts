@@ -10,12 +10,10 @@ import {getShortestRotation} from '../../domain/qibla/angles';
 import {getGuidance, type Guidance} from '../../domain/qibla/guidance';
 import {useVisibleEffect} from './useVisibleEffect';
 
-export type CompassStatus = Guidance | 'waiting' | 'unavailable';
-
 interface CompassState {
   /** Degrees from true north, not wrapped at 360, so that animations take the shortest rotation. */
   heading: SharedValue<number>;
-  status: CompassStatus;
+  guidance: Guidance | 'unavailable';
   needsCalibration: boolean;
 }
 
@@ -25,18 +23,20 @@ const HEADING_ANIMATION = {duration: 180, easing: Easing.out(Easing.quad)};
 export function useCompass(bearing: number, declination: number): CompassState {
   const {compass} = useServices().device;
   const heading = useSharedValue(0);
-  const [status, setStatus] = useState<CompassStatus>('waiting');
+  const [guidance, setGuidance] = useState<CompassState['guidance']>('waiting');
   const [needsCalibration, setNeedsCalibration] = useState(false);
   useVisibleEffect(
     useCallback(() => {
-      let guidance: Guidance | undefined;
+      let lastGuidance: Guidance | undefined;
       let unwrappedHeading = 0;
+      // The previous guidance was for another bearing, or an earlier heading.
+      setGuidance('waiting');
       return compass.watchHeading(reading => {
         if (!reading) {
-          setStatus('unavailable');
+          setGuidance('unavailable');
           return;
         }
-        const isFirstReading = guidance === undefined;
+        const isFirstReading = lastGuidance === undefined;
         const trueHeading = reading.magneticHeading + declination;
         unwrappedHeading += getShortestRotation(unwrappedHeading, trueHeading);
         heading.set(
@@ -44,11 +44,11 @@ export function useCompass(bearing: number, declination: number): CompassState {
             ? unwrappedHeading
             : withTiming(unwrappedHeading, HEADING_ANIMATION),
         );
-        guidance = getGuidance(trueHeading, bearing, guidance);
-        setStatus(guidance);
+        lastGuidance = getGuidance(trueHeading, bearing, lastGuidance);
+        setGuidance(lastGuidance);
         setNeedsCalibration(reading.needsCalibration);
       });
     }, [compass, heading, bearing, declination]),
   );
-  return {heading, status, needsCalibration};
+  return {heading, guidance, needsCalibration};
 }

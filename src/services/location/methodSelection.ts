@@ -1,52 +1,66 @@
 import {z} from 'zod';
-import {methodOfCountry, METHODS} from '../../domain/times/methods';
+import {recommendMethod} from '../../domain/location/methodOffer';
 import {METHOD_IDS, type MethodId} from '../../types/prayer';
-import {DEFAULT_METHOD} from '../../types/settings';
 import type {Store} from '../../types/store';
 import type {Core} from '../core';
+import {deriveStore} from '../store';
+import {openLocationRecord} from './locationRecord';
 
 /** A change of country never changes the method; it creates an offer that persists until it is answered. */
 export interface MethodSelection {
   offeredMethod: Store<MethodId | null>;
+  /** True if the user has used `offeredMethod` before. */
+  isPreviousMethodOffered: Store<boolean>;
   /** Also clears the offer, so selecting the current method declines it. */
   selectMethod(method: MethodId): void;
-  offerMethodForCountry(country: string | null): void;
+  handleCountryChange(
+    fromCountry: string | null,
+    toCountry: string | null,
+  ): void;
 }
 
+const methodSchema = z.enum(METHOD_IDS);
 const offerSchema = z.object({
-  method: z.enum(METHOD_IDS).nullable().catch(null),
+  method: methodSchema.nullable().catch(null),
+  /** One entry for each country that the user has left, most recent first. */
+  history: z
+    .array(z.object({country: z.string(), method: methodSchema}))
+    .catch([]),
 });
 
-/** If `country` has no method of its own, the default replaces another country's method. */
-function getRecommendedMethod(
-  country: string | null,
-  currentMethod: MethodId,
-): MethodId {
-  if (country === null) {
-    return currentMethod;
-  }
-  const isNationalMethod = METHODS[currentMethod].countries.length > 0;
-  return (
-    methodOfCountry(country) ??
-    (isNationalMethod ? DEFAULT_METHOD : currentMethod)
-  );
-}
-
-export function openMethodSelection({
-  settings,
-  storage,
-}: Core): MethodSelection {
-  const offer = storage.openRecord({key: 'methodOffer', schema: offerSchema});
+export function openMethodSelection(core: Core): MethodSelection {
+  const {settings} = core;
+  const offer = openLocationRecord(core, {
+    key: 'methodOffer',
+    schema: offerSchema,
+  });
   return {
-    offeredMethod: {get: () => offer.get().method, subscribe: offer.subscribe},
+    offeredMethod: deriveStore(offer, ({method}) => method),
+    isPreviousMethodOffered: deriveStore(offer, ({method, history}) =>
+      history.some(entry => entry.method === method),
+    ),
     selectMethod(method) {
       settings.update({method});
       offer.update({method: null});
     },
-    offerMethodForCountry(country) {
+    handleCountryChange(fromCountry, toCountry) {
       const {method} = settings.get();
-      const recommended = getRecommendedMethod(country, method);
-      offer.update({method: recommended === method ? null : recommended});
+      let {history} = offer.get();
+      // With an offer unanswered, `method` is not the user's choice for `fromCountry`.
+      if (fromCountry !== null && offer.get().method === null) {
+        history = [
+          {country: fromCountry, method},
+          ...history.filter(({country}) => country !== fromCountry),
+        ];
+      }
+      const recommended =
+        toCountry === null
+          ? method
+          : recommendMethod(toCountry, method, history);
+      offer.update({
+        method: recommended === method ? null : recommended,
+        history,
+      });
     },
   };
 }

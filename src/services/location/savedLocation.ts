@@ -1,11 +1,15 @@
 import {z} from 'zod';
 import {distanceM} from '../../domain/geo';
+import {isSameArea} from '../../domain/location/origin';
+import {i18n} from '../../locales';
 import type {Coordinates, SavedLocation} from '../../types/location';
-import type {LocationError} from '../../types/locationDevice';
 import type {Store} from '../../types/store';
 import type {Core} from '../core';
+import {reportFailure} from '../failures';
 import {createStore} from '../store';
+import type {DeviceLocationService} from './deviceLocation';
 import type {Geocoder} from './geocoder';
+import {openLocationRecord} from './locationRecord';
 import type {MethodSelection} from './methodSelection';
 
 export interface LocationChange {
@@ -16,20 +20,20 @@ export interface LocationChange {
 }
 
 export interface SavedLocationService {
-  /** May prompt for the permission. Does not save the result. */
-  detectLocation(): Promise<SavedLocation | LocationError>;
   /** Resolves to whether the write succeeded. */
   saveLocation(location: SavedLocation): Promise<boolean>;
-  /** Non-null while the user should be asked to update the saved location. */
+  /** Non-null while the user should be asked to update the saved location. It needs no city data. */
   pendingChange: Store<LocationChange | null>;
-  /** Updates `pendingChange`. Never prompts, and never loads the city table. */
-  checkForChange(): Promise<void>;
   acceptChange(): Promise<void>;
-  /** Suppresses offers while the device stays within `CHANGE_THRESHOLD_M` of its current location. */
+  /** Suppresses offers while the device stays in its current area. */
   dismissChange(): void;
 }
 
-const CHANGE_THRESHOLD_M = 25_000;
+interface Dependencies {
+  deviceLocation: DeviceLocationService;
+  geocoder: Geocoder;
+  methodSelection: MethodSelection;
+}
 
 const dismissedLocationSchema = z.object({
   coordinates: z
@@ -38,84 +42,86 @@ const dismissedLocationSchema = z.object({
     .catch(null),
 });
 
-function isWithinThreshold(from: Coordinates, to: Coordinates | null): boolean {
-  return to !== null && distanceM(from, to) <= CHANGE_THRESHOLD_M;
-}
-
 export function openSavedLocation(
-  {device, settings, storage}: Core,
-  geocoder: Geocoder,
-  methodSelection: MethodSelection,
+  core: Core,
+  {deviceLocation, geocoder, methodSelection}: Dependencies,
 ): SavedLocationService {
-  const dismissed = storage.openRecord({
+  const {settings} = core;
+  const dismissed = openLocationRecord(core, {
     key: 'dismissedLocation',
     schema: dismissedLocationSchema,
   });
   const pendingChange = createStore<LocationChange | null>(null);
-  let lastDeviceLocation: Coordinates | null = null;
+
+  /** Returns the last fix if it is outside the saved location's area. */
+  function findChange(): LocationChange | null {
+    const {fix} = deviceLocation.get();
+    const {lat, lng} = settings.get();
+    if (!fix || lat === null || lng === null || isSameArea(fix, {lat, lng})) {
+      return null;
+    }
+    return {
+      coordinates: {lat: fix.lat, lng: fix.lng},
+      distanceM: distanceM(fix, {lat, lng}),
+    };
+  }
+
+  function updatePendingChange(): void {
+    const change = findChange();
+    const isDismissed =
+      change && isSameArea(change.coordinates, dismissed.get().coordinates);
+    pendingChange.set(isDismissed ? null : change);
+  }
 
   function setDismissedLocation(coordinates: Coordinates | null): void {
-    pendingChange.set(null);
     if (coordinates !== dismissed.get().coordinates) {
       dismissed.update({coordinates});
     }
   }
 
-  async function detectLocation(): Promise<SavedLocation | LocationError> {
-    const result = await device.location.requestLocation();
-    if (typeof result === 'string') {
-      return result;
-    }
-    lastDeviceLocation = result;
-    return geocoder.resolveLocation(result, 'gps');
+  function dismissChange(): void {
+    setDismissedLocation(findChange()?.coordinates ?? null);
   }
 
   function saveLocation(location: SavedLocation): Promise<boolean> {
     const previous = settings.get();
     const write = settings.update(location);
     // Selecting a distant city is deliberate, so it must not trigger an offer to revert.
-    setDismissedLocation(
-      isWithinThreshold(location, lastDeviceLocation)
-        ? null
-        : lastDeviceLocation,
-    );
+    dismissChange();
     if (previous.onboarded && location.placeCountry !== previous.placeCountry) {
-      methodSelection.offerMethodForCountry(location.placeCountry);
+      methodSelection.handleCountryChange(
+        previous.placeCountry,
+        location.placeCountry,
+      );
     }
     return write;
   }
 
-  async function checkForChange(): Promise<void> {
-    const result = await device.location.getLocationWithoutPrompt();
-    const {lat, lng} = settings.get();
-    if (typeof result === 'string' || lat === null || lng === null) {
+  async function acceptChange(): Promise<void> {
+    const change = pendingChange.get();
+    if (!change) {
       return;
     }
-    lastDeviceLocation = result;
-    if (isWithinThreshold(result, {lat, lng})) {
-      // Returning to the saved location resets the dismissal for the next trip.
-      setDismissedLocation(null);
-    } else if (isWithinThreshold(result, dismissed.get().coordinates)) {
-      pendingChange.set(null);
-    } else {
-      pendingChange.set({
-        coordinates: result,
-        distanceM: distanceM(result, {lat, lng}),
+    try {
+      saveLocation(await geocoder.resolveLocation(change.coordinates, 'gps'));
+    } catch (error) {
+      reportFailure(core, {
+        operation: 'Resolving the location',
+        error,
+        text: i18n.t('location.change.failed'),
       });
     }
   }
 
-  return {
-    detectLocation,
-    saveLocation,
-    pendingChange,
-    checkForChange,
-    async acceptChange() {
-      const change = pendingChange.get();
-      if (change) {
-        saveLocation(await geocoder.resolveLocation(change.coordinates, 'gps'));
-      }
-    },
-    dismissChange: () => setDismissedLocation(lastDeviceLocation),
-  };
+  [deviceLocation, settings, dismissed].forEach(store =>
+    store.subscribe(updatePendingChange),
+  );
+  // Returning to the saved location resets the dismissal for the next trip.
+  deviceLocation.subscribe(() => {
+    if (deviceLocation.get().fix && !findChange()) {
+      setDismissedLocation(null);
+    }
+  });
+
+  return {saveLocation, pendingChange, acceptChange, dismissChange};
 }

@@ -20,9 +20,10 @@ export function createMosqueService({device, notices}: Core): MosqueService {
         const mosques = await device.mosqueSearch.find(lat, lng);
         return mosques.map(mosque => ({
           ...mosque,
-          name: mosque.name || i18n.t('qibla.mosques.unnamed'),
+          name: mosque.name || i18n.t('mosques.unnamed'),
         }));
-      } catch {
+      } catch (error) {
+        device.logError('Searching for mosques', error);
         // `fetch` throws the same error for no connection and an unreachable server.
         return (await device.isOffline()) ? 'offline' : 'unavailable';
       }
@@ -32,8 +33,9 @@ export function createMosqueService({device, notices}: Core): MosqueService {
         await device.openUrl(
           buildDirectionsUrl(mosque, device.directionsUrlFormat),
         );
-      } catch {
-        notices.show({text: i18n.t('qibla.mosques.noMapsApp')});
+      } catch (error) {
+        device.logError('Opening directions', error);
+        notices.show({text: i18n.t('mosques.noMapsApp')});
       }
     },
   };

@@ -1,9 +1,6 @@
-import {distanceM, getLatitudeBounds} from '../../domain/geo';
-import {
-  DUPLICATE_RADIUS_M,
-  selectNearestMosques,
-} from '../../domain/mosques/nearestMosques';
-import {MAX_MOSQUE_COUNT, type Mosque} from '../../types/mosque';
+import {distanceM} from '../../domain/geo';
+import {selectNearestMosques} from '../../domain/mosques/nearestMosques';
+import type {Mosque} from '../../types/mosque';
 import type {Coordinates} from '../../types/location';
 
 type Tags = Partial<Record<string, string>>;
@@ -24,8 +21,6 @@ export interface OverpassResponse {
   remark?: string;
 }
 
-const INITIAL_RADIUS_M = 625;
-
 function joinPresent(parts: (string | undefined)[], separator: string): string {
   return parts.filter(Boolean).join(separator).trim();
 }
@@ -43,37 +38,23 @@ function getAddress(tags: Tags): string {
   );
 }
 
-function listMosquesWithin(
-  elements: OverpassElement[],
-  origin: Coordinates,
-  radiusM: number,
-): Mosque[] {
-  const {minLat, maxLat} = getLatitudeBounds(origin, radiusM);
-  const mosques: Mosque[] = [];
-  for (const element of elements) {
-    const {lat, lon: lng} = element.center ?? element;
-    if (
-      lat === undefined ||
-      lng === undefined ||
-      lat < minLat ||
-      lat > maxLat
-    ) {
-      continue;
-    }
-    const elementDistanceM = distanceM(origin, {lat, lng});
-    if (elementDistanceM <= radiusM) {
-      const {type, id, tags = {}} = element;
-      mosques.push({
-        placeId: `${type}/${id}`,
-        name: getName(tags),
-        address: getAddress(tags),
-        lat,
-        lng,
-        distanceM: Math.round(elementDistanceM),
-      });
-    }
+function parseElement(element: OverpassElement, origin: Coordinates): Mosque[] {
+  const {type, id, center, tags = {}} = element;
+  const {lat, lon: lng} = center ?? element;
+  if (lat === undefined || lng === undefined) {
+    return [];
   }
-  return mosques;
+  return [
+    {
+      placeId: `${type}/${id}`,
+      name: getName(tags),
+      englishName: tags['name:en']?.trim(),
+      address: getAddress(tags),
+      lat,
+      lng,
+      distanceM: Math.round(distanceM(origin, {lat, lng})),
+    },
+  ];
 }
 
 /**
@@ -91,15 +72,9 @@ export function parseOverpassResponse(
   if (!Array.isArray(elements)) {
     throw new Error('Overpass response has no "elements" array');
   }
-  // A dense city returns thousands of elements, and a small radius already fills the list.
-  for (let innerM = INITIAL_RADIUS_M; innerM < radiusM; innerM *= 2) {
-    const mosques = selectNearestMosques(
-      listMosquesWithin(elements, origin, innerM),
-    );
-    const last = mosques.at(MAX_MOSQUE_COUNT - 1);
-    if (last && last.distanceM + DUPLICATE_RADIUS_M.equalNames < innerM) {
-      return mosques;
-    }
-  }
-  return selectNearestMosques(listMosquesWithin(elements, origin, radiusM));
+  return selectNearestMosques(
+    elements
+      .flatMap(element => parseElement(element, origin))
+      .filter(mosque => mosque.distanceM <= radiusM),
+  );
 }

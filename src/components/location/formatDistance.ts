@@ -4,9 +4,9 @@ import {i18n} from '../../locales';
 export function formatDistance(distanceM: number): string {
   const meters = Math.max(10, Math.round(distanceM / 10) * 10);
   if (meters < 1000) {
-    return i18n.t('qibla.meters', {distance: meters});
+    return i18n.t('location.meters', {distance: meters});
   }
-  return i18n.t('qibla.kilometers', {
+  return i18n.t('location.kilometers', {
     distance:
       distanceM < 100_000
         ? Math.round(distanceM / 100) / 10
