@@ -7,7 +7,6 @@ import {duas} from './en/duas';
 import {location} from './en/location';
 import {mosques} from './en/mosques';
 import {onboarding} from './en/onboarding';
-import {place} from './en/place';
 import {qibla} from './en/qibla';
 import {quran} from './en/quran';
 import {settings} from './en/settings';
@@ -17,7 +16,6 @@ const translation = {
   common,
   quran,
   times,
-  place,
   location,
   mosques,
   onboarding,
