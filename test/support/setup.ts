@@ -1,5 +1,5 @@
 import logger from '@nozbe/watermelondb/utils/common/logger';
-import {configure} from '@testing-library/react-native';
+import {act, configure} from '@testing-library/react-native';
 
 logger.silence();
 configure({asyncUtilTimeout: 15_000});
@@ -13,3 +13,15 @@ jest.mock(
 const {warn} = console;
 console.warn = (...parts) =>
   String(parts[0]).includes('scrollable node handle') || warn(...parts);
+
+// Navigation and animations update state from timers. Like a press, each is an event that belongs inside act().
+const {setTimeout: startTimer} = globalThis;
+globalThis.setTimeout = (callback, delayMs, ...args) =>
+  startTimer(() => {
+    const runCallback = () => {
+      callback(...args);
+    };
+    return globalThis.IS_REACT_ACT_ENVIRONMENT
+      ? act(runCallback)
+      : runCallback();
+  }, delayMs);
