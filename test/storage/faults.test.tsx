@@ -24,9 +24,11 @@ describe('with a full disk', () => {
   const toggleBookmark = (verse: number) =>
     act(() => app.services.bookmarks.toggle(verse));
 
-  test('a failed write shows a notice', async () => {
+  test('a failed write says that the phone is out of space', async () => {
     await toggleBookmark(262);
-    expect(await screen.findByText(/Could not save/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(/Could not save.*out of space/),
+    ).toBeOnTheScreen();
   });
 
   test('Retry stores a failed write once there is space', async () => {
@@ -45,12 +47,45 @@ describe('with a full disk', () => {
     expect(await getStoredBookmarkIds(phone)).toEqual(['262', '263']);
   });
 
-  test('the unseeded reader shows the fault screen, then opens once there is space', async () => {
-    await app.navigate('Reader', {verse: 262});
-    await screen.findByText(SCREEN_FAULT);
+  test('backgrounding stores a failed write once there is space', async () => {
+    await toggleBookmark(262);
     phone.disk.full = false;
-    await pressElement(screen.getByText('Try again'));
-    expect(await screen.findByTestId('verse-2-255')).toBeOnTheScreen();
+    await act(async () => phone.lifecycle.background());
+    await phone.waitForQueuedWrites();
+    expect(await getStoredBookmarkIds(phone)).toEqual(['262']);
+  });
+
+  test('the notice clears once a retry succeeds', async () => {
+    await toggleBookmark(262);
+    phone.disk.full = false;
+    await act(async () => phone.lifecycle.foreground());
+    await phone.waitForQueuedWrites();
+    expect(screen.queryByText(/Could not save/)).toBeNull();
+  });
+});
+
+describe('when a write fails with space to spare', () => {
+  const error = new Error('disk I/O error');
+  async function failWrite() {
+    const phone = createPhone();
+    const {services} = await phone.start(device => ({
+      keyValue: {...device.keyValue, setItem: () => Promise.reject(error)},
+    }));
+    await services.settings.update({arabicSize: 30});
+    return {phone, services};
+  }
+
+  test('the notice does not mention space', async () => {
+    const {services} = await failWrite();
+    expect(services.notices.get()?.text).toBe('Could not save.');
+  });
+
+  test('the cause is in the device log', async () => {
+    const {phone} = await failWrite();
+    expect(phone.loggedErrors).toContainEqual({
+      operation: 'Saving user data',
+      error,
+    });
   });
 });
 
@@ -59,7 +94,7 @@ describe('when AsyncStorage cannot be opened', () => {
   let storedData;
   beforeEach(async () => {
     ({phone, storedData} = await createPhoneWithUserData());
-    const getAllKeys = jest.fn((): Promise<string[]> => {
+    const getAllKeys = jest.fn(async (): Promise<string[]> => {
       throw new Error('unable to open database file');
     });
     let workingDevice;
@@ -74,6 +109,14 @@ describe('when AsyncStorage cannot be opened', () => {
   test('Try again on the fault screen opens Today', async () => {
     await pressElement(screen.getByText('Try again'));
     expect(await screen.findByTestId('time-fajr')).toBeOnTheScreen();
+  });
+
+  test('Copy details copies the version and the cause', async () => {
+    await pressElement(screen.getByText('Copy details'));
+    expect(phone.effects.get().at(-1)).toEqual({
+      kind: 'copy',
+      text: expect.stringMatching(/^Fanous \d.*unable to open database file/s),
+    });
   });
 
   test('no user record is lost', async () => {
