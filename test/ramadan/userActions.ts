@@ -1,9 +1,9 @@
-import {screen, within} from '@testing-library/react-native';
-import {citationOf} from '../../src/domain/quran/structure';
-import {parseCitation} from '../quran/support/citations';
+import {act, screen, within} from '@testing-library/react-native';
+import {endOfDivision, PAGE_STARTS} from '../../src/domain/quran/structure';
 import {pressBack} from '../quran/support/navigation';
-import {layOutReader} from '../quran/support/readerLayout';
 import {enterText, pressElement} from '../support/interactions';
+
+const PAGE_READING_TIME_MS = 30_000;
 
 const pressText = (text: string | RegExp) =>
   pressElement(screen.findByText(text));
@@ -62,23 +62,54 @@ export async function readCalendarRow(dayNumber: number) {
 export const logFast = (dayNumber: number) =>
   pressElement(screen.findByLabelText(`Fasted on day ${dayNumber}`));
 
-/** Reads `verseCount` verses from the read-through, or else from surah 1, and returns the first citation. */
-export async function readVerses(verseCount: number) {
-  await pressTestId('tab-quran');
-  await pressElement(
-    screen.queryByText(/^Read-through/) ?? screen.getByTestId('surah-1'),
-  );
-  const reader = await layOutReader();
-  const startCitation = reader.getTopVerse() as string;
-  await reader.scrollToVerse(
-    citationOf(parseCitation(startCitation) + verseCount),
-  );
-  await pressBack();
-  return startCitation;
+export const confirmThirtiethFast = () => pressText('A fast');
+
+export async function saveBackup() {
+  await pressTestId('tab-today');
+  await pressTestId('open-settings');
+  await pressText('Save a backup');
+  await screen.findByText('Backup saved');
 }
 
+export async function restoreBackupFromWelcome() {
+  await pressText('Restore a backup');
+  await pressText('Restore');
+  await screen.findByText('Backup restored');
+}
+
+/** Returns the pages that Today's khatm row names, or undefined without the row. */
+export function readPortionPages() {
+  const text = screen.queryByText(/^Today: pages/);
+  return text ? getText(text).match(/\d+/g).slice(0, 2).map(Number) : undefined;
+}
+
+/** Reports each page to a sitting as the page view does. Rendering all 604 would take minutes. */
+export const readPages = (phone, {readingHistory}, [firstPage, lastPage]) =>
+  act(async () => {
+    const sitting = readingHistory.createSitting({
+      verseId: PAGE_STARTS[firstPage - 1],
+    });
+    // Turning past the last page is what completes it.
+    for (
+      let page = firstPage;
+      page <= Math.min(lastPage + 1, PAGE_STARTS.length);
+      page++
+    ) {
+      const first = PAGE_STARTS[page - 1];
+      sitting.reportPosition(first);
+      sitting.reportVisibleVerses({
+        first,
+        last: endOfDivision(PAGE_STARTS, page),
+      });
+      phone.clock.set(phone.clock.now() + PAGE_READING_TIME_MS);
+    }
+    sitting.save();
+  });
+
 export async function lookUpSurah(surah: number) {
+  await pressTestId('tab-quran');
   await enterText(screen.getByTestId('quran-search'), `surah ${surah}`);
   await pressTestId(`result-surah-${surah}`);
   await screen.findByTestId(`verse-${surah}-1`);
+  await pressBack();
 }

@@ -24,7 +24,10 @@ describe('on each day that the app is opened', () => {
   test('Suhoor ends ten minutes before Fajr, and Iftar is at Maghrib', () => {
     expect(fastDays).toHaveLength(22);
     for (const {times} of fastDays) {
-      expect(times).toMatchObject({suhoor: addMinutes(times.fajr, -10), iftar: times.maghrib});
+      expect(times).toMatchObject({
+        suhoor: addMinutes(times.fajr, -10),
+        iftar: times.maghrib,
+      });
     }
   });
 
@@ -36,7 +39,9 @@ describe('on each day that the app is opened', () => {
 
   test('each prayer rings once, at the time that Today shows', () => {
     for (const {times, deliveries} of month.openDays) {
-      expect(deliveries.filter(delivery => !/Wake up|Taraweeh/.test(delivery))).toEqual([
+      expect(
+        deliveries.filter(delivery => !/Wake up|Taraweeh/.test(delivery)),
+      ).toEqual([
         `${times.fajr} Fajr`,
         `${times.dhuhr} Dhuhr`,
         `${times.asr} Asr`,
@@ -49,7 +54,9 @@ describe('on each day that the app is opened', () => {
   test('the Suhoor reminder rings on fasts only, the thirtieth included', () => {
     for (const {date, times, deliveries} of month.openDays) {
       expect(filterByTitle(deliveries, /Wake up/)).toEqual(
-        isInRange(date, RAMADAN) ? [`${addMinutes(times.suhoor, -45)} Wake up`] : [],
+        isInRange(date, RAMADAN)
+          ? [`${addMinutes(times.suhoor, -45)} Wake up`]
+          : [],
       );
     }
   });
@@ -58,7 +65,9 @@ describe('on each day that the app is opened', () => {
     const nights = {first: '2027-02-07', last: '2027-03-07'};
     for (const {date, times, deliveries} of month.openDays) {
       expect(filterByTitle(deliveries, /Taraweeh/)).toEqual(
-        isInRange(date, nights) ? [`${addMinutes(times.isha, 30)} Taraweeh`] : [],
+        isInRange(date, nights)
+          ? [`${addMinutes(times.isha, 30)} Taraweeh`]
+          : [],
       );
     }
   });
@@ -66,7 +75,9 @@ describe('on each day that the app is opened', () => {
 
 describe('while the app stays closed', () => {
   test('Suhoor and Iftar ring at the calendar’s times for a week', () => {
-    const scheduledDays = month.closedDays.filter(({date}) => date <= LAST_SCHEDULED_DATE);
+    const scheduledDays = month.closedDays.filter(
+      ({date}) => date <= LAST_SCHEDULED_DATE,
+    );
     expect(scheduledDays).toHaveLength(6);
     for (const {deliveries, calendarRow} of scheduledDays) {
       expect(filterByTitle(deliveries, /Wake up|Maghrib/)).toEqual([
@@ -77,9 +88,13 @@ describe('while the app stays closed', () => {
   });
 
   test('the last notification asks the user to open the app', () => {
-    const lastDay = month.closedDays.findLast(({deliveries}) => deliveries.length > 0);
+    const lastDay = month.closedDays.findLast(
+      ({deliveries}) => deliveries.length > 0,
+    );
     expect(lastDay.date).toBe(LAST_SCHEDULED_DATE);
-    expect(lastDay.deliveries.at(-1)).toMatch('Open Fanous to keep your alarms coming');
+    expect(lastDay.deliveries.at(-1)).toMatch(
+      'Open Fanous to keep your alarms coming',
+    );
   });
 });
 
