@@ -7,9 +7,10 @@ import {
   type Ref,
 } from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useServices} from '../../contexts/ServicesContext';
 import {space} from '../../theme';
 import {SearchBox} from '../SearchBox';
-import {SearchResults} from './SearchResults';
+import {SearchResults} from './search/SearchResults';
 
 export interface QuranSearchHandle {
   clear(): void;
@@ -31,6 +32,7 @@ export function QuranSearch({
   children,
   ...box
 }: Props): ReactElement {
+  const {quranSearch} = useServices();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
   useImperativeHandle(ref, () => ({clear: () => setTyped('')}), []);
@@ -41,6 +43,8 @@ export function QuranSearch({
           testID="quran-search"
           value={typed}
           onChangeText={setTyped}
+          // With a surah open, the query is usually a number, which needs no index.
+          onFocus={openSurah ? undefined : quranSearch.preloadIndexes}
           {...box}
         />
       </View>

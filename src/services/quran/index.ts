@@ -1,16 +1,17 @@
 import type {Core} from '../core';
 import {openReadingServices, type ReadingServices} from './reading';
-import {createSearch, type SearchQuran} from './search';
+import {openQuranSearch, type QuranSearch} from './search';
 import {openTextServices, type TextServices} from './text';
 
 export interface QuranServices extends TextServices, ReadingServices {
-  searchQuran: SearchQuran;
+  quranSearch: QuranSearch;
 }
 
 export function openQuranServices(core: Core): QuranServices {
+  const textServices = openTextServices(core);
   return {
-    ...openTextServices(core),
+    ...textServices,
     ...openReadingServices(core),
-    searchQuran: createSearch(),
+    quranSearch: openQuranSearch(core, textServices.editions),
   };
 }

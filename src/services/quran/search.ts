@@ -1,89 +1,108 @@
+import {getEdition} from '../../domain/quran/editions/registry';
+import {listLikelySources} from '../../domain/quran/search/scope';
 import {
-  foldArabic,
-  foldArabicLetters,
-  hasArabic,
-} from '../../domain/quran/search/fold';
-import {parseQuery, type ParsedQuery} from '../../domain/quran/search/query';
-import {
-  createArabicFinder,
-  translationFinder,
-  type VerseFinder,
-  type VerseMatches,
-} from '../../domain/quran/search/verses';
-import type {TranslationId} from '../../types/quran';
-import {bundledText} from './bundledText';
+  buildQuranIndex,
+  buildTranslationIndex,
+  buildTransliterationIndex,
+  type SearchIndexes,
+  type SearchSource,
+} from '../../domain/quran/search/searchIndexes';
+import type {Store} from '../../types/store';
+import type {Core} from '../core';
+import {createStore} from '../store';
+import type {Editions} from './editions';
+import {runInSlices} from './searchSlices';
 
-export interface SearchResult extends ParsedQuery {
-  matches?: VerseMatches;
+export interface QuranSearch {
+  /** The indexes that are built. That of the translation is always the chosen one's. */
+  indexes: Store<Partial<SearchIndexes>>;
+  /** Builds the index of `source` once. Resolves without it if the translation changes meanwhile. */
+  loadIndex(source: SearchSource): Promise<void>;
+  /** Builds what a first query will probably need. Never rejects: that query meets any failure again. */
+  preloadIndexes(): Promise<void>;
 }
 
-export type SearchQuran = (
-  query: string,
-  translation: TranslationId,
-  openSurah?: number,
-) => SearchResult;
+interface Build {
+  completion: Promise<void>;
+  controller: AbortController;
+}
 
-const FINDER_FACTORIES = {
-  withHamza: () => createArabicFinder(bundledText.plain(), foldArabicLetters),
-  withoutHamza: () => createArabicFinder(bundledText.plain(), foldArabic),
-  uthmani: () => createArabicFinder(bundledText.arabic(), foldArabic),
-  itani: () => translationFinder(bundledText.itani()),
-  pickthall: () => translationFinder(bundledText.pickthall()),
-};
-type FinderName = keyof typeof FINDER_FACTORIES;
+export function openQuranSearch(
+  {settings, onClose}: Core,
+  editions: Editions,
+): QuranSearch {
+  const indexes = createStore<Partial<SearchIndexes>>({});
+  const builds = new Map<SearchSource, Build>();
+  let translationId = settings.get().translation;
 
-/** Alef wasla, superscript letters and recitation marks: present in pasted Uthmani text, absent from typed text. */
-const UTHMANI_MARK = /[\u0653-\u065f]|\u0670|\u0671|[\u06d6-\u06ed]/;
-
-/** One letter is in nearly every verse. */
-const isOneLetter = (words: string): boolean =>
-  foldArabic(words).length === 1 && /[a-z\u0621-\u06d3]/i.test(words);
-
-export function createSearch(): SearchQuran {
-  const finders: Partial<Record<FinderName, VerseFinder>> = {};
-
-  function findVerses(finderName: FinderName, words: string): VerseMatches {
-    finders[finderName] ??= FINDER_FACTORIES[finderName]();
-    return finders[finderName](words);
-  }
-
-  function findArabicVerses(words: string): VerseMatches {
-    // A standalone hamza in `words` distinguishes السماء from السماوات, so match it first.
-    if (foldArabicLetters(words).includes('ء')) {
-      const strictMatches = findVerses('withHamza', words);
-      if (strictMatches.verses.length > 0) {
-        return strictMatches;
+  async function createBuilder(
+    source: SearchSource,
+  ): Promise<Iterator<void, SearchIndexes[SearchSource]>> {
+    switch (source) {
+      case 'quran':
+        return buildQuranIndex(await editions.readSearchTexts('plain'));
+      case 'transliteration':
+        return buildTransliterationIndex(
+          await editions.readSearchTexts(source),
+        );
+      case 'translation': {
+        const {id, folding} = getEdition(translationId);
+        return buildTranslationIndex(
+          await editions.readSearchTexts(id),
+          folding,
+        );
       }
     }
-    const matches = findVerses('withoutHamza', words);
-    if (matches.verses.length === 0 && UTHMANI_MARK.test(words)) {
-      return findVerses('uthmani', words);
-    }
-    return matches;
   }
 
-  function findMatches(
-    words: string | undefined,
-    translation: TranslationId,
-  ): VerseMatches | undefined {
-    if (!words || isOneLetter(words)) {
-      return undefined;
+  async function buildIndex(
+    source: SearchSource,
+    signal: AbortSignal,
+  ): Promise<void> {
+    try {
+      const index = await runInSlices(await createBuilder(source), signal);
+      if (!signal.aborted) {
+        indexes.set({...indexes.get(), [source]: index});
+      }
+    } catch (error) {
+      if (!signal.aborted) {
+        builds.delete(source);
+        throw error;
+      }
     }
-    if (hasArabic(words)) {
-      return findArabicVerses(words);
-    }
-    // Itani's text has "God" wherever a query would have "Allah".
-    const englishWords =
-      translation === 'itani' ? words.replace(/\ballah/gi, 'God') : words;
-    return findVerses(translation, englishWords);
   }
 
-  return (query, translation, openSurah) => {
-    const parsed = parseQuery(query, {openSurah, allowTypos: false});
-    const matches = findMatches(parsed.words, translation);
-    if (parsed.destinations.length > 0 || matches?.verses.length) {
-      return {...parsed, matches};
+  function discardIndex(source: SearchSource): void {
+    builds.get(source)?.controller.abort();
+    builds.delete(source);
+    indexes.set({...indexes.get(), [source]: undefined});
+  }
+
+  onClose(
+    settings.subscribe(() => {
+      if (settings.get().translation !== translationId) {
+        translationId = settings.get().translation;
+        discardIndex('translation');
+      }
+    }),
+  );
+  onClose(() => builds.forEach(({controller}) => controller.abort()));
+
+  function loadIndex(source: SearchSource): Promise<void> {
+    let build = builds.get(source);
+    if (!build) {
+      const controller = new AbortController();
+      build = {controller, completion: buildIndex(source, controller.signal)};
+      builds.set(source, build);
     }
-    return {...parseQuery(query, {openSurah, allowTypos: true}), matches};
-  };
+    return build.completion;
+  }
+
+  async function preloadIndexes(): Promise<void> {
+    for (const source of listLikelySources(settings.get())) {
+      await Promise.allSettled([loadIndex(source)]);
+    }
+  }
+
+  return {indexes, loadIndex, preloadIndexes};
 }

@@ -1,94 +1,148 @@
 import type {VerseId} from '../../../types/quran';
-import {buildCorpus, nextMatch, findVerseIds} from './corpus';
-import {foldEnglish, withoutAccents} from './fold';
+import type {Edition} from '../editions/registry';
+import {LAST_VERSE} from '../structure';
+import {hasArabic} from './fold';
+import {MAX_WORD_COUNT, RANK, type RankedMatches} from './matches';
+import {searchArabicSpellings} from './patterns/arabicSpellings';
+import {parseSoundQuery} from './patterns/soundQuery';
+import {searchSounds} from './patterns/soundSearch';
+import type {SearchIndexes, SearchSource} from './searchIndexes';
+import {searchWords} from './words/wordSearch';
 
-export interface VerseMatches {
-  language: 'arabic' | 'translation';
-  verses: VerseId[];
-  /** Which of a verse's space-separated words match. Marking whole words leaves Arabic joining intact. */
-  wordsIn(verse: VerseId): Set<number>;
+export interface MatchGroup extends RankedMatches {
+  source: SearchSource;
 }
 
-export type VerseFinder = (query: string) => VerseMatches;
+export interface VerseResults {
+  /** Closest first. A verse is in one group only. */
+  groups: MatchGroup[];
+  /** The results are incomplete until this source's index is built. */
+  missingSource?: SearchSource;
+}
 
-function matchingWords(
-  text: string,
-  needles: string[],
-  fold: (text: string) => string,
-  atWordStart: boolean,
-): Set<number> {
-  const owners: number[] = [];
-  let folded = '';
-  text.split(' ').forEach((word, index) => {
-    const letters = fold(word).trim();
-    folded += letters && `${letters} `;
-    while (owners.length < folded.length) {
-      owners.push(index);
-    }
-  });
-  const words = new Set<number>();
-  for (const needle of needles) {
-    let at = nextMatch(folded, needle, 0, atWordStart);
-    while (at >= 0) {
-      owners.slice(at, at + needle.length).forEach(word => words.add(word));
-      at = nextMatch(folded, needle, at + needle.length, atWordStart);
-    }
+export interface SearchScope {
+  indexes: Partial<SearchIndexes>;
+  /** Null to search no translation. */
+  translation: Edition | null;
+}
+
+/** Bounds the work for text that has few spaces. */
+const MAX_SEARCHED_LENGTH = 320;
+
+/** A translation may keep an Arabic word, such as "kursi", in a few of the verses that have it. */
+const MAX_LOANWORD_VERSE_COUNT = 5;
+const MIN_LOANWORD_CONSONANT_COUNT = 3;
+
+const tagSource = (
+  source: SearchSource,
+  matches: RankedMatches[],
+): MatchGroup[] => matches.map(match => ({...match, source}));
+
+const countExactVerses = (groups: RankedMatches[]): number =>
+  groups.find(({rank}) => rank === RANK.exact)?.verseIds.length ?? 0;
+
+function removeRepeatedVerses(groups: MatchGroup[]): MatchGroup[] {
+  const isListed = new Uint8Array(LAST_VERSE + 1);
+  const claimVerse = (verseId: VerseId): boolean => {
+    const isNew = isListed[verseId] === 0;
+    isListed[verseId] = 1;
+    return isNew;
+  };
+  return groups
+    .map(group => ({...group, verseIds: group.verseIds.filter(claimVerse)}))
+    .filter(({verseIds}) => verseIds.length > 0);
+}
+
+const sortByRank = (groups: MatchGroup[]): MatchGroup[] =>
+  Object.values(RANK).flatMap(rank =>
+    groups.filter(group => group.rank === rank),
+  );
+
+function searchQuranText(
+  {words, spellings}: SearchIndexes['quran'],
+  query: string,
+): MatchGroup[] {
+  const matches = searchWords(words, query);
+  const hasWholePhrase = matches.some(
+    ({rank}) => rank === RANK.exact || rank === RANK.similar,
+  );
+  const otherSpellings = hasWholePhrase
+    ? []
+    : searchArabicSpellings(spellings, query);
+  return sortByRank(tagSource('quran', [...matches, ...otherSpellings]));
+}
+
+function searchArabicScript(
+  query: string,
+  {indexes, translation}: SearchScope,
+): VerseResults {
+  if (!indexes.quran) {
+    return {groups: [], missingSource: 'quran'};
   }
-  return words;
+  const quranGroups = searchQuranText(indexes.quran, query);
+  if (translation?.direction !== 'rtl') {
+    return {groups: quranGroups};
+  }
+  if (!indexes.translation) {
+    return {groups: [], missingSource: 'translation'};
+  }
+  const translationGroups = tagSource(
+    'translation',
+    searchWords(indexes.translation, query),
+  );
+  if (translation.folding === 'arabic') {
+    return {groups: [...quranGroups, ...translationGroups]};
+  }
+  // Part of an Arabic word is no match for a word of Urdu or Persian.
+  const relatedGroups =
+    countExactVerses(translationGroups) > 0
+      ? quranGroups.filter(
+          ({rank}) => rank !== RANK.prefix && rank !== RANK.infix,
+        )
+      : quranGroups;
+  return {groups: sortByRank([...relatedGroups, ...translationGroups])};
 }
 
-/** Moves two spaces (20:94, 72:16) so that word indexes in `plainText` equal those in the displayed text. */
-const alignWordIndexes = (plainText: string): string =>
-  plainText
-    .replace('ابن أم لا\u00a0', 'ابن\u00a0أم لا ')
-    .replace('وأن لو\u00a0', 'وأن\u00a0لو ');
-
-/** Matches substrings of `verseTexts` after `fold`, because Arabic attaches prefixes to words. */
-export function createArabicFinder(
-  verseTexts: readonly string[],
-  fold: (text: string) => string,
-): VerseFinder {
-  const corpus = buildCorpus(verseTexts, fold);
-  return query => {
-    const foldedQuery = fold(query).trim();
-    return {
-      language: 'arabic',
-      verses: findVerseIds(corpus, foldedQuery, false),
-      wordsIn: verse =>
-        matchingWords(
-          alignWordIndexes(verseTexts[verse - 1]),
-          [foldedQuery],
-          fold,
-          false,
-        ),
-    };
-  };
+function searchOtherScript(
+  query: string,
+  {indexes, translation}: SearchScope,
+): VerseResults {
+  let groups: MatchGroup[] = [];
+  if (translation?.direction === 'ltr') {
+    if (!indexes.translation) {
+      return {groups, missingSource: 'translation'};
+    }
+    groups = tagSource('translation', searchWords(indexes.translation, query));
+  }
+  const exactCount = countExactVerses(groups);
+  if (exactCount > (query.includes(' ') ? 0 : MAX_LOANWORD_VERSE_COUNT)) {
+    return {groups};
+  }
+  const soundQuery = parseSoundQuery(query);
+  const minConsonantCount = exactCount > 0 ? MIN_LOANWORD_CONSONANT_COUNT : 1;
+  if (!soundQuery || soundQuery.consonants.length < minConsonantCount) {
+    return {groups};
+  }
+  if (!indexes.transliteration) {
+    return {groups, missingSource: 'transliteration'};
+  }
+  const soundGroups = tagSource(
+    'transliteration',
+    searchSounds(indexes.transliteration, soundQuery, groups.length === 0),
+  );
+  return {groups: sortByRank([...groups, ...soundGroups])};
 }
 
-/** Finds the phrase, or failing that the verses with all of its words. A word matches from its start. */
-export function translationFinder(translation: readonly string[]): VerseFinder {
-  const corpus = buildCorpus(translation, foldEnglish);
-  const {text, ends} = corpus;
-  const withAll = ([longest, ...rest]: string[]): VerseId[] =>
-    findVerseIds(corpus, longest, true).filter(verse => {
-      const own = text.slice(ends[verse - 2], ends[verse - 1]);
-      return rest.every(word => nextMatch(own, word, 0, true) >= 0);
-    });
-  return query => {
-    const phrase = foldEnglish(withoutAccents(query)).trim();
-    const words = phrase.split(' ').sort((a, b) => b.length - a.length);
-    const found = findVerseIds(corpus, phrase, true);
-    const apart = found.length === 0 && words.length > 1;
-    return {
-      language: 'translation',
-      verses: apart ? withAll(words) : found,
-      wordsIn: verse =>
-        matchingWords(
-          translation[verse - 1],
-          apart ? words : [phrase],
-          foldEnglish,
-          true,
-        ),
-    };
-  };
+/** Searches the texts that are written in the script of `text`, whose whitespace is single spaces. */
+export function searchVerses(text: string, scope: SearchScope): VerseResults {
+  const query = text
+    .slice(0, MAX_SEARCHED_LENGTH)
+    .split(' ', MAX_WORD_COUNT)
+    .join(' ');
+  const results = hasArabic(query)
+    ? searchArabicScript(query, scope)
+    : searchOtherScript(query, scope);
+  return results.groups.length > 1
+    ? {...results, groups: removeRepeatedVerses(results.groups)}
+    : results;
 }

@@ -1,0 +1,13 @@
+import {foldLatinLetters} from '../fold';
+import type {Folding} from './folding';
+
+/** The infinitive's ku-, or a subject and a tense, with any relative. */
+const VERB_PREFIXES =
+  /^(?:ku|(?:ni|u|a|tu|m|wa)(?:na|li|me|ta|ki|ka)(?:o|ye|po|yo)?)(?=.{4})/;
+
+export const swahili: Folding = {
+  foldLetters: foldLatinLetters,
+  getSimilarKeys: word => [word.replace(VERB_PREFIXES, '')],
+  minInfixLength: 4,
+  hasVariableSpacing: true,
+};

@@ -1,0 +1,76 @@
+import {applyRules, foldText, type Rules} from '../fold';
+import {getSounds, SOUND_SYNTAX} from './sounds';
+
+/** Arabic typed in Latin letters, as consonants and the gaps around them. */
+export interface SoundQuery {
+  consonants: Consonant[];
+  /**
+   * One more than `consonants`. A gap holds vowels, spaces and the sounds that recitation can drop:
+   * E for an untyped ة, N for a final n, and L for the l of an article.
+   */
+  gaps: string[];
+}
+
+export interface Consonant {
+  spelling: string;
+  isDoubled: boolean;
+}
+
+const MARK_UNSTABLE_SOUNDS: Rules = [
+  // In chat, these digits are the hamza and the ayn.
+  [/[23]/g, ''],
+  [/ee/g, 'i'],
+  [/oo|ou(?!\w?$)/g, 'u'],
+  // An o can stand for a only after an emphatic consonant or in a diphthong.
+  [/([^dhlqrstz]|^)o(?![uw])/g, '$1u'],
+  [/(\w{3}a)(?= |$)/g, '$1E'],
+  [/(\w\w[ae])t(?=[aiu]?n?(?: |$))/g, '$1H'],
+  [/((?!ll)\w\w[ae])h(?= |$)/g, '$1H'],
+  // The n of a particle such as "min" can merge, but is never dropped.
+  [/((?:^| )(?:\w?[aeiou]|[aeiouvwy]+))n(?= |$)/g, '$1F'],
+  [/([aeiou])n(?= |$)/g, '$1N'],
+  [/((?:^| )[aeiu]|[aiu](?=l ))l(?= ?[tdrzsn])/g, '$1L'],
+  // "as-shams" for "ash-shams".
+  [/([sdt]) ?(\1[hyz])/g, '$2$2'],
+];
+
+const CONSONANT = /([cdgkpstz]h|d[jz]|sy|ts|[^aeiouvwyENL ])( ?\1)*/g;
+
+/** Returns undefined if `input` has a character that no romanisation uses. */
+export function parseSoundQuery(input: string): SoundQuery | undefined {
+  const folded = foldText(input.replace(/[şš]/gi, 'sh'));
+  if (!/^[a-z235679 ]+$/.test(folded)) {
+    return undefined;
+  }
+  // `split` puts the two groups of `CONSONANT` after each gap.
+  const parts = applyRules(folded, MARK_UNSTABLE_SOUNDS).split(CONSONANT);
+  const query: SoundQuery = {consonants: [], gaps: [parts[0]]};
+  for (let index = 1; index < parts.length; index += 3) {
+    query.consonants.push({
+      spelling: parts[index],
+      isDoubled: Boolean(parts[index + 1]),
+    });
+    query.gaps.push(parts[index + 2]);
+  }
+  return query;
+}
+
+const UNKNOWN = '|';
+
+function getSkeletonSound({spelling}: Consonant): string {
+  const sounds = getSounds(spelling);
+  return sounds.length > 1 && SOUND_SYNTAX.getSkeleton(sounds).length > 1
+    ? UNKNOWN
+    : sounds[0];
+}
+
+/** The longest skeleton that every match of `query` contains. */
+export function getRequiredSkeleton({consonants, gaps}: SoundQuery): string {
+  const sounds = consonants.map((consonant, index) => {
+    const gap = /[EL]/.test(gaps[index]) ? UNKNOWN : gaps[index] && 'a';
+    return gap + getSkeletonSound(consonant);
+  });
+  return SOUND_SYNTAX.getSkeleton(sounds.join(''))
+    .split(UNKNOWN)
+    .reduce((longest, run) => (run.length > longest.length ? run : longest));
+}
