@@ -41,6 +41,12 @@ describe.each(READER_VIEWS)('in the %s view', view => {
     expect(reader.getReadings()).toHaveLength(2);
   });
 
+  test('a surah opened where the previous one stopped is its own entry', () => {
+    reader.read('18:1', '19:1');
+    reader.readThrough('19:1', '19:98');
+    expect(reader.getReadings()).toEqual(['Maryam', 'Al-Kahf']);
+  });
+
   test.each([
     ['overlaps', '2:146'],
     ['continues', '2:172'],

@@ -17,8 +17,9 @@ const pressUndo = () => pressElement(screen.findByText('Undo'));
 
 async function tapVerse(citation: string) {
   const row = await screen.findByTestId(getVerseTestId(citation));
-  fireEvent(row, 'pressIn');
-  await pressElement(row);
+  const text = within(row).getByTestId('arabic');
+  fireEvent(text, 'startShouldSetResponderCapture');
+  await pressElement(text);
 }
 
 async function relaunchBookmarkList(phone) {
@@ -92,7 +93,7 @@ describe('in the reader', () => {
 
   test('a tap on a surah’s title adds no bookmark', async () => {
     await app.navigate('Reader', {verse: parseCitation('36:1')});
-    await pressElement(screen.findByRole('heading', {name: /Ya-Sin/}));
+    await pressElement(screen.findByTestId('surah-heading-36'));
     expect(app.services.bookmarks.get().size).toBe(0);
   });
 

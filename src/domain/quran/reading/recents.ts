@@ -109,6 +109,19 @@ function addLookup({readings, lookups}: Recents, entry: RecentEntry): Recents {
   };
 }
 
+/** A whole surah is not resumed from the next one, into which it may have scrolled. */
+function findResumedEntry(
+  {readings, lookups}: Recents,
+  verseId: VerseId,
+): RecentEntry | undefined {
+  const surah = surahOf(verseId);
+  return [...readings, ...lookups].find(
+    entry =>
+      entry.readingPosition === verseId &&
+      (findWholeSurah(entry) ?? surah) === surah,
+  );
+}
+
 /** A sitting that opens where an entry stopped extends that entry, however short it is. */
 export function addSitting(
   recents: Recents,
@@ -116,13 +129,11 @@ export function addSitting(
   updatedAt: number,
 ): Recents {
   const {initialPosition, readingPosition, minPosition, maxPosition} = extent;
-  const resumed = [...recents.readings, ...recents.lookups].find(
-    entry => entry.readingPosition === initialPosition,
-  );
+  const resumed = findResumedEntry(recents, initialPosition);
   const resumesReading = recents.readings.some(entry => entry === resumed);
   // Without this bound a month's reading would be one entry, which any side reading within it would replace.
   const earliestFirst =
-    resumed && resumesReading && !findWholeSurah(resumed)
+    resumesReading
       ? surahOf(initialPosition).firstVerse
       : 0;
   const resumedFirst = Math.max(resumed?.first ?? minPosition, earliestFirst);
