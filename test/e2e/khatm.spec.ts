@@ -15,7 +15,12 @@ const moveKhatm = (page: Page, citation: string) =>
     notices.dismiss(notices.get()!.id);
   }, parseCitation(citation));
 
-async function read(page: Page, first: string, last: string, edge: 'top' | 'bottom') {
+async function read(
+  page: Page,
+  first: string,
+  last: string,
+  edge: 'top' | 'bottom',
+) {
   await lookUp(page, first);
   await readUntil(page, last, edge);
   await pressBack(page);
@@ -29,7 +34,9 @@ async function lookUpAll(page: Page, citations: string[]) {
 }
 
 for (const readerView of READER_VIEWS) {
-  test(`a khatm starts, survives side readings, follows the next juz and finishes in the ${readerView} view`, async ({page}) => {
+  test(`a khatm starts, survives side readings, follows the next juz and finishes in the ${readerView} view`, async ({
+    page,
+  }) => {
     test.slow();
     const khatm = page.getByTestId('khatm');
     await openQuranTab(page, {readerView, showTranslation: false});
@@ -62,13 +69,18 @@ for (const readerView of READER_VIEWS) {
     });
   });
 
-  test(`side readings claim no progress and repeat no entry in the ${readerView} view`, async ({page}) => {
+  test(`side readings claim no progress and repeat no entry in the ${readerView} view`, async ({
+    page,
+  }) => {
     await openQuranTab(page, {readerView});
     await read(page, '36:1', '36:3', 'top');
     for (let night = 0; night < 3; night += 1) {
       await read(page, '67:1', '67:30', 'bottom');
     }
-    await expect(page.getByTestId('recent-reading')).toHaveText(['Al-Mulk', /^Ya-Sin 36:/]);
+    await expect(page.getByTestId('recent-reading')).toHaveText([
+      'Al-Mulk',
+      /^Ya-Sin 36:/,
+    ]);
     await expect(page.getByTestId('khatm')).toHaveCount(0);
   });
 }
@@ -76,7 +88,9 @@ for (const readerView of READER_VIEWS) {
 test.describe('at 360×640', () => {
   test.use({viewport: {width: 360, height: 640}});
 
-  test('the Quran tab shows both cards, Recent, the list switch and two rows', async ({page}) => {
+  test('the Quran tab shows both cards, Recent, the list switch and two rows', async ({
+    page,
+  }) => {
     await openQuranTab(page);
     await moveKhatm(page, '58:1');
     await lookUpAll(page, ['36:1']);
@@ -85,7 +99,12 @@ test.describe('at 360×640', () => {
     await expectAccessible(page);
     await page.getByLabel('Close').click();
 
-    for (const testId of ['continue-reading', 'khatm', 'recent-reading', 'surah-2']) {
+    for (const testId of [
+      'continue-reading',
+      'khatm',
+      'recent-reading',
+      'surah-2',
+    ]) {
       await expect(page.getByTestId(testId)).toBeInViewport({ratio: 1});
     }
     await expectAccessible(page);

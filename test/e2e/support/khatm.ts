@@ -34,7 +34,9 @@ async function turnPagesTo(page: Page, citation: string) {
       clock.set(clock.now() + stepMs);
       pager.scrollLeft -= pager.clientWidth;
     }, READING_STEP_MS);
-    await expect.poll(() => getSavedPage(page), {intervals: [50]}).toBe(shown + 1);
+    await expect
+      .poll(() => getSavedPage(page), {intervals: [50]})
+      .toBe(shown + 1);
   }
 }
 
@@ -68,11 +70,19 @@ async function scrollAtReadingPace({citation, edge, stepMs}) {
  * Reads on in any view, advancing the app's clock between steps, until `citation`
  * starts at the top of the screen or ends at its bottom.
  */
-export async function readUntil(page: Page, citation: string, edge: 'top' | 'bottom') {
+export async function readUntil(
+  page: Page,
+  citation: string,
+  edge: 'top' | 'bottom',
+) {
   await waitForText(page);
   if (await page.getByTestId('mushaf-pager').isVisible()) {
     await turnPagesTo(page, citation);
   } else {
-    await page.evaluate(scrollAtReadingPace, {citation, edge, stepMs: READING_STEP_MS});
+    await page.evaluate(scrollAtReadingPace, {
+      citation,
+      edge,
+      stepMs: READING_STEP_MS,
+    });
   }
 }

@@ -131,13 +131,11 @@ export function addSitting(
   const {initialPosition, readingPosition, minPosition, maxPosition} = extent;
   const resumed = findResumedEntry(recents, initialPosition);
   const resumesReading = recents.readings.some(entry => entry === resumed);
+  const hasMoved = maxPosition > minPosition;
   // Without this bound a month's reading would be one entry, which any side reading within it would replace.
   const earliestFirst =
-    resumesReading
-      ? surahOf(initialPosition).firstVerse
-      : 0;
+    resumesReading && hasMoved ? surahOf(initialPosition).firstVerse : 0;
   const resumedFirst = Math.max(resumed?.first ?? minPosition, earliestFirst);
-  const hasMoved = maxPosition > minPosition;
   const entry = {
     first: Math.min(minPosition, resumedFirst),
     last: Math.max(
