@@ -1,12 +1,8 @@
 import type {VerseId} from '../../../types/quran';
 import type {VerseBookmark} from '../../../types/reading';
-import {toLatinDigits} from '../../digits';
-import {foldArabic, foldEnglish, withoutAccents} from '../search/fold';
+import {foldText} from '../search/fold';
 import {findSurahs} from '../search/surahs';
 import {referenceOf, surahOf} from '../structure';
-
-const foldText = (text: string): string =>
-  foldArabic(foldEnglish(withoutAccents(toLatinDigits(text))));
 
 // Folding thousands of notes on every keystroke would stall typing.
 const foldedNotes = new WeakMap<VerseBookmark, string>();
@@ -43,7 +39,7 @@ export function filterBookmarks(
   if (query.trim() === '') {
     return bookmarks;
   }
-  const phrase = foldText(query).trim();
+  const phrase = foldText(query);
   if (phrase === '') {
     return bookmarks.filter(({note}) => note.includes(query.trim()));
   }
