@@ -10,6 +10,8 @@ import {
 import {createPhone} from '../support/phone';
 
 const ROW_COUNT = 12;
+/** Makes seeding take three batches. */
+const ROW_LENGTH = 20_000;
 
 const listTexts = (prefix: string) =>
   Array.from({length: ROW_COUNT}, (_, index) => `${prefix} ${index}`);
@@ -18,12 +20,13 @@ const definePack = (name: string, version: string) => ({
   table: VerseBlock.table,
   name,
   version,
-  rows: () => listTexts(version).map(entries => ({entries})),
+  rows: () =>
+    listTexts(version).map(text => ({entries: text.padEnd(ROW_LENGTH)})),
 });
 
 const readStoredTexts = phone =>
   withContentFile(phone, database =>
-    database.prepare('select entries from verse_blocks').pluck().all(),
+    database.prepare('select trim(entries) from verse_blocks').pluck().all(),
   );
 
 /** Restarts the app and reads `pack`, which starts its seeding. */
@@ -31,7 +34,7 @@ async function readPack(phone, pack, changeDevice?) {
   const {services} = await phone.start(changeDevice);
   const reader = createContentReader<{entries: string}>(services, pack);
   services.onClose(reader.close);
-  return (await reader.readRows()).map(row => row.entries);
+  return (await reader.readRows()).map(row => row.entries.trim());
 }
 
 async function createSeededPhone(pack) {
@@ -45,9 +48,10 @@ async function createSeededPhone(pack) {
 async function killDuringSeeding(phone, pack) {
   const {services} = await phone.start();
   const rows = await loadBundledRows(pack);
-  const pause = jest.fn(phone.kill).mockResolvedValueOnce(undefined);
   await expect(
-    services.withContentDb(database => seedPack(database, pack, rows, pause)),
+    services.withContentDb(database =>
+      seedPack(database, pack, rows, phone.kill),
+    ),
   ).rejects.toThrow();
 }
 
@@ -92,7 +96,7 @@ test('a failure in the middle of the inserts rebuilds the database', async () =>
   const phone = await createSeededPhone(definePack('a', 'old'));
   withContentFile(phone, database =>
     database.exec(
-      `create trigger fail_insert before insert on verse_blocks when new.entries = 'new 7'
+      `create trigger fail_insert before insert on verse_blocks when trim(new.entries) = 'new 7'
        begin select raise(abort, 'disk I/O error'); end`,
     ),
   );

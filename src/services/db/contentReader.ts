@@ -1,5 +1,6 @@
 import type {DirtyRaw} from '@nozbe/watermelondb';
 import type {RawRecord} from '@nozbe/watermelondb/RawRecord';
+import type {Device} from '../../types/device';
 import type {Core} from '../core';
 import {
   fetchSeededRowCount,
@@ -11,6 +12,11 @@ import {
 
 /** Lets the screen that first needs a pack render before seeding competes with it. */
 const SEED_DELAY_MS = 500;
+
+/** The part of `Core` that bundled content needs. */
+export interface ContentCore extends Pick<Core, 'withContentDb' | 'onClose'> {
+  device: Pick<Device, 'readAsset' | 'logError'>;
+}
 
 export interface ContentReader<Row> {
   /** Returns the rows at `rowIndexes`, or else all rows, in order. */
@@ -24,7 +30,7 @@ export interface ContentReader<Row> {
  * from the bundle and are seeded in the background, so no read waits for a write or needs disk space.
  */
 export function createContentReader<Row>(
-  {device, withContentDb}: Pick<Core, 'device' | 'withContentDb'>,
+  {device, withContentDb}: ContentCore,
   pack: ContentPack,
 ): ContentReader<Row> {
   /** Set from the first unseeded read until seeding succeeds. */

@@ -1,4 +1,5 @@
 import {Q, type Database, type DirtyRaw} from '@nozbe/watermelondb';
+import type {BatchOperation} from '@nozbe/watermelondb/adapters/type';
 import {sanitizedRaw, type RawRecord} from '@nozbe/watermelondb/RawRecord';
 import {computeChecksum} from '../../domain/checksum';
 import {contentSchema} from '../../model/contentSchema';
@@ -18,19 +19,20 @@ export interface ContentPack {
   rows(): DirtyRaw[] | Promise<DirtyRaw[]>;
 }
 
-/** Bounds the work between two pauses: about 100,000 characters of the longest edition. */
-const ROWS_PER_BATCH = 5;
+/** Bounds the work between two pauses. */
+const CHARACTERS_PER_BATCH = 100_000;
 
 const getPackName = ({name, table}: ContentPack): string => name ?? table;
 
 const getRowId = (pack: ContentPack, rowIndex: number): string =>
   `${getPackName(pack)}.${pack.version}.${rowIndex}`;
 
-function computeRowChecksum({table}: ContentPack, row: DirtyRaw): string {
+/** The text that a row's checksum covers. */
+function serializeRow({table}: ContentPack, row: DirtyRaw): string {
   const values = contentSchema.tables[table].columnArray
     .filter(column => column.name !== 'checksum')
     .map(column => row[column.name]);
-  return computeChecksum([row.id, ...values].join('\n'));
+  return [row.id, ...values].join('\n');
 }
 
 /** The rows of `pack` as the database stores them, with a default in each missing column. */
@@ -70,7 +72,7 @@ export async function fetchVerifiedRows(
   const rowsById = new Map(rows.map(row => [row.id, row]));
   return ids.map(id => {
     const row = rowsById.get(id);
-    if (!row || row.checksum !== computeRowChecksum(pack, row)) {
+    if (!row || row.checksum !== computeChecksum(serializeRow(pack, row))) {
       throw new Error(`Row "${id}" of "${pack.table}" is missing or corrupt`);
     }
     return row;
@@ -92,7 +94,7 @@ async function deletePackRows(
 }
 
 /**
- * Replaces the stored rows of `pack`, and awaits `pause` before each batch of inserts. The marker in
+ * Replaces the stored rows of `pack`, and awaits `pause` between batches of inserts. The marker in
  * `SeededPack` is deleted first and written last, so an interruption leaves the pack unseeded.
  */
 export async function seedPack(
@@ -104,18 +106,26 @@ export async function seedPack(
   const packName = getPackName(pack);
   await deletePackRows(database, SeededPack.table, packName);
   await deletePackRows(database, pack.table, packName);
-  for (let start = 0; start < rows.length; start += ROWS_PER_BATCH) {
-    await pause();
-    const batchRows = rows
-      .slice(start, start + ROWS_PER_BATCH)
-      .map(row => ({...row, checksum: computeRowChecksum(pack, row)}));
-    await database.adapter.batch(
-      batchRows.map(row => ['create', pack.table, row]),
-    );
+  let inserts: BatchOperation[] = [];
+  let characterCount = 0;
+  for (const row of rows) {
+    const rowText = serializeRow(pack, row);
+    const storedRow = {...row, checksum: computeChecksum(rowText)};
+    inserts.push(['create', pack.table, storedRow]);
+    characterCount += rowText.length;
+    if (characterCount >= CHARACTERS_PER_BATCH) {
+      await database.adapter.batch(inserts);
+      await pause();
+      inserts = [];
+      characterCount = 0;
+    }
   }
   const marker = sanitizedRaw(
     {pack: packName, version: pack.version, row_count: rows.length},
     contentSchema.tables[SeededPack.table],
   );
-  await database.adapter.batch([['create', SeededPack.table, marker]]);
+  await database.adapter.batch([
+    ...inserts,
+    ['create', SeededPack.table, marker],
+  ]);
 }

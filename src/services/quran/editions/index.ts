@@ -11,7 +11,7 @@ import {
 } from '../../../domain/quran/editions/registry';
 import type {EditionVerse} from '../../../types/edition';
 import type {VerseId} from '../../../types/quran';
-import type {Core} from '../../core';
+import type {ContentCore} from '../../db/contentReader';
 import {openVerseCache, VERSES_PER_BLOCK, type VerseCache} from './verseCache';
 
 /** The chosen translation, and the previous one, which stays on screen while the new one loads. */
@@ -37,7 +37,7 @@ export interface Editions {
   readSamples(): Promise<Record<TranslationId, string>>;
 }
 
-export function openEditions(core: Core): Editions {
+export function openEditions(core: ContentCore): Editions {
   const {device} = core;
   /** Least recently loaded first. */
   const caches = new Map<EditionId, VerseCache>();

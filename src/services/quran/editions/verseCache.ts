@@ -8,8 +8,7 @@ import {FIRST_VERSE, LAST_VERSE} from '../../../domain/quran/structure';
 import {VerseBlock} from '../../../model/VerseBlock';
 import type {EditionVerse, VerseEntry} from '../../../types/edition';
 import type {VerseId} from '../../../types/quran';
-import type {Core} from '../../core';
-import {createContentReader} from '../../db/contentReader';
+import {createContentReader, type ContentCore} from '../../db/contentReader';
 import type {ContentPack} from '../../db/seed';
 import {once} from '../../once';
 
@@ -31,7 +30,7 @@ function getBlockIndex(verseId: VerseId): number {
   return Math.floor((clampedId - FIRST_VERSE) / VERSES_PER_BLOCK);
 }
 
-function definePack({device}: Core, editionId: EditionId): ContentPack {
+function definePack({device}: ContentCore, editionId: EditionId): ContentPack {
   return {
     table: VerseBlock.table,
     name: editionId,
@@ -48,7 +47,10 @@ function definePack({device}: Core, editionId: EditionId): ContentPack {
   };
 }
 
-export function openVerseCache(core: Core, editionId: EditionId): VerseCache {
+export function openVerseCache(
+  core: ContentCore,
+  editionId: EditionId,
+): VerseCache {
   const reader = createContentReader<BlockRow>(
     core,
     definePack(core, editionId),
