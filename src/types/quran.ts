@@ -1,7 +1,3 @@
-import type {TranslationId} from '../assets/quran/editions';
-
-export {TRANSLATION_IDS, type TranslationId} from '../assets/quran/editions';
-
 export const ARABIC_SIZE = {min: 20, max: 48, step: 2};
 export const TRANSLATION_SIZE = {min: 12, max: 28, step: 2};
 
@@ -21,9 +17,4 @@ export interface Surah {
   ayahCount: number;
   meccan: boolean;
   firstVerse: VerseId;
-}
-
-export interface Verse extends Record<TranslationId, string> {
-  id: VerseId;
-  arabic: string;
 }

@@ -49,8 +49,12 @@ describe.each(EDITION_IDS.filter(id => getEdition(id).footnotes))('%s', id => {
         markedWord,
         marker,
       ]);
-      const suffix = verse.hasUnmarkedNotes ? '\u00a0[*]' : '';
-      return parts.join('') + trailingText !== verse.text + suffix;
+      const suffix = verse.hasUnmarkedNotes ? ' [*]' : '';
+      const displayedText = [...parts, trailingText]
+        .join('')
+        .replaceAll('\u00a0', ' ')
+        .replaceAll('\u2060', '');
+      return displayedText !== verse.text + suffix;
     });
     expect(altered).toEqual([]);
   });
@@ -93,6 +97,14 @@ test.each([
     expect(removeMarkers(id, text)).toBe(expected);
   },
 );
+
+test.each([
+  ['punctuation', 'Most Great.[1]', 'Great.\u2060'],
+  ['a space', 'Most Great [1]', 'Great\u00a0'],
+])('a marker after %s cannot wrap away from its word', (_, text, expected) => {
+  const {segments} = splitAtMarkers('saheeh', {id: 1, text});
+  expect(segments[0].markedWord).toBe(expected);
+});
 
 describe('splitFootnotes', () => {
   test('keeps the further lines of a footnote with it', () => {

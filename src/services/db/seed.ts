@@ -1,5 +1,4 @@
 import {Q, type Database, type DirtyRaw} from '@nozbe/watermelondb';
-import type {BatchOperation} from '@nozbe/watermelondb/adapters/type';
 import {sanitizedRaw, type RawRecord} from '@nozbe/watermelondb/RawRecord';
 import {computeChecksum} from '../../domain/checksum';
 import {contentSchema} from '../../model/contentSchema';
@@ -106,7 +105,7 @@ export async function seedPack(
   const packName = getPackName(pack);
   await deletePackRows(database, SeededPack.table, packName);
   await deletePackRows(database, pack.table, packName);
-  let inserts: BatchOperation[] = [];
+  let inserts: ['create', string, RawRecord][] = [];
   let characterCount = 0;
   for (const row of rows) {
     const rowText = serializeRow(pack, row);

@@ -6,13 +6,13 @@ import {
 import {formatVerseRange} from '../../domain/quran/editions/verseRange';
 import {citationOf, surahOf} from '../../domain/quran/structure';
 import {i18n} from '../../locales';
-import type {Verse, VerseId} from '../../types/quran';
+import type {VerseId} from '../../types/quran';
 import type {Core} from '../core';
 import type {Editions} from './editions';
 
 export type SendVerse = (
   action: 'copy' | 'share',
-  verseId: VerseId | Verse,
+  verseId: VerseId,
 ) => Promise<void>;
 
 async function readTranslation(
@@ -52,8 +52,7 @@ export function createSendVerse(
     return `${arabic.text}\n\n${text}\n\n${source}\n${credit}`;
   }
 
-  return async (action, verse) => {
-    const verseId = typeof verse === 'number' ? verse : verse.id;
+  return async (action, verseId) => {
     try {
       await device[action](await composeMessage(verseId));
       if (action === 'copy') {

@@ -3,11 +3,9 @@ import type {VerseId} from '../../types/quran';
 import type {Core} from '../core';
 import {openEditions, type Editions} from './editions';
 import {createSendVerse, type SendVerse} from './sharing';
-import {openVerses, type Verses} from './verses';
 
 export interface TextServices {
   editions: Editions;
-  verses: Verses;
   sendVerse: SendVerse;
   /** Loads the shown editions around `verseId`. Never rejects: the reader reports a failure when it loads them again. */
   prepareReader(verseId: VerseId): Promise<unknown>;
@@ -17,7 +15,6 @@ export function openTextServices(core: Core): TextServices {
   const editions = openEditions(core);
   return {
     editions,
-    verses: openVerses(),
     sendVerse: createSendVerse(core, editions),
     prepareReader: verseId =>
       Promise.allSettled(

@@ -1,12 +1,14 @@
 import {Fragment, useState, type ReactElement} from 'react';
 import {StyleSheet, Text} from 'react-native';
 import {useGuardedPress} from '../../../contexts/TapGuardContext';
+import {useTheme} from '../../../contexts/ThemeContext';
 import {
   splitAtMarkers,
   type MarkedSegment,
 } from '../../../domain/quran/editions/footnotes';
 import type {TranslationId} from '../../../domain/quran/editions/registry';
-import {themedStyles} from '../../../hooks/themedStyles';
+import {MAX_FONT_SIZE} from '../../../theme';
+import {SYSTEM_FONT} from '../../../theme/type';
 import type {EditionVerse} from '../../../types/edition';
 import {EditionText} from './EditionText';
 import {FootnoteSheet} from './FootnoteSheet';
@@ -17,15 +19,25 @@ interface Props {
   size: number;
 }
 
+const MARKER_SIZE_FACTOR = 0.8;
+
 /** A marker alone is narrower than a thumb, so the word before it is pressable too. */
 function FootnoteLink({
   segment,
+  size,
   onPress,
 }: {
   segment: MarkedSegment;
+  size: number;
   onPress(): void;
 }): ReactElement {
-  const styles = useStyles();
+  const {colors, scaleFont} = useTheme();
+  const {fontSize} = scaleFont({
+    fontFamily: SYSTEM_FONT,
+    size: size * MARKER_SIZE_FACTOR,
+    lineSpacing: 1,
+    maxSize: MAX_FONT_SIZE.translation * MARKER_SIZE_FACTOR,
+  });
   return (
     <Text
       suppressHighlighting
@@ -33,7 +45,9 @@ function FootnoteLink({
       onPress={useGuardedPress(onPress)}
     >
       {segment.markedWord}
-      <Text style={styles.marker}>{segment.marker}</Text>
+      <Text style={[styles.marker, {fontSize, color: colors.primary}]}>
+        {segment.marker}
+      </Text>
     </Text>
   );
 }
@@ -50,6 +64,7 @@ export function AnnotatedText({editionId, verse, size}: Props): ReactElement {
             {segment.leadingText}
             <FootnoteLink
               segment={segment}
+              size={size}
               onPress={() => setOpenMarkerIndex(markerIndex)}
             />
           </Fragment>
@@ -68,6 +83,4 @@ export function AnnotatedText({editionId, verse, size}: Props): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({colors}) =>
-  StyleSheet.create({marker: {fontWeight: 'bold', color: colors.primary}}),
-);
+const styles = StyleSheet.create({marker: {fontWeight: 'bold'}});

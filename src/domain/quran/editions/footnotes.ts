@@ -34,19 +34,25 @@ export function hasNotes(editionId: EditionId, verse: EditionVerse): boolean {
 
 export interface MarkedSegment {
   leadingText: string;
-  /** The word that `marker` follows, with any space between them. */
+  /** The word that `marker` follows, ending so that no line break can separate the two. */
   markedWord: string;
   marker: string;
 }
 
 /** Displayed after a verse that has notes but no marker. */
-const UNNUMBERED_MARKER = '\u00a0[*]';
+const UNNUMBERED_MARKER = '[*]';
+
+const NO_BREAK_SPACE = '\u00a0';
+const WORD_JOINER = '\u2060';
 
 function buildSegment(text: string, marker: string): MarkedSegment {
   const wordStart = text.trimEnd().lastIndexOf(' ') + 1;
   return {
     leadingText: text.slice(0, wordStart),
-    markedWord: text.slice(wordStart),
+    markedWord: text
+      .slice(wordStart)
+      .replace(/ $/, NO_BREAK_SPACE)
+      .replace(/\p{P}$/u, `$&${WORD_JOINER}`),
     marker,
   };
 }
@@ -58,7 +64,7 @@ export function splitAtMarkers(
 ): {segments: MarkedSegment[]; trailingText: string} {
   if (hasUnmarkedNotes) {
     return {
-      segments: [buildSegment(text, UNNUMBERED_MARKER)],
+      segments: [buildSegment(`${text} `, UNNUMBERED_MARKER)],
       trailingText: '',
     };
   }

@@ -1,14 +1,4 @@
 export const editions = {
-  translations: {
-    itani: {
-      name: 'Itani',
-      credit: 'Translation by Talal Itani, ClearQuran.com',
-    },
-    pickthall: {
-      name: 'Pickthall',
-      credit: 'Translation by Marmaduke Pickthall, 1930',
-    },
-  },
   editions: {
     translation: 'Translation',
     off: 'Off',
