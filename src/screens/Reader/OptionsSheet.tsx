@@ -10,16 +10,28 @@ import {TranslationRow} from '../../components/quran/editions/TranslationRow';
 import {TransliterationToggle} from '../../components/quran/editions/TransliterationToggle';
 import {Sheet} from '../../components/Sheet';
 import {useServices} from '../../contexts/ServicesContext';
+import {removeMarkers} from '../../domain/quran/editions/footnotes';
 import {useSetting} from '../../hooks/useSetting';
 import {space} from '../../theme';
 import {READER_VIEWS} from '../../types/readerSettings';
+import type {TextLayout} from './ReaderContext';
 import {SizeStepper} from './SizeStepper';
 import {useTextLayout} from './useTextLayout';
-import {useVerseContents} from './verseContent';
+import {useVerseContents, type VerseContent} from './verseContent';
 import {VerseTexts} from './VerseTexts';
 
 /** 112:1, which is short enough to stay on one line. */
 const SAMPLE_VERSE_ID = 6222;
+
+/** The sample verse, without footnote markers. */
+function useSample(layout: TextLayout): VerseContent | undefined {
+  const content = useVerseContents(layout, SAMPLE_VERSE_ID)?.[0];
+  if (!content?.translation || !layout.translationId) {
+    return content;
+  }
+  const text = removeMarkers(layout.translationId, content.translation.text);
+  return {...content, translation: {id: SAMPLE_VERSE_ID, text}};
+}
 
 /** The reader's settings. It offers only those that affect the chosen view. */
 export function OptionsSheet({onClose}: {onClose(): void}): ReactElement {
@@ -27,7 +39,7 @@ export function OptionsSheet({onClose}: {onClose(): void}): ReactElement {
   const {settings} = useServices();
   const view = useSetting('readerView');
   const layout = useTextLayout();
-  const sample = useVerseContents(layout, SAMPLE_VERSE_ID)?.[0];
+  const sample = useSample(layout);
   return (
     <Sheet title={t('quran.options.title')} onClose={onClose}>
       <View style={styles.view}>

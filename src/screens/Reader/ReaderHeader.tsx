@@ -113,7 +113,7 @@ export function ReaderHeader({position}: Props): ReactElement {
 const useStyles = themedStyles(({colors}) =>
   StyleSheet.create({
     bar: {borderBottomWidth: 1, borderBottomColor: colors.divider},
-    position: {justifyContent: 'center'},
+    position: {justifyContent: 'center', paddingVertical: space.xs},
     name: {flexDirection: 'row', alignItems: 'center'},
     shrinks: {flexShrink: 1},
   }),
