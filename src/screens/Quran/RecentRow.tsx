@@ -68,10 +68,10 @@ export function RecentRow({recents}: {recents: Recents}): ReactElement | null {
   );
 }
 
-const useStyles = themedStyles(({colors}) =>
+const useStyles = themedStyles(({colors, largeText}) =>
   StyleSheet.create({
     // A chip is shorter than its touch target, which already spaces the row.
-    row: {marginVertical: -space.xs},
+    row: {marginVertical: largeText ? 0 : -space.xs},
     content: {alignItems: 'center', gap: space.s, paddingHorizontal: space.m},
     button: {justifyContent: 'center'},
     chip: {

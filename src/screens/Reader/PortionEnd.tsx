@@ -60,7 +60,7 @@ function PortionEndPill({isRead, onMarkRead}: MarkProps): ReactElement {
     >
       <Icon name={isRead ? 'check-circle' : 'circle-outline'} size={16} />
       <AppText capped variant="caption" color="heading" numberOfLines={1}>
-        {t('quran.khatm.portion.endsHere')}
+        {t('quran.khatm.portion.endsHereShort')}
       </AppText>
     </Pressable>
   );
@@ -103,7 +103,6 @@ const useStyles = themedStyles(({colors}) =>
     button: {justifyContent: 'center'},
     pill: {
       flexDirection: 'row',
-      flexShrink: 1,
       alignItems: 'center',
       gap: space.xs,
       height: PILL_HEIGHT,

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {formatPlanStatus} from '../../components/khatm/formatPlanStatus';
 import {MenuRow} from '../../components/MenuRow';
-import {verseTitle} from '../../components/quran/labels';
 import {useOpenReader} from '../../components/quran/useOpenReader';
 import {useServices} from '../../contexts/ServicesContext';
+import {citationOf} from '../../domain/quran/structure';
 import {useFocusedStore} from '../../hooks/useFocusedStore';
 import {useKhatmPlan} from '../../hooks/useKhatmPlan';
 
@@ -28,8 +28,9 @@ export function KhatmRow(): ReactElement | null {
             ? 'check-circle-outline'
             : 'book-open-page-variant-outline'
         }
-        title={`${t('quran.khatm.title')} · ${verseTitle(khatm.verseId)}`}
+        title={`${t('quran.khatm.title')} · ${citationOf(khatm.verseId)}`}
         detail={formatPlanStatus(t, status)}
+        trailing={false}
         onPress={() => openReader({verse: khatm.verseId})}
       />
     </Card>

@@ -30,7 +30,7 @@ export const reading = {
     earlier: 'Finished before: {{dates}}',
     position: '{{verse}} · Page {{page}} of {{pageCount}}',
     explanation:
-      'It moves as you read. If you also read on paper, press and hold a verse and choose “Move my khatm here”.',
+      'Your khatm moves as you read. If you also read on paper, press and hold a verse and choose “Move my khatm here”.',
     plan: {
       open: 'Plan',
       title: 'Khatm plan',
@@ -54,6 +54,7 @@ export const reading = {
       unread: 'Today: {{pages}} · {{count}} left',
       done: 'Today: {{pages}} · done',
       endsHere: 'Today’s portion ends here',
+      endsHereShort: 'Today ends here',
       markRead: 'Mark as read',
     },
   },
@@ -82,7 +83,7 @@ export const reading = {
       placeholder: 'Add a note',
       add: 'Add a note to {{citation}}',
       edit: 'Edit the note on {{citation}}',
-      length: 'Saved as you type · {{length, number}} of {{limit, number}}',
+      length: 'Saved · {{length, number}} of {{limit, number}}',
       tooLong:
         'A note can hold {{limit, number}} characters, and that would make {{length, number}}.',
       done: 'Done',
