@@ -14,6 +14,8 @@ interface Props {
   step?: number;
   /** The value in words, such as "10 min". */
   text?: string;
+  /** Keeps the buttons still while `text` changes width. */
+  minValueWidth?: number;
   onChange(value: number): void;
 }
 
@@ -24,6 +26,7 @@ export function Stepper({
   max,
   step = 1,
   text,
+  minValueWidth = space.xxl,
   onChange,
 }: Props): ReactElement {
   const {t} = useTranslation();
@@ -47,7 +50,7 @@ export function Stepper({
           variant="smallStrong"
           color="heading"
           align="center"
-          style={styles.value}
+          style={[styles.value, {minWidth: minValueWidth}]}
         >
           {text ?? value}
         </AppText>
@@ -78,6 +81,6 @@ const useStyles = themedStyles(({colors, largeText}) =>
       borderColor: colors.softBorder,
       backgroundColor: colors.soft,
     },
-    value: {flexGrow: 1, flexShrink: 1, minWidth: space.xxl},
+    value: {flexGrow: 1, flexShrink: 1},
   }),
 );
