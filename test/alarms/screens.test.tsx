@@ -131,7 +131,7 @@ describe('"Ring in silent mode"', () => {
       switches: {notifications: 'no-alarm-stream'},
     });
     await navigate('AlarmSettings', {prayer: 'fajr'});
-    expect(screen.getByText(/cannot ring in silent mode/)).toBeOnTheScreen();
+    expect(screen.getByText(/will not ring in silent mode/)).toBeOnTheScreen();
     expect(screen.queryByTestId('insistent-toggle')).toBeNull();
   });
 });

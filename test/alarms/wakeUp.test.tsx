@@ -56,7 +56,7 @@ test.each(['denied', 'channel-blocked'])(
 
 test.each([
   [undefined, /even in silent mode/],
-  ['no-alarm-stream', /cannot ring in silent mode/],
+  ['no-alarm-stream', /will not ring in silent mode/],
 ])(
   'with notifications=%s the sheet says %s',
   async (notifications, expected) => {

@@ -127,6 +127,18 @@ describe('"Match my mosque"', () => {
     ).toBe('17:05');
   });
 
+  test('stops Iftar at the later sunset of a high city in Indonesia', () => {
+    const bandung = {
+      ...withOffsets({maghrib: -30}),
+      lat: -6.9175,
+      lng: 107.6191,
+      zone: 'Asia/Jakarta',
+      country: 'ID',
+      elevationM: 714,
+    };
+    expect(formatDayTime('2026-05-01', bandung, 'iftar')).toBe('17:46');
+  });
+
   test('shows the resulting time and moves the alarm', async () => {
     const {navigate, getPending} = await launchApp({now: '2027-02-09T12:00Z'});
     await navigate('Method');

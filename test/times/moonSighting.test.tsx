@@ -101,7 +101,7 @@ test('the answer can be changed on Today', async () => {
   await launchInKarachi(EVENING_OF_29TH);
   await pressText('Eid');
   expect(screen.getByText(/Eid Mubarak/)).toBeOnTheScreen();
-  await pressText('There is one more fast after all');
+  await pressText('One more fast? Change it');
   expect(screen.getByText('Tomorrow’s fast · Day 30')).toBeOnTheScreen();
 });
 
@@ -116,7 +116,7 @@ test("a finished Ramadan's length can be changed in the calendar", async () => {
 test('one tap on the eve starts Ramadan a day later, and Undo reverts it', async () => {
   const {getPending} = await launchInKarachi('2027-02-07T20:00+05:00', 0);
   const getFirstWakeUpId = async () => (await getPending(WAKE_UP_TITLE))[0].id;
-  await pressText('Ramadan starts a day later here');
+  await pressText('Starts a day later here? Move it');
   expect(await getFirstWakeUpId()).toMatch(/2027-02-09$/);
   await pressText('Undo');
   expect(await getFirstWakeUpId()).toMatch(/2027-02-08$/);

@@ -15,6 +15,8 @@ interface Props {
   country: string | null;
   /** Initially lists only the default, the country's and the selected method. */
   collapsed?: boolean;
+  /** Shown after the hint. */
+  note?: string;
   onSelect(method: MethodId): void;
 }
 
@@ -22,6 +24,7 @@ export function MethodPicker({
   config,
   country,
   collapsed = false,
+  note,
   onSelect,
 }: Props): ReactElement {
   const {t} = useTranslation();
@@ -35,7 +38,7 @@ export function MethodPicker({
   return (
     <View style={styles.list}>
       <AppText variant="small" color="muted">
-        {t('times.method.hint')}
+        {t('times.method.hint')} {note}
       </AppText>
       <View
         role="radiogroup"

@@ -18,7 +18,7 @@ export interface MethodTimes extends Pick<
 > {
   /** The earliest Fajr, at solar midnight. */
   dayStart: number;
-  /** The first minute after sunset. */
+  /** The first minute after sunset, at the location's elevation if the country's method uses it. */
   earliestMaghrib: number;
   /** Returns `instant`, or `minutesBefore` the next day's `dayStart` if that is earlier. */
   limitToDay(instant: number, minutesBefore: number): number;
@@ -156,7 +156,7 @@ export function getMethodTimes(
     estimated: PRAYERS.filter(prayer => isEstimated[prayer]),
     maghribMethod: maghrib > selectedMaghrib ? countryMethod : config.method,
     dayStart,
-    earliestMaghrib: getNextMinute(sunset),
+    earliestMaghrib: getNextMinute(sunset + getDelay(METHODS[countryMethod])),
     limitToDay,
   };
 }

@@ -81,7 +81,7 @@ export const alarms = {
     timePast: 'That time has already passed. Choose a later time or date.',
   },
   muteNote:
-    'This cannot ring in silent mode, and Do Not Disturb can mute it. To be woken, leave your ringer on and turned up.',
+    'This will not ring in silent mode, and Do Not Disturb can mute it. To be woken, leave your ringer on and turned up.',
   insistentNote:
     'This rings at your alarm volume, even in silent mode, until you stop it or ten minutes have passed.',
   discard: {

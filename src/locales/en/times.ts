@@ -48,6 +48,7 @@ export const times = {
     value_zero: '{{time}}\n0 min',
     value_one: '{{time}}\n{{sign}}{{count}} min',
     value_other: '{{time}}\n{{sign}}{{count}} min',
+    pointer: 'To move single prayers, use Match my mosque, below the methods.',
     limits: 'The prayers stay in order, and Maghrib never moves before sunset.',
     note: 'Times are adjusted to match your mosque.',
   },
@@ -114,7 +115,7 @@ export const times = {
       'If you fasted today, your fast ended at {{time}}. Eid Mubarak!',
   },
   start: {
-    delay: 'Ramadan starts a day later here',
+    delay: 'Starts a day later here? Move it',
     delayed_one: 'You moved the first fast a day later, to {{date}}.',
     delayed_other:
       'You moved the first fast {{count}} days later, to {{date}}.',
@@ -125,8 +126,8 @@ export const times = {
       tomorrow: 'Is tomorrow Eid or a fast?',
     },
     answers: {eid: 'Eid', fast: 'A fast'},
-    eidAfterAll: 'It is Eid after all',
-    fastAfterAll: 'There is one more fast after all',
+    eidAfterAll: 'Eid after all? Change it',
+    fastAfterAll: 'One more fast? Change it',
     label: 'Length of this Ramadan',
     eidDate: 'Eid al-Fitr: {{date}}',
   },

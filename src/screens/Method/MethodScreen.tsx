@@ -18,6 +18,7 @@ export function MethodScreen(): ReactElement {
         <MethodPicker
           config={config}
           country={country}
+          note={t('times.mosque.pointer')}
           onSelect={methodSelection.selectMethod}
         />
       )}
