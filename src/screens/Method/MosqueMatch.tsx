@@ -11,6 +11,9 @@ import {useSetting} from '../../hooks/useSetting';
 import {ADJUSTABLE_PRAYERS, MOSQUE_OFFSET} from '../../types/prayerOffsets';
 import type {TimesConfig} from '../../types/prayer';
 
+/** Fits "12:00 PM" and "+30 min", in points. */
+const VALUE_WIDTH = 76;
+
 export function MosqueMatch({config}: {config: TimesConfig}): ReactElement {
   const {t} = useTranslation();
   const {mosqueOffsets} = useServices();
@@ -31,6 +34,7 @@ export function MosqueMatch({config}: {config: TimesConfig}): ReactElement {
               key={prayer}
               label={t(`common.prayers.${prayer}`)}
               value={offset}
+              minValueWidth={VALUE_WIDTH}
               text={t('times.mosque.value', {
                 time: formatTime(times[prayer]),
                 sign: offset < 0 ? '−' : '+',

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {IconButton} from '../../components/IconButton';
+import {CalendarLocation} from '../../components/location/CalendarLocation';
 import {Screen} from '../../components/Screen';
 import {ZoneNote} from '../../components/times/ZoneNote';
 import {
@@ -55,6 +56,7 @@ export function RamadanScreen(): ReactElement {
         </>
       }
     >
+      <CalendarLocation />
       <View style={styles.zoneNote}>
         <ZoneNote capped />
       </View>

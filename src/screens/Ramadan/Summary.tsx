@@ -10,7 +10,6 @@ import {daysBetween} from '../../domain/calendar/dates';
 import {formatDate} from '../../domain/calendar/format';
 import type {FastCounts} from '../../domain/times/fastLog';
 import {themedStyles} from '../../hooks/themedStyles';
-import {useSetting} from '../../hooks/useSetting';
 import {space} from '../../theme';
 import type {CivilDate, Ramadan} from '../../types/prayer';
 
@@ -27,7 +26,6 @@ function SummaryCard({
 }: SummaryCardProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const placeName = useSetting('placeName');
   return (
     <DeepCard testID="ramadan-summary" style={styles.card}>
       <View style={styles.text}>
@@ -37,9 +35,6 @@ function SummaryCard({
             first: formatDate(ramadan.first, 'medium'),
             last: formatDate(ramadan.last, 'medium'),
           })}
-        </AppText>
-        <AppText variant="caption" color="onDeepMuted">
-          {placeName}
         </AppText>
       </View>
       <View aria-hidden style={styles.artwork}>
