@@ -44,8 +44,10 @@ const useStyles = themedStyles(({colors}) =>
       gap: space.s,
       padding: space.s,
       borderRadius: radius.l,
+      borderWidth: 2,
+      borderColor: colors.divider,
     },
-    selected: {backgroundColor: colors.soft},
+    selected: {borderColor: colors.primary, backgroundColor: colors.soft},
     content: {flex: 1},
   }),
 );

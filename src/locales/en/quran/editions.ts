@@ -8,7 +8,7 @@ export const editions = {
     transliterationHint:
       'The Arabic in Latin letters. It is machine-generated, and no qualified reader has reviewed it.',
     withheld:
-      'This verse is withheld, because our copy of this translation is faulty here. In English, from {{translator}}:',
+      'The translation of this verse is withheld, because our copy of it is faulty. In English, from {{translator}}:',
     commentaryRange: 'Commentary on {{range}}',
     openCommentary: 'Read the commentary on {{range}}',
     footnoteTitle: 'Footnote on {{citation}}',
