@@ -8,6 +8,19 @@ import {
 import {ScrollView} from 'react-native';
 import type {Device} from '../../src/types/device';
 
+/** Whether `records` add nodes, all of them after `lastChild`. */
+function isAppend(records: MutationRecord[], lastChild?: Element): boolean {
+  const addedNodes = records.flatMap(record => [...record.addedNodes]);
+  return (
+    addedNodes.length > 0 &&
+    addedNodes.every(
+      node =>
+        lastChild?.compareDocumentPosition(node) ===
+        Node.DOCUMENT_POSITION_FOLLOWING,
+    )
+  );
+}
+
 /**
  * Does what `maintainVisibleContentPosition` does on phones, with the browser's
  * own scroll anchoring off: the first child that was in view before a change
@@ -38,7 +51,12 @@ function maintainContentPosition(
   };
 
   scroller.style.overflowAnchor = 'none';
-  const mutations = new MutationObserver(adjustScrollOffset);
+  const mutations = new MutationObserver(records => {
+    // An append leaves the anchor in place, so its layout can wait for the frame.
+    if (!isAppend(records, frames.at(-1)?.child)) {
+      adjustScrollOffset();
+    }
+  });
   const resizes = new ResizeObserver(adjustScrollOffset);
   mutations.observe(content, {
     attributeFilter: ['style'],

@@ -5,7 +5,7 @@ import {LARGEST_TEXT, openQuranTab, openVerse} from './support/reader';
 const CITATIONS = ['2:2', '2:72', '2:219', '2:245', '4:27', '11:41', '77:33'];
 
 const getArabicSelector = (citation: string) =>
-  `[data-testid="${getVerseTestId(citation)}"] > [dir]`;
+  `[data-testid="${getVerseTestId(citation)}"] [data-testid="arabic"]`;
 
 /** Runs in the page. Measures the ink of `element` against its line box. */
 function measureInk(element: HTMLElement) {
@@ -30,7 +30,7 @@ function measureInk(element: HTMLElement) {
       halfLeading -
       metrics.actualBoundingBoxDescent,
     width: metrics.width,
-    widthWithOneDigit: context.measureText(text.replace(/[٠-٩]+$/, '١')).width,
+    widthWithOneDigit: context.measureText(text.replace(/[٠-٩]+/, '١')).width,
   };
 }
 
@@ -39,7 +39,7 @@ async function measureVerse(page, citation: string) {
   return page.locator(getArabicSelector(citation)).first().evaluate(measureInk);
 }
 
-test.describe('R15: at the largest size', () => {
+test.describe('at the largest size', () => {
   test.beforeEach(({page}) => openQuranTab(page, LARGEST_TEXT));
 
   test('no fallback font is used', async ({page}) => {

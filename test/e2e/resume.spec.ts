@@ -5,7 +5,7 @@ import {expect, restart, test} from './support/preview';
 import {
   expectVerseAtTop,
   LARGEST_TEXT,
-  locateVerse,
+  locateArabic,
   openQuranTab,
   openVerse,
   pressBack,
@@ -49,7 +49,7 @@ async function measureMaxShift(citation: string) {
 
 for (const [viewName, settings] of Object.entries(READER_VIEWS)) {
   test.describe(viewName, () => {
-    test('6. Resume and bookmark (R1)', async ({page}) => {
+    test('6. Resume and bookmark', async ({page}) => {
       await openQuranTab(page, settings);
       await openVerse(page, '2:250');
       await scrollToVerse(page, '2:255');
@@ -58,13 +58,13 @@ for (const [viewName, settings] of Object.entries(READER_VIEWS)) {
       await expect(page.getByTestId('continue-reading')).toContainText('2:255');
       await page.getByTestId('continue-reading').click();
       await expectVerseAtTop(page, '2:255');
-      await locateVerse(page, '2:255').click();
+      await locateArabic(page, '2:255').click();
       await pressBack(page);
       await page.getByRole('tab', {name: 'Bookmarks'}).click();
       await expect(page.getByTestId('bookmark-2-255')).toBeVisible();
     });
 
-    test('R2: five resumes all open at 78:6', async ({page}) => {
+    test('five resumes all open at 78:6', async ({page}) => {
       await openQuranTab(page, settings);
       await openVerse(page, '78:6');
       for (let resumeCount = 0; resumeCount < 5; resumeCount += 1) {
@@ -78,7 +78,7 @@ for (const [viewName, settings] of Object.entries(READER_VIEWS)) {
       }
     });
 
-    test('R3: the position survives changes of translation, size, theme and width', async ({
+    test('the position survives changes of translation, size, theme and width', async ({
       page,
     }) => {
       await openQuranTab(page, settings);
@@ -108,7 +108,7 @@ for (const [viewName, settings] of Object.entries(READER_VIEWS)) {
       await expect(page.getByTestId('continue-reading')).toContainText('2:200');
     });
 
-    test('R4: a cold start at the largest size opens the verse at the top', async ({
+    test('a cold start at the largest size opens the verse at the top', async ({
       page,
     }) => {
       await openQuranTab(page, {...settings, ...LARGEST_TEXT});
@@ -120,7 +120,22 @@ for (const [viewName, settings] of Object.entries(READER_VIEWS)) {
       }
     });
 
-    test('R8: the read-through is one tap away after a lookup and a restart', async ({
+    test('a verse that stops twelve points below the top is saved', async ({
+      page,
+    }) => {
+      await openQuranTab(page, settings);
+      await openVerse(page, '2:253');
+      await scrollToVerse(page, '2:255');
+      await page.evaluate(async () => {
+        const {getList, getVerseOffset, waitUntilSettled} = window.readerProbe;
+        getList().scrollTop += getVerseOffset('2:255')! - 12;
+        await waitUntilSettled();
+      });
+      await pressBack(page);
+      await expect(page.getByTestId('continue-reading')).toContainText('2:255');
+    });
+
+    test('an earlier reading is one tap away after a lookup and a restart', async ({
       page,
     }) => {
       await openQuranTab(page, settings);
@@ -134,7 +149,7 @@ for (const [viewName, settings] of Object.entries(READER_VIEWS)) {
       await restartWithoutBackgroundEvent(page);
 
       await expect(page.getByTestId('continue-reading')).toContainText('36:');
-      await page.getByTestId('reading-place').getByText('4:23').click();
+      await page.getByTestId('recent-reading').getByText('4:23').click();
       await expectVerseAtTop(page, '4:23');
     });
 

@@ -11,6 +11,12 @@ const SCROLL_IDLE_MS = 200;
 export const locateVerse = (page: Page, citation: string) =>
   page.getByTestId(getVerseTestId(citation));
 
+/** Locates the verse's Arabic in either scrolling view. A press there cannot hit a footnote marker. */
+export const locateArabic = (page: Page, citation: string) =>
+  locateVerse(page, citation)
+    .getByTestId('arabic')
+    .or(page.getByTestId('passage-text').getByTestId(getVerseTestId(citation)));
+
 /** Opens the Quran tab in a new profile with `settings` applied. */
 export async function openQuranTab(page: Page, settings = {}) {
   await installReaderProbe(page);

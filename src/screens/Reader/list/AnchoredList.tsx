@@ -2,7 +2,6 @@ import {
   memo,
   startTransition,
   useEffect,
-  useRef,
   useState,
   type ComponentType,
   type ReactElement,
@@ -11,6 +10,7 @@ import {
 import {Dimensions, View} from 'react-native';
 import {useServices} from '../../../contexts/ServicesContext';
 import {RowWindow, type Frame, type RowWindowOptions} from './RowWindow';
+import {useScrollIdle} from './useScrollIdle';
 
 export interface AnchoredListProps extends Omit<
   RowWindowOptions,
@@ -27,9 +27,6 @@ const ANCHOR_CONFIG = {minIndexForVisible: 1};
 
 /** React Native merges commits that precede one UI frame into one mount, and has no mount event. */
 export const PREPEND_DELAY_MS = 200;
-
-/** The list counts as still after this long without a scroll event. */
-export const SCROLL_IDLE_MS = 120;
 
 /** How much of the last row stays in view at the very end. */
 const LAST_ROW_VISIBLE_HEIGHT = 40;
@@ -93,13 +90,10 @@ export function AnchoredList({
       }),
   );
   const frame = nextFrame ?? rowWindow.frame;
-  const idleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const trackScroll = useScrollIdle(() => rowWindow.finishScrolling());
   useEffect(() => {
     const timer = setTimeout(() => rowWindow.finishOpening(), PREPEND_DELAY_MS);
-    return () => {
-      clearTimeout(timer);
-      clearTimeout(idleTimer.current);
-    };
+    return () => clearTimeout(timer);
   }, [rowWindow]);
   useEffect(() => rowWindow.commitFrame(frame), [rowWindow, frame]);
 
@@ -141,11 +135,7 @@ export function AnchoredList({
         if (contentSize.height > 0) {
           rowWindow.setScrollOffset(contentOffset.y, contentSize.height);
         }
-        clearTimeout(idleTimer.current);
-        idleTimer.current = setTimeout(
-          () => rowWindow.finishScrolling(),
-          SCROLL_IDLE_MS,
-        );
+        trackScroll();
       }}
       onTouchStart={() => rowWindow.setTouched(true)}
       onTouchEnd={() => rowWindow.setTouched(false)}
