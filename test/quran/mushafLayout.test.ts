@@ -99,9 +99,9 @@ describe.each([17.5, 20])('justification to %d em', textWidthEm => {
   ).map(line => justifyLine(line, textWidthEm));
 
   test('fills every line that is not centred', () => {
-    const errors = justifications.map(({segmentWidthsEm}) =>
+    const errors = justifications.map(({segmentBounds}) =>
       Math.abs(
-        segmentWidthsEm.reduce((sum, width) => sum + width) - textWidthEm,
+        segmentBounds[0].rightEm - segmentBounds.at(-1).leftEm - textWidthEm,
       ),
     );
     expect(Math.max(...errors)).toBeLessThan(1e-9);

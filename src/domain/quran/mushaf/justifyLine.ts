@@ -1,4 +1,5 @@
 import type {VerseLine} from '../../../types/mushaf';
+import type {VerseId} from '../../../types/quran';
 import {SPACE_WIDTH_EM} from './pageLines';
 
 /** Letters look distorted when they are stretched further. */
@@ -6,13 +7,20 @@ export const MAX_SCALE_X = 1.15;
 /** A centred line stays short of the print's width rather than spread its words further. */
 const MAX_CENTRED_SPACE_COUNT = 2;
 
+/** A segment's scaled edges, as offsets from the centre of the line. */
+export interface SegmentBounds {
+  verseId: VerseId;
+  leftEm: number;
+  rightEm: number;
+}
+
 export interface Justification {
   /** The spaces between every two words. */
   separator: string;
   /** The horizontal scale at which the words and separators fill the line. */
   scaleX: number;
-  /** The scaled width of each segment, up to the middle of the gap between two verses. */
-  segmentWidthsEm: number[];
+  /** In reading order. Two verses meet in the middle of the gap between them. */
+  segmentBounds: SegmentBounds[];
 }
 
 /**
@@ -33,19 +41,15 @@ export function justifyLine(
     maxSpaceCount,
   );
   const gapEm = spaceCount * SPACE_WIDTH_EM;
-  const scaleX = Math.min(
-    lineWidthEm / (wordsWidthEm + gapCount * gapEm),
-    MAX_SCALE_X,
-  );
-  return {
-    separator: ' '.repeat(spaceCount),
-    scaleX,
-    segmentWidthsEm: segments.map(({words, widthEm}, index) => {
-      const neighbourCount =
-        Number(index > 0) + Number(index < segments.length - 1);
-      return (
-        scaleX * (widthEm + (words.length - 1 + neighbourCount / 2) * gapEm)
-      );
-    }),
-  };
+  const unscaledWidthEm = wordsWidthEm + gapCount * gapEm;
+  const scaleX = Math.min(lineWidthEm / unscaledWidthEm, MAX_SCALE_X);
+
+  const halfWidthEm = (scaleX * unscaledWidthEm) / 2;
+  let edgeEm = halfWidthEm + (scaleX * gapEm) / 2;
+  const segmentBounds = segments.map(({verseId, words, widthEm}) => {
+    const rightEm = Math.min(edgeEm, halfWidthEm);
+    edgeEm -= scaleX * (widthEm + words.length * gapEm);
+    return {verseId, leftEm: Math.max(edgeEm, -halfWidthEm), rightEm};
+  });
+  return {separator: ' '.repeat(spaceCount), scaleX, segmentBounds};
 }

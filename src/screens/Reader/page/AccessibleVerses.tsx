@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {verseTestId} from '../../../components/quran/labels';
 import {useServices} from '../../../contexts/ServicesContext';
 import type {VerseSpan} from '../../../domain/quran/mushaf/verseSpans';
 import {citationOf} from '../../../domain/quran/structure';
@@ -43,6 +44,7 @@ export function AccessibleVerses({
   const renderVerse = ({verseId, start, end}: VerseSpan): ReactElement => (
     <Pressable
       key={verseId}
+      testID={verseTestId('verse', verseId)}
       role="button"
       accessibilityLanguage="ar"
       aria-label={`${citationOf(verseId)} ${verseTexts[verseId - verseSpans[0].verseId]}`}

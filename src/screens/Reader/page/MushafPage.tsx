@@ -1,4 +1,10 @@
-import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {ScrollView, View} from 'react-native';
 import {
   buildPageLines,
@@ -12,10 +18,10 @@ import {
 import {getPageRange} from '../../../domain/quran/structure';
 import type {VerseId} from '../../../types/quran';
 import {AccessibleVerses} from './AccessibleVerses';
-import {MushafLine} from './MushafLine';
 import {OpeningFrame} from './OpeningFrame';
 import {usePageContext} from './PageContext';
 import {PageFooter} from './PageFooter';
+import {PageLines} from './PageLines';
 import {useInitialOffset} from './useInitialOffset';
 
 export interface PageProps {
@@ -36,6 +42,8 @@ export function MushafPage({
   const {actions, metrics} = usePageContext();
   const {height, lineHeight, bodyHeight, isScrollable} = metrics;
   const [lines] = useState(() => buildPageLines(page, verseTexts));
+  // The text is painted first.
+  const hasControls = useDeferredValue(isCurrent, false);
   const verseSpans = getVerseSpans(lines);
   const firstLineTop = getFirstLineTop(metrics, lines.length);
 
@@ -68,25 +76,21 @@ export function MushafPage({
       <View style={{height: bodyHeight, paddingTop: firstLineTop}}>
         {isOpeningPage(page) && <OpeningFrame lineCount={lines.length} />}
         <View>
-          {isCurrent && (
+          {hasControls && (
             <AccessibleVerses
               lines={lines}
               verseSpans={verseSpans}
               verseTexts={verseTexts}
             />
           )}
-          <View aria-hidden>
-            {lines.map((line, index) => (
-              <MushafLine
-                key={index}
-                line={line}
-                openedVerseId={openedVerseId}
-              />
-            ))}
-          </View>
+          <PageLines lines={lines} openedVerseId={openedVerseId} />
         </View>
       </View>
-      <PageFooter page={page} isCurrent={isCurrent} turnToPage={turnToPage} />
+      <PageFooter
+        page={page}
+        showsPortionEnd={hasControls}
+        turnToPage={turnToPage}
+      />
     </View>
   );
   if (!isScrollable) {

@@ -38,12 +38,16 @@ function formatMarginNotes(page: number): string {
 
 interface Props {
   page: number;
-  isCurrent: boolean;
+  showsPortionEnd: boolean;
   turnToPage(page: number): void;
 }
 
 /** The page's number stands at its outer corner: on the right for an odd page, as in the print. */
-export function PageFooter({page, isCurrent, turnToPage}: Props): ReactElement {
+export function PageFooter({
+  page,
+  showsPortionEnd,
+  turnToPage,
+}: Props): ReactElement {
   const {textWidth} = usePageContext().metrics;
   const styles = useStyles();
   const marginNotes = formatMarginNotes(page);
@@ -89,7 +93,9 @@ export function PageFooter({page, isCurrent, turnToPage}: Props): ReactElement {
           {marginNotes}
         </AppText>
       )}
-      {isCurrent && <PortionEnd compact verseId={getPageRange(page).last} />}
+      {showsPortionEnd && (
+        <PortionEnd compact verseId={getPageRange(page).last} />
+      )}
     </View>
   );
 }

@@ -6,7 +6,6 @@ import {themedStyles} from '../../../hooks/themedStyles';
 import {useMeasuredSize} from '../../../hooks/useMeasuredSize';
 import {useSetting} from '../../../hooks/useSetting';
 import {i18n} from '../../../locales';
-import {createStore} from '../../../services/store';
 import {space} from '../../../theme';
 import type {VerseId} from '../../../types/quran';
 import type {Store} from '../../../types/store';
@@ -25,7 +24,6 @@ export function PageView({position, actions}: Props): ReactElement {
   const script = useSetting('script');
   const {scale: pixelRatio} = useWindowDimensions();
   const {width, height, viewProps} = useMeasuredSize();
-  const [pressedVerseId] = useState(() => createStore<VerseId | null>(null));
   const [openedVerseId, setOpenedVerseId] = useState<VerseId | null>(
     position.get,
   );
@@ -33,10 +31,9 @@ export function PageView({position, actions}: Props): ReactElement {
   const context = useMemo(
     () => ({
       actions,
-      pressedVerseId,
       metrics: computePageMetrics({width, height, pixelRatio}),
     }),
-    [actions, pressedVerseId, width, height, pixelRatio],
+    [actions, width, height, pixelRatio],
   );
 
   return (
