@@ -13,6 +13,7 @@ import {SurahRow} from '../../components/quran/SurahRow';
 import {Screen} from '../../components/Screen';
 import {Segments} from '../../components/Segments';
 import {JUZ_STARTS, SURAHS} from '../../domain/quran/structure';
+import {useIsFirstFrame} from '../../hooks/useIsFirstFrame';
 import {space} from '../../theme';
 import type {VerseId} from '../../types/quran';
 import {BookmarkRow} from './BookmarkRow';
@@ -24,6 +25,8 @@ import {usePrepareReader} from './usePrepareReader';
 
 const LISTS = ['surah', 'juz', 'bookmarks'] as const;
 type List = (typeof LISTS)[number];
+
+const FIRST_FRAME_ROW_COUNT = 2;
 
 const NUMBERS = {
   surah: SURAHS.map(({number}) => number),
@@ -39,6 +42,7 @@ export function QuranScreen(): ReactElement {
   const searchRef = useRef<QuranSearchHandle>(null);
   const listRef = useRef<FlashListRef<number>>(null);
   const switchOffset = useRef(0);
+  const isFirstFrame = useIsFirstFrame();
   usePrepareReader();
   useScrollToTop(
     useRef({
@@ -74,44 +78,60 @@ export function QuranScreen(): ReactElement {
       animated: true,
     });
 
+  const header = (
+    <View style={styles.header}>
+      <ReadingOverview />
+      <View
+        style={styles.controls}
+        onLayout={({nativeEvent}) => {
+          switchOffset.current = nativeEvent.layout.y;
+        }}
+      >
+        <Segments
+          tabs
+          label={t('quran.lists.label')}
+          options={LISTS.map(value => ({
+            value,
+            label: t(`quran.lists.${value}`),
+          }))}
+          value={list}
+          onChange={setList}
+        />
+        {list === 'bookmarks' && (
+          <BookmarksHeader
+            matchCount={bookmarks.length}
+            filter={filter}
+            onFilterChange={setFilter}
+            onFilterFocus={scrollToSwitch}
+          />
+        )}
+      </View>
+    </View>
+  );
+
   return (
     <Screen title={t('common.tabs.Quran')} scroll={false}>
       <QuranSearch ref={searchRef} label={t('quran.search.label')}>
-        <QuranList
-          ref={listRef}
-          data={list === 'bookmarks' ? bookmarks : NUMBERS[list]}
-          renderItem={renderItem}
-          ListHeaderComponent={
-            <View style={styles.header}>
-              <ReadingOverview />
-              <View
-                style={styles.controls}
-                onLayout={({nativeEvent}) => {
-                  switchOffset.current = nativeEvent.layout.y;
-                }}
-              >
-                <Segments
-                  tabs
-                  label={t('quran.lists.label')}
-                  options={LISTS.map(value => ({
-                    value,
-                    label: t(`quran.lists.${value}`),
-                  }))}
-                  value={list}
-                  onChange={setList}
-                />
-                {list === 'bookmarks' && (
-                  <BookmarksHeader
-                    matchCount={bookmarks.length}
-                    filter={filter}
-                    onFilterChange={setFilter}
-                    onFilterFocus={scrollToSwitch}
-                  />
-                )}
-              </View>
-            </View>
-          }
-        />
+        {isFirstFrame ? (
+          // Loading and measuring a FlashList would delay the first frame by about half.
+          <>
+            {header}
+            {SURAHS.slice(0, FIRST_FRAME_ROW_COUNT).map(surah => (
+              <SurahRow
+                key={surah.number}
+                testID={`surah-${surah.number}`}
+                surah={surah}
+              />
+            ))}
+          </>
+        ) : (
+          <QuranList
+            ref={listRef}
+            data={list === 'bookmarks' ? bookmarks : NUMBERS[list]}
+            renderItem={renderItem}
+            ListHeaderComponent={header}
+          />
+        )}
       </QuranSearch>
       {noteVerseId !== undefined && (
         <NoteSheet

@@ -1,4 +1,4 @@
-import {useDeferredValue, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
@@ -11,6 +11,7 @@ import {
   getOpeningVerse,
 } from '../../domain/quran/reading/recents';
 import {themedStyles} from '../../hooks/themedStyles';
+import {useIsFirstFrame} from '../../hooks/useIsFirstFrame';
 import {radius, space} from '../../theme';
 import type {Recents} from '../../types/reading';
 
@@ -22,7 +23,7 @@ export function RecentRow({recents}: {recents: Recents}): ReactElement | null {
   const {readingHistory} = useServices();
   const openReader = useOpenReader();
   const styles = useStyles();
-  const chipCount = useDeferredValue(Infinity, INITIAL_CHIP_COUNT);
+  const chipCount = useIsFirstFrame() ? INITIAL_CHIP_COUNT : Infinity;
   const entries = [...recents.readings, ...recents.lookups].slice(0, chipCount);
   if (entries.length === 0) {
     return null;
