@@ -11,10 +11,13 @@ import {
   type PlanDates,
   type Portion,
 } from '../../src/domain/quran/reading/portion';
-import {PAGE_STARTS, pageOf} from '../../src/domain/quran/structure';
+import {
+  PAGE_COUNT,
+  PAGE_STARTS,
+  pageOf,
+} from '../../src/domain/quran/structure';
 import type {Khatm} from '../../src/types/reading';
 
-const PAGE_COUNT = 604;
 const RAMADAN = {startDate: '2027-02-08', finishDate: '2027-03-08'};
 const getPageStart = (page: number) => PAGE_STARTS[page - 1];
 const NEW_KHATM = createKhatm(1, '2027-01-07');

@@ -4,7 +4,7 @@ import {
 } from '../../src/domain/quran/reading/recents';
 import {
   citationOf,
-  endOfDivision,
+  getPageRange,
   LAST_VERSE,
   PAGE_STARTS,
   pageOf,
@@ -29,11 +29,7 @@ export function getVisibleRange(
   position: number,
 ): VerseRange {
   if (view === 'pages') {
-    const page = pageOf(position);
-    return {
-      first: PAGE_STARTS[page - 1],
-      last: endOfDivision(PAGE_STARTS, page),
-    };
+    return getPageRange(pageOf(position));
   }
   const last = Math.min(position + VISIBLE_VERSE_COUNTS[view] - 1, LAST_VERSE);
   return {first: position, last};

@@ -1,6 +1,7 @@
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {pressElement} from '../support/interactions';
 import {createPhone} from '../support/phone';
+import {openBookmarkList} from './support/bookmarkList';
 import {getVerseTestId, parseCitation, parseTestId} from './support/citations';
 import {getVerseRow, launchQuranTab, launchReader} from './support/navigation';
 import {layOutReader} from './support/readerLayout';
@@ -25,7 +26,7 @@ async function tapVerse(citation: string) {
 async function relaunchBookmarkList(phone) {
   await phone.saved();
   await launchQuranTab(phone);
-  await pressElement(screen.getByText('Bookmarks'));
+  await openBookmarkList();
 }
 
 async function launchBookmarkList(citations: string[]) {

@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {enterText, pressElement} from '../support/interactions';
 import {createPhone, IN_LONDON} from '../support/phone';
+import {openBookmarkList} from './support/bookmarkList';
 import {parseCitation} from './support/citations';
 import {getVerseRow, launchQuranTab, launchReader} from './support/navigation';
 
@@ -109,8 +110,7 @@ describe('in the bookmark list', () => {
   beforeEach(async () => {
     phone = await createPhoneWithNotes({'2:255': '', '18:10': 'On Fridays'});
     await launchQuranTab(phone);
-    await pressElement(screen.getByText('Bookmarks'));
-    await screen.findByText(/There is no god except He/);
+    await openBookmarkList();
   });
 
   test('a note can be added', async () => {

@@ -7,7 +7,7 @@ import {verseTitle} from '../../components/quran/labels';
 import {Sheet} from '../../components/Sheet';
 import {useServices} from '../../contexts/ServicesContext';
 import {formatDate} from '../../domain/calendar/format';
-import {PAGE_STARTS, pageOf} from '../../domain/quran/structure';
+import {PAGE_COUNT, pageOf} from '../../domain/quran/structure';
 import {useStore} from '../../hooks/useStore';
 import type {Khatm} from '../../types/reading';
 import {FinishDatePicker} from './FinishDatePicker';
@@ -28,7 +28,7 @@ export function KhatmSheet({khatm, onClose}: Props): ReactElement {
           {t('quran.khatm.position', {
             verse: verseTitle(khatm.verseId),
             page: pageOf(khatm.verseId),
-            pageCount: PAGE_STARTS.length,
+            pageCount: PAGE_COUNT,
           })}
         </AppText>
         {finishDates.length > 0 && (

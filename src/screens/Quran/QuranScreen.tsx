@@ -113,7 +113,7 @@ export function QuranScreen(): ReactElement {
     <Screen title={t('common.tabs.Quran')} scroll={false}>
       <QuranSearch ref={searchRef} label={t('quran.search.label')}>
         {isFirstFrame ? (
-          // Loading and measuring a FlashList would delay the first frame by about half.
+          // Loading and measuring a FlashList would delay the first frame.
           <>
             {header}
             {SURAHS.slice(0, FIRST_FRAME_ROW_COUNT).map(surah => (

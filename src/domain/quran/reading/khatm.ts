@@ -2,7 +2,7 @@ import type {CivilDate} from '../../../types/prayer';
 import type {VerseId} from '../../../types/quran';
 import type {Khatm, KhatmPlan} from '../../../types/reading';
 import {daysBetween} from '../../calendar/dates';
-import {PAGE_STARTS, pagesBefore} from '../structure';
+import {PAGE_COUNT, pagesBefore} from '../structure';
 
 export function createKhatm(
   verseId: VerseId,
@@ -42,5 +42,5 @@ export function moveKhatm(
 
 /** The share of the Quran's pages before `verseId`, from 0 to 1. */
 export function getShareRead(verseId: VerseId): number {
-  return pagesBefore(verseId) / PAGE_STARTS.length;
+  return pagesBefore(verseId) / PAGE_COUNT;
 }

@@ -1,7 +1,7 @@
 import type {CivilDate} from '../../../types/prayer';
 import type {Khatm} from '../../../types/reading';
 import {daysBetween} from '../../calendar/dates';
-import {PAGE_STARTS, pageOf} from '../structure';
+import {PAGE_COUNT, pageOf} from '../structure';
 import {getCurrentDay} from './khatm';
 
 export interface PlanDates {
@@ -23,7 +23,7 @@ export type PlanStatus =
   | {kind: 'expired'; unreadPageCount: number};
 
 /** Includes `page` itself. */
-const countPagesFrom = (page: number): number => PAGE_STARTS.length - page + 1;
+const countPagesFrom = (page: number): number => PAGE_COUNT - page + 1;
 
 /** Rounds up, so that the last days are the lightest. */
 export function countPagesPerDay(
