@@ -3,6 +3,7 @@ import {memo, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, type TextProps} from 'react-native';
 import {getEdition} from '../../../domain/quran/editions/registry';
+import {countVerses} from '../../../domain/quran/search/matches';
 import type {QueryProblem} from '../../../domain/quran/search/references/destinations';
 import type {SearchResult} from '../../../domain/quran/search/searchQuran';
 import {useSetting} from '../../../hooks/useSetting';
@@ -45,7 +46,7 @@ function Summary({result}: {result: SearchResult}): ReactElement | null {
   const {t} = useTranslation();
   const {name, isCommentary} = getEdition(useSetting('translation'));
   const {destinations, groups, problem, missingSource} = result;
-  const count = groups.reduce((sum, {verseIds}) => sum + verseIds.length, 0);
+  const count = countVerses(groups);
   if (count === 0 && missingSource) {
     return <Loading label={t('quran.search.indexing')} />;
   }

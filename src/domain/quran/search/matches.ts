@@ -25,6 +25,12 @@ export interface RankedMatches {
   findWordIndexes(verseId: VerseId): Set<number>;
 }
 
+export const isWholeWords = ({rank}: RankedMatches): boolean =>
+  rank === RANK.exact || rank === RANK.similar;
+
+export const countVerses = (groups: RankedMatches[]): number =>
+  groups.reduce((sum, {verseIds}) => sum + verseIds.length, 0);
+
 /** Builds an index in short steps, between which the caller can let other work run. */
 export type IndexBuilder<Index> = Generator<void, Index, void>;
 

@@ -1,5 +1,5 @@
 import {toLatinDigits} from '../../digits';
-import {RANK} from './matches';
+import {isWholeWords} from './matches';
 import {MAX_REFERENCE_LENGTH, resolveReference} from './references';
 import {
   reject,
@@ -22,15 +22,22 @@ export interface SearchOptions extends SearchScope {
 }
 
 function normalizeInput(input: string): string {
-  // NFKC would join the digits of "5½".
-  return toLatinDigits(input.replace(/[¼½¾]/g, ' $& ').normalize('NFKC'))
+  // NFKC would join the digits of "5½", and spell out the honorifics.
+  return toLatinDigits(input)
+    .replace(/[¼½¾]/g, ' $& ')
+    .replace(/[ﷺﷻ]/g, ' ')
+    .normalize('NFKC')
     .replace(/\s+/g, ' ')
     .trim();
 }
 
-/** Arabic pasted from a mushaf has a number after each verse, and no match spans two verses. */
+/** Arabic words, after any "God says" and up to a verse's number, a bracket or a translation. */
+const ARABIC_QUOTATION =
+  /(?:قال (?:الله )?تعال[ىي][^\u0621-\u06d3]+)?([\u0621-\u06d3][^\da-z[{}﴾﴿*\u06dd]*)/i;
+
+/** Quoted Arabic comes with ornaments, a source or further verses, and no match spans two verses. */
 const getFirstVerse = (text: string): string =>
-  text.replace(/([\u0621-\u08ff]) ?(?:\u06dd|[﴾﴿([{]? ?\d).*/, '$1');
+  ARABIC_QUOTATION.exec(text)?.[1] ?? text;
 
 /** One letter is in nearly every verse. */
 const isOneLetter = (text: string): boolean =>
@@ -47,10 +54,10 @@ function getNameTolerance(
   {groups, missingSource}: VerseResults,
   {translation}: SearchScope,
 ): NameTolerance {
-  const isWord = groups.some(({source, rank, verseIds}) =>
-    source === 'transliteration'
-      ? verseIds.length > COMMON_WORD_VERSE_COUNT
-      : rank === RANK.exact || rank === RANK.similar,
+  const isWord = groups.some(group =>
+    group.source === 'transliteration'
+      ? group.verseIds.length > COMMON_WORD_VERSE_COUNT
+      : isWholeWords(group),
   );
   if (isWord || missingSource) {
     return FOREIGN_SPELLING.test(translation?.folding ?? '')

@@ -2,7 +2,13 @@ import type {VerseId} from '../../../types/quran';
 import type {Edition} from '../editions/registry';
 import {LAST_VERSE} from '../structure';
 import {hasArabic} from './fold';
-import {MAX_WORD_COUNT, RANK, type RankedMatches} from './matches';
+import {
+  countVerses,
+  isWholeWords,
+  MAX_WORD_COUNT,
+  RANK,
+  type RankedMatches,
+} from './matches';
 import {searchArabicSpellings} from './patterns/arabicSpellings';
 import {parseSoundQuery} from './patterns/soundQuery';
 import {searchSounds} from './patterns/soundSearch';
@@ -33,13 +39,12 @@ const MAX_SEARCHED_LENGTH = 320;
 const MAX_LOANWORD_VERSE_COUNT = 5;
 const MIN_LOANWORD_CONSONANT_COUNT = 3;
 
+const URDU_ENDING = /[ےں]/;
+
 const tagSource = (
   source: SearchSource,
   matches: RankedMatches[],
 ): MatchGroup[] => matches.map(match => ({...match, source}));
-
-const countExactVerses = (groups: RankedMatches[]): number =>
-  groups.find(({rank}) => rank === RANK.exact)?.verseIds.length ?? 0;
 
 function removeRepeatedVerses(groups: MatchGroup[]): MatchGroup[] {
   const isListed = new Uint8Array(LAST_VERSE + 1);
@@ -63,12 +68,11 @@ function searchQuranText(
   query: string,
 ): MatchGroup[] {
   const matches = searchWords(words, query);
-  const hasWholePhrase = matches.some(
-    ({rank}) => rank === RANK.exact || rank === RANK.similar,
-  );
-  const otherSpellings = hasWholePhrase
-    ? []
-    : searchArabicSpellings(spellings, query);
+  // Without its superscript alef, a pasted word can equal a different one.
+  const otherSpellings =
+    matches.some(isWholeWords) && !query.includes('\u0670')
+      ? []
+      : searchArabicSpellings(spellings, query);
   return sortByRank(tagSource('quran', [...matches, ...otherSpellings]));
 }
 
@@ -93,13 +97,12 @@ function searchArabicScript(
   if (translation.folding === 'arabic') {
     return {groups: [...quranGroups, ...translationGroups]};
   }
-  // Part of an Arabic word is no match for a word of Urdu or Persian.
-  const relatedGroups =
-    countExactVerses(translationGroups) > 0
-      ? quranGroups.filter(
-          ({rank}) => rank !== RANK.prefix && rank !== RANK.infix,
-        )
-      : quranGroups;
+  // A word of Urdu or Persian matches the Quran only as a whole loanword.
+  const relatedGroups = translationGroups.some(isWholeWords)
+    ? quranGroups.filter(
+        group => isWholeWords(group) && !URDU_ENDING.test(query),
+      )
+    : quranGroups;
   return {groups: sortByRank([...relatedGroups, ...translationGroups])};
 }
 
@@ -114,12 +117,16 @@ function searchOtherScript(
     }
     groups = tagSource('translation', searchWords(indexes.translation, query));
   }
-  const exactCount = countExactVerses(groups);
-  if (exactCount > (query.includes(' ') ? 0 : MAX_LOANWORD_VERSE_COUNT)) {
+  const wordVerseCount = countVerses(groups.filter(isWholeWords));
+  const isTranslatedText = query.includes(' ')
+    ? groups.some(({rank}) => rank !== RANK.apart)
+    : wordVerseCount > MAX_LOANWORD_VERSE_COUNT;
+  if (isTranslatedText) {
     return {groups};
   }
   const soundQuery = parseSoundQuery(query);
-  const minConsonantCount = exactCount > 0 ? MIN_LOANWORD_CONSONANT_COUNT : 1;
+  const minConsonantCount =
+    wordVerseCount > 0 ? MIN_LOANWORD_CONSONANT_COUNT : 1;
   if (!soundQuery || soundQuery.consonants.length < minConsonantCount) {
     return {groups};
   }

@@ -50,14 +50,19 @@ function getStem(word: string): string {
  * Itani writes "God" where the other translations have "Allah". In a verse that word keeps its
  * capital, so that "Allah" does not find "gods". Queries are in lower case before they are folded.
  */
-const GOD = /\bGod\b/;
+const GOD = /\bGod\b|\bgod(?=['’]s)/;
+
+const ALIASES = new Map([
+  ['God', ['god', 'allah']],
+  ['Gods', ['allahs']],
+  ['allah', ['god']],
+  ['allahs', ['Gods']],
+]);
 
 export const english: Folding = {
   foldLetters: text => text.split(GOD).map(foldLatinLetters).join('God'),
-  getAliases: term =>
-    /^(?:God|allah)s?$/.test(term)
-      ? ['god', 'allah'].map(name => term.replace(/^(?:God|allah)/, name))
-      : [],
+  getAliases: term => ALIASES.get(term) ?? [],
   getSimilarKeys: word =>
-    /^Gods?$/.test(word) ? ['god', 'allah'] : [getStem(word)],
+    word.startsWith('God') ? ['allah', 'god'] : [getStem(word)],
+  getQueryKeys: word => [word === 'Gods' ? 'allah' : getStem(word)],
 };

@@ -9,14 +9,23 @@ const STEM: Rules = [
   [/(.{5})e$/, '$1'],
 ];
 
-/** Accents are optional in a query, but one that has them ranks "jeûne" before "jeune". */
+/** Hamidullah keeps these words in Arabic. */
+const LOANWORDS: Rules = [
+  [/^dieu$/, 'allah'],
+  [/^pri[eè]res?$/, 'salat'],
+  [/^je[uû]ne$/, 'siyam'],
+];
+
+/** The circumflex is all that separates fasting from youth. */
+const getStem = (word: string): string =>
+  applyRules(removeAccents(word.replace(/jeûn|jeun(?=e[rz])/, 'jeuun')), STEM);
+
+/** Accents are optional in a query, but "jeûne" with its accent does not find "jeune". */
 export const french: Folding = {
   foldLetters: text =>
     text.toLowerCase().replace(APOSTROPHES, ' ').replace(/œ/g, 'oe'),
   getAliases: term => [removeAccents(term)],
-  getSimilarKeys: word => [
-    // The circumflex is all that separates fasting from youth.
-    applyRules(removeAccents(word.replace('jeûn', 'jeuun')), STEM),
-  ],
+  getSimilarKeys: term => [getStem(term)],
+  getQueryKeys: word => [word, applyRules(word, LOANWORDS)].map(getStem),
   getSubstitute: removeAccents,
 };

@@ -14,6 +14,6 @@ const GENITIVE = /(...[aeiou])[nr](?:s[au]|k[aiu]|mu|ta)?$/;
 
 export const hausa: Folding = {
   foldLetters: text => applyRules(foldLatinLetters(text), HOOKED_LETTERS),
-  getSimilarKeys: word => [word.replace(GENITIVE, '$1')],
+  getSimilarKeys: word => [word.replace(/ah$/, 'a').replace(GENITIVE, '$1')],
   hasVariableSpacing: true,
 };

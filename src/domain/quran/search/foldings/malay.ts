@@ -3,7 +3,7 @@ import type {Folding} from './folding';
 
 /** Arabic loanwords, whose spelling differs between Indonesia, Malaysia and everyday use. */
 const SPELLINGS: Rules = [
-  [/sh?[ao]lat/, 'salat'],
+  [/sh?[ao]lat|sembahyang/, 'salat'],
   [/d[zh](?=[aiou][kbl])|zh/g, 'z'],
   [/([sdt])h/g, '$1'],
   [/q/g, 'k'],

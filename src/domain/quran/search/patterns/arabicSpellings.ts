@@ -77,31 +77,28 @@ export function searchArabicSpellings(
   if (skeleton.length < MIN_SKELETON_LENGTH || /[^ء-ي ]/.test(text)) {
     return [];
   }
-  const candidates = findCandidates(index, skeleton);
+  const candidates = findCandidates(index, [skeleton]);
   if (candidates.length === 0) {
     return [];
   }
   const isDistinctive = skeleton.length >= DISTINCTIVE_SKELETON_LENGTH;
-  const typedLetters = applyRules(text, OPTIONAL_LETTERS);
-  let matches = matchPattern(
+  const typedLetters = buildPattern(applyRules(text, OPTIONAL_LETTERS), 'اء');
+  const matches = matchPattern(
     index,
     candidates,
-    `${WORD_START}${buildPattern(typedLetters, 'اء')}${isDistinctive ? '' : WORD_END}`,
+    WORD_START + typedLetters + (isDistinctive ? '' : WORD_END),
   );
-  if (
-    matches.verseIds.length === 0 &&
-    (isDistinctive || MUSHAF_MARK.test(query))
-  ) {
-    const strongLetters = text.replace(
-      new RegExp(`[${WEAK_LETTERS}]`, 'g'),
-      '',
-    );
-    const edge = `[${WEAK_LETTERS}]*`;
-    matches = matchPattern(
-      index,
-      candidates,
-      `${WORD_START}${edge}${buildPattern(strongLetters, WEAK_LETTERS)}${edge}${WORD_END}`,
-    );
+  if (matches.length > 0 || !(isDistinctive || MUSHAF_MARK.test(query))) {
+    return matches;
   }
-  return matches.verseIds.length > 0 ? [matches] : [];
+  const strongLetters = buildPattern(
+    text.replace(new RegExp(`[${WEAK_LETTERS}]`, 'g'), ''),
+    WEAK_LETTERS,
+  );
+  const margin = `[${WEAK_LETTERS}]*`;
+  return matchPattern(
+    index,
+    candidates,
+    WORD_START + margin + strongLetters + margin + WORD_END,
+  );
 }

@@ -41,16 +41,26 @@ export function* buildPatternIndex(
   return {texts, skeletons, verseIdAt};
 }
 
-/** The verses whose skeleton contains `skeleton`, which is all of them if it is empty. */
+/** The verses whose skeleton contains each of `fragments`. */
 export function findCandidates(
   {skeletons, verseIdAt}: PatternIndex,
-  skeleton: string,
+  fragments: string[],
 ): VerseId[] {
+  const [longest, ...others] = Array.from(new Set(fragments)).sort(
+    (a, b) => b.length - a.length,
+  );
   const verseIds: VerseId[] = [];
-  let offset = skeletons.indexOf(skeleton);
+  let offset = skeletons.indexOf(longest);
   while (offset >= 0 && offset < skeletons.length) {
-    verseIds.push(verseIdAt[offset]);
-    offset = skeletons.indexOf(skeleton, skeletons.indexOf('\n', offset) + 1);
+    const end = skeletons.indexOf('\n', offset);
+    const skeleton =
+      others.length > 0
+        ? skeletons.slice(skeletons.lastIndexOf('\n', offset) + 1, end)
+        : '';
+    if (others.every(fragment => skeleton.includes(fragment))) {
+      verseIds.push(verseIdAt[offset]);
+    }
+    offset = skeletons.indexOf(longest, end + 1);
   }
   return verseIds;
 }
@@ -69,16 +79,17 @@ function findWordIndexes(text: string, source: string): Set<number> {
   return wordIndexes;
 }
 
-/** The verses among `candidates` that match the regular expression `source`. */
+/** The verses among `candidates` that match the regular expression `source`, as one group or none. */
 export function matchPattern(
   {texts}: PatternIndex,
   candidates: VerseId[],
   source: string,
-): RankedMatches {
+): RankedMatches[] {
   const pattern = new RegExp(source);
-  return {
+  const matches: RankedMatches = {
     rank: RANK.similar,
     verseIds: candidates.filter(verseId => pattern.test(texts[verseId - 1])),
     findWordIndexes: verseId => findWordIndexes(texts[verseId - 1], source),
   };
+  return matches.verseIds.length > 0 ? [matches] : [];
 }

@@ -24,7 +24,7 @@ const MARK_UNSTABLE_SOUNDS: Rules = [
   // An o can stand for a only after an emphatic consonant or in a diphthong.
   [/([^dhlqrstz]|^)o(?![uw])/g, '$1u'],
   [/(\w{3}a)(?= |$)/g, '$1E'],
-  [/(\w\w[ae])t(?=[aiu]?n?(?: |$))/g, '$1H'],
+  [/(\w\w[ae])t(?=[aiu]?n?(?: |$))/g, '$1T'],
   [/((?!ll)\w\w[ae])h(?= |$)/g, '$1H'],
   // The n of a particle such as "min" can merge, but is never dropped.
   [/((?:^| )(?:\w?[aeiou]|[aeiouvwy]+))n(?= |$)/g, '$1F'],
@@ -34,7 +34,7 @@ const MARK_UNSTABLE_SOUNDS: Rules = [
   [/([sdt]) ?(\1[hyz])/g, '$2$2'],
 ];
 
-const CONSONANT = /([cdgkpstz]h|d[jz]|sy|ts|[^aeiouvwyENL ])( ?\1)*/g;
+const CONSONANT = /([cdgkpstz]h|d[jz]|sy|ts(?![hy])|[^aeiouvwyENL ])( ?\1)*/g;
 
 /** Returns undefined if `input` has a character that no romanisation uses. */
 export function parseSoundQuery(input: string): SoundQuery | undefined {
@@ -64,13 +64,14 @@ function getSkeletonSound({spelling}: Consonant): string {
     : sounds[0];
 }
 
-/** The longest skeleton that every match of `query` contains. */
-export function getRequiredSkeleton({consonants, gaps}: SoundQuery): string {
+/** The skeletons that every match of `query` contains. */
+export function listRequiredSkeletons({
+  consonants,
+  gaps,
+}: SoundQuery): string[] {
   const sounds = consonants.map((consonant, index) => {
     const gap = /[EL]/.test(gaps[index]) ? UNKNOWN : gaps[index] && 'a';
     return gap + getSkeletonSound(consonant);
   });
-  return SOUND_SYNTAX.getSkeleton(sounds.join(''))
-    .split(UNKNOWN)
-    .reduce((longest, run) => (run.length > longest.length ? run : longest));
+  return SOUND_SYNTAX.getSkeleton(sounds.join('')).split(UNKNOWN);
 }

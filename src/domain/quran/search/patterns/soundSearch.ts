@@ -1,7 +1,7 @@
 import type {RankedMatches} from '../matches';
 import {findCandidates, matchPattern, type PatternIndex} from './patternIndex';
 import {buildSoundPatterns} from './soundPattern';
-import {getRequiredSkeleton, type SoundQuery} from './soundQuery';
+import {listRequiredSkeletons, type SoundQuery} from './soundQuery';
 
 /** Fewer consonants begin too many unrelated words. */
 const MIN_PREFIX_CONSONANT_COUNT = 4;
@@ -17,24 +17,26 @@ export function searchSounds(
   query: SoundQuery,
   allowsGuesses: boolean,
 ): RankedMatches[] {
-  const candidates = findCandidates(index, getRequiredSkeleton(query));
+  const candidates = findCandidates(index, listRequiredSkeletons(query));
   if (candidates.length === 0) {
     return [];
   }
   const {prefix, wholeWords} = buildSoundPatterns(query, true);
   const consonantCount = query.consonants.length;
-  const isDistinctive = consonantCount >= DISTINCTIVE_CONSONANT_COUNT;
-  const sources = [isDistinctive ? prefix : wholeWords];
-  if (allowsGuesses && isDistinctive) {
-    sources.push(buildSoundPatterns(query, false).wholeWords);
-  } else if (allowsGuesses && consonantCount >= MIN_PREFIX_CONSONANT_COUNT) {
-    sources.push(prefix);
+  const prefixMatches = matchPattern(index, candidates, prefix);
+  if (consonantCount >= DISTINCTIVE_CONSONANT_COUNT) {
+    return prefixMatches.length === 0 && allowsGuesses
+      ? matchPattern(
+          index,
+          candidates,
+          buildSoundPatterns(query, false).wholeWords,
+        )
+      : prefixMatches;
   }
-  for (const source of sources) {
-    const matches = matchPattern(index, candidates, source);
-    if (matches.verseIds.length > 0) {
-      return [matches];
-    }
-  }
-  return [];
+  const wordMatches = prefixMatches.flatMap(({verseIds}) =>
+    matchPattern(index, verseIds, wholeWords),
+  );
+  const allowsPrefix =
+    allowsGuesses && consonantCount >= MIN_PREFIX_CONSONANT_COUNT;
+  return wordMatches.length === 0 && allowsPrefix ? prefixMatches : wordMatches;
 }

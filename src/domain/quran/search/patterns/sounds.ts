@@ -4,7 +4,7 @@ import type {PatternSyntax} from './patternIndex';
 /**
  * Rewrites the transliteration with one character for each sound. T, D, S and X stand for th, dh
  * (also ḍ and ẓ), sh and kh, and i and u also for y and w. A hyphen follows each article, that of
- * "Allah" included, and a comma marks each pause.
+ * "Allah" included, and opens the verse. A comma marks each pause.
  */
 const SOUNDS: Rules = [
   [/th/g, 'T'],
@@ -36,14 +36,14 @@ const SKELETON: Rules = [
 ];
 
 export const SOUND_SYNTAX: PatternSyntax = {
-  normalize: text => `${applyRules(text.toLowerCase(), SOUNDS)},`,
+  normalize: text => `-${applyRules(text.toLowerCase(), SOUNDS)},`,
   getSkeleton: sounds => applyRules(sounds, SKELETON),
 };
 
 /** The sounds that a typed spelling can mean, in English, Indonesian, French, Turkish or chat. */
 const SOUNDS_BY_SPELLING: Record<string, string | undefined> = {
   ch: 'SX',
-  dh: 'D',
+  dh: 'Dd',
   dj: 'j',
   dz: 'D',
   gh: 'g',
@@ -69,8 +69,9 @@ const SOUNDS_BY_SPELLING: Record<string, string | undefined> = {
   v: 'u',
   w: 'u',
   y: 'i',
-  // The ending ة, which is h at a pause and t otherwise.
+  // A final h and t. Either can be the ending ة, which is h at a pause and t otherwise.
   H: 'ht',
+  T: 'ht',
   // The final n of a particle.
   F: 'n',
 };

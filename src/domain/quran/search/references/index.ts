@@ -13,6 +13,8 @@ import {resolveVerseReference} from './verseReference';
 /** Longer text is a passage, at most with a citation in it. */
 export const MAX_REFERENCE_LENGTH = 80;
 
+const END_OF_AYAH = '\u06dd';
+
 /** Verses and parts that have a name of their own. The patterns see folded text. */
 const NAMED_PASSAGES: [RegExp, () => Resolution][] = [
   [
@@ -45,7 +47,7 @@ export function resolveReference(
   text: string,
   {openSurah, tolerance}: ReferenceOptions,
 ): Resolution | undefined {
-  if (text.length > MAX_REFERENCE_LENGTH) {
+  if (text.length > MAX_REFERENCE_LENGTH || text.includes(END_OF_AYAH)) {
     return resolveCitationInPassage(text);
   }
   if (!/\d/.test(text)) {

@@ -32,27 +32,44 @@ export const findRarestWord = (words: TermMatches[]): TermMatches =>
     word.occurrenceCount < rarest.occurrenceCount ? word : rarest,
   );
 
+export interface VerseRanks {
+  /** In no order. */
+  verseIds: VerseId[];
+  /** Each verse's rank, by its id. */
+  ranks: Uint8Array;
+}
+
 /** The closest rank of each verse that holds one of `phrases`. */
 export function rankVersesByPhrase(
-  {termIdAt, verseIdAt, postings, postingStarts}: WordIndex,
+  {termIdAt, verseIdAt, verseEnds, postings, postingStarts}: WordIndex,
   phrases: Phrase[],
-): Map<VerseId, number> {
-  const verseRanks = new Map<VerseId, number>();
+): VerseRanks {
+  const verseIds: VerseId[] = [];
+  const ranks = new Uint8Array(verseEnds.length);
   for (const phrase of phrases) {
-    const rarestWord = findRarestWord(phrase.words);
-    const offset = phrase.words.indexOf(rarestWord);
+    const {words, minRank} = phrase;
+    const rarestWord = findRarestWord(words);
+    const offset = words.indexOf(rarestWord);
     for (const termId of rarestWord.termIds) {
       const end = postingStarts[termId + 1];
       for (let posting = postingStarts[termId]; posting < end; posting += 1) {
         const position = postings[posting];
+        const verseId = verseIdAt[position];
+        const knownRank = ranks[verseId];
+        if (knownRank === minRank) {
+          continue;
+        }
         const rank = getPhraseRank(termIdAt, phrase, position - offset);
-        if (rank && rank < (verseRanks.get(verseIdAt[position]) ?? Infinity)) {
-          verseRanks.set(verseIdAt[position], rank);
+        if (rank > 0 && knownRank === 0) {
+          verseIds.push(verseId);
+          ranks[verseId] = rank;
+        } else if (rank > 0 && rank < knownRank) {
+          ranks[verseId] = rank;
         }
       }
     }
   }
-  return verseRanks;
+  return {verseIds, ranks};
 }
 
 /** The indexes of the words of `verseId` at which one of `phrases` occurs with exactly `rank`. */

@@ -4,6 +4,7 @@ import {
   findPhraseWordIndexes,
   rankVersesByPhrase,
   type Phrase,
+  type VerseRanks,
 } from './phrases';
 import {listOtherSpacings} from './spacings';
 import {matchTerms, type TermMatches, type TermOptions} from './termMatches';
@@ -13,8 +14,8 @@ import {findNearestWordIndexes, findVersesWithAllWords} from './wordsApart';
 /** Other spacings multiply the work by the query's length. */
 const MAX_RESPACED_WORD_COUNT = 8;
 
-/** A shorter word of the edition, such as "the", begins too many unrelated ones. */
-const MIN_PREFIX_LENGTH = 4;
+/** Among words apart, a shorter one such as "the" begins too many unrelated words. */
+const MIN_PREFIX_LENGTH = {known: 4, unknown: 3};
 
 /** Matches each word once for each set of options, since a query's readings share most words. */
 function createWordMatcher(
@@ -68,13 +69,18 @@ function listPhrases(
   ];
 }
 
-const sortVerseIds = (verseIds: VerseId[]): VerseId[] =>
-  Array.from(new Uint16Array(verseIds).sort());
+/** The verses of a single term arrive in order, and those are the longest lists. */
+function sortVerseIds(verseIds: VerseId[]): VerseId[] {
+  const isSorted = verseIds.every(
+    (verseId, index) => index === 0 || verseIds[index - 1] < verseId,
+  );
+  return isSorted ? verseIds : Array.from(new Uint16Array(verseIds).sort());
+}
 
-function groupByRank(verseRanks: Map<VerseId, number>): VerseId[][] {
+function groupByRank({verseIds, ranks}: VerseRanks): VerseId[][] {
   const verseIdsByRank: VerseId[][] = [];
-  verseRanks.forEach((rank, verseId) => {
-    (verseIdsByRank[rank] ??= []).push(verseId);
+  verseIds.forEach(verseId => {
+    (verseIdsByRank[ranks[verseId]] ??= []).push(verseId);
   });
   return verseIdsByRank;
 }
@@ -106,14 +112,16 @@ export function searchWords(index: WordIndex, query: string): RankedMatches[] {
     const apartWords = distinctWords.map((word, wordIndex) =>
       matchWord(word, {
         followsWord: wordIndex > 0,
-        matchesPrefixes: word.length >= MIN_PREFIX_LENGTH || !termIds.has(word),
+        matchesPrefixes:
+          word.length >=
+          MIN_PREFIX_LENGTH[termIds.has(word) ? 'known' : 'unknown'],
         matchesInfixes: false,
       }),
     );
     matches.push({
       rank: RANK.apart,
       verseIds: sortVerseIds(
-        findVersesWithAllWords(index, apartWords, verseRanks),
+        findVersesWithAllWords(index, apartWords, verseRanks.ranks),
       ),
       findWordIndexes: verseId =>
         findNearestWordIndexes(index, apartWords, verseId),

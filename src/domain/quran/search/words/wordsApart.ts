@@ -3,41 +3,46 @@ import {findRarestWord} from './phrases';
 import type {TermMatches} from './termMatches';
 import type {WordIndex} from './wordIndex';
 
-function containsWord(
+function filterByWord(
   {termIdAt, verseEnds}: WordIndex,
+  verseIds: VerseId[],
   {ranks}: TermMatches,
-  verseId: VerseId,
-): boolean {
-  const end = verseEnds[verseId];
-  for (let position = verseEnds[verseId - 1]; position < end; position += 1) {
-    if (ranks[termIdAt[position]]) {
-      return true;
+): VerseId[] {
+  return verseIds.filter(verseId => {
+    const end = verseEnds[verseId];
+    let position = verseEnds[verseId - 1];
+    while (position < end && ranks[termIdAt[position]] === 0) {
+      position += 1;
     }
-  }
-  return false;
+    return position < end;
+  });
 }
 
-/** The verses, in no order, that hold each of `words` and are not keys of `excluded`. */
+/** The verses, in no order, that hold each of `words` and have no rank in `phraseRanks`. */
 export function findVersesWithAllWords(
   index: WordIndex,
   words: TermMatches[],
-  excluded: ReadonlyMap<VerseId, unknown>,
+  phraseRanks: Uint8Array,
 ): VerseId[] {
   const {verseIdAt, postings, postingStarts} = index;
   const [rarestWord, ...otherWords] = [...words].sort(
     (a, b) => a.occurrenceCount - b.occurrenceCount,
   );
-  const candidates = new Set<VerseId>();
+  const isVisited = phraseRanks.slice();
+  const candidates: VerseId[] = [];
   for (const termId of rarestWord.termIds) {
     const end = postingStarts[termId + 1];
     for (let posting = postingStarts[termId]; posting < end; posting += 1) {
-      candidates.add(verseIdAt[postings[posting]]);
+      const verseId = verseIdAt[postings[posting]];
+      if (!isVisited[verseId]) {
+        isVisited[verseId] = 1;
+        candidates.push(verseId);
+      }
     }
   }
-  return Array.from(candidates).filter(
-    verseId =>
-      !excluded.has(verseId) &&
-      otherWords.every(word => containsWord(index, word, verseId)),
+  return otherWords.reduce(
+    (verseIds, word) => filterByWord(index, verseIds, word),
+    candidates,
   );
 }
 
