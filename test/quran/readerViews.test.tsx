@@ -7,8 +7,10 @@ import {
 } from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 import {citationOf} from '../../src/domain/quran/structure';
+import {PRESS_DELAY_MS} from '../../src/screens/Reader/pressDelays';
 import {fonts} from '../../src/theme';
-import {pressElement} from '../support/interactions';
+import {lightColors} from '../../src/theme/colors';
+import {pressElement, waitForTimeout} from '../support/interactions';
 import {parseCitation} from './support/citations';
 import {pressBack} from './support/navigation';
 import {layOutReader} from './support/readerLayout';
@@ -126,6 +128,32 @@ test('the verse view keeps a verse as the position while its last line shows', a
   await pressBack();
   expect(citationOf(services.readingHistory.get().lastPosition!.verseId)).toBe(
     '2:254',
+  );
+});
+
+test('a verse is highlighted only once a touch has rested on it', async () => {
+  await launchReaderWith('2:255', {});
+  const verse = getVerseElement('2:255');
+  const touch = {
+    nativeEvent: {touches: []},
+    currentTarget: {measure() {}},
+    persist() {},
+  };
+  const pressedStyle = {backgroundColor: lightColors.pressed};
+
+  act(() => {
+    verse.props.onResponderGrant(touch);
+  });
+  expect(verse).not.toHaveStyle(pressedStyle);
+  await waitForTimeout(PRESS_DELAY_MS);
+  expect(verse).toHaveStyle(pressedStyle);
+});
+
+test('a juz marker in the flowing view stands directly above its own verse', async () => {
+  await launchReaderWith('3:92', {readerView: 'recitation'});
+  // ٩٢ is the ending of 3:92, and ۞ the first character of 3:93.
+  expect(screen.getByTestId('reader-list')).toHaveTextContent(
+    /٩٢\u202cJuz 4Hizb 7۞/,
   );
 });
 
