@@ -3,6 +3,7 @@ import {createHash} from 'node:crypto';
 import {mkdirSync, writeFileSync} from 'node:fs';
 import {dirname, join} from 'node:path';
 import {
+  formatEditionFile,
   getEditionPath,
   getNotesPath,
   SAMPLE_VERSE_ID,
@@ -93,8 +94,7 @@ function writeEditions(contentDirectory: string): void {
   for (const editionId of EDITION_IDS) {
     const verses = readEdition(contentDirectory, editionId);
     const entries = buildEntries(getEdition(editionId), verses, fallbackVerses);
-    const lines = entries.map(entry => JSON.stringify(entry));
-    const fileText = `[\n${lines.join(',\n')}\n]\n`;
+    const fileText = formatEditionFile(entries);
     writeAsset(getEditionPath(editionId), fileText);
     writeNotes(editionId, verses);
     const digest = createHash('sha256').update(fileText).digest('hex');

@@ -6,6 +6,7 @@ import {SeededPack} from '../../model/SeededPack';
 
 // Content is written through the adapter and read as raw records, because a WatermelonDB
 // collection keeps every model that it has created or fetched in memory until the app ends.
+// Never `fetch()` these tables: the driver then returns only ids, which no collection has cached.
 
 /** Bundled rows that are seeded together. */
 export interface ContentPack {

@@ -20,6 +20,29 @@ export const SAMPLES_PATH = 'editions/samples.json';
 /** 94:6, which is short in every edition. */
 export const SAMPLE_VERSE_ID: VerseId = 6096;
 
+/** A JSON array with one entry on each line, which `splitEditionFile` relies on. */
+export function formatEditionFile(entries: VerseEntry[]): string {
+  const lines = entries.map(entry => JSON.stringify(entry));
+  return `[\n${lines.join(',\n')}\n]\n`;
+}
+
+/** Splits an edition's file into JSON arrays of `entryCount` entries, without the cost of parsing it. */
+export function splitEditionFile(
+  fileText: string,
+  entryCount: number,
+): string[] {
+  const lines = fileText.trimEnd().split('\n').slice(1, -1);
+  const arrays: string[] = [];
+  for (let start = 0; start < lines.length; start += entryCount) {
+    const list = lines
+      .slice(start, start + entryCount)
+      .join('')
+      .trimEnd();
+    arrays.push(`[${list.endsWith(',') ? list.slice(0, -1) : list}]`);
+  }
+  return arrays;
+}
+
 export function parseVerseEntry(id: VerseId, entry: VerseEntry): EditionVerse {
   return typeof entry === 'string' ? {id, text: entry} : {id, ...entry};
 }

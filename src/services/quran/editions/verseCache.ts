@@ -2,6 +2,7 @@ import editionVersions from '../../../assets/quran/editionVersions.json';
 import {
   getEditionPath,
   parseVerseEntry,
+  splitEditionFile,
 } from '../../../domain/quran/editions/files';
 import type {EditionId} from '../../../domain/quran/editions/registry';
 import {FIRST_VERSE, LAST_VERSE} from '../../../domain/quran/structure';
@@ -37,12 +38,9 @@ function definePack({device}: ContentCore, editionId: EditionId): ContentPack {
     version: editionVersions[editionId],
     async rows(): Promise<BlockRow[]> {
       const fileText = await device.readAsset(getEditionPath(editionId));
-      const entries: VerseEntry[] = JSON.parse(fileText);
-      return Array.from({length: BLOCK_COUNT}, (_, blockIndex) => {
-        const start = blockIndex * VERSES_PER_BLOCK;
-        const blockEntries = entries.slice(start, start + VERSES_PER_BLOCK);
-        return {entries: JSON.stringify(blockEntries)};
-      });
+      return splitEditionFile(fileText, VERSES_PER_BLOCK).map(entries => ({
+        entries,
+      }));
     },
   };
 }
