@@ -36,10 +36,11 @@ export function MosqueFinder({
   if (result === 'offline') {
     return <SearchFailure failure={result} onRetry={onRetry} />;
   }
-  if (!center) {
+  const isDenied = origin.error === 'denied';
+  if (isDenied || (!center && origin.source !== 'current')) {
     return (
       <LocationPrompt
-        isDenied={origin.error === 'denied'}
+        isDenied={isDenied}
         onEnterLocation={openPicker}
       />
     );
@@ -56,7 +57,7 @@ export function MosqueFinder({
       {result === 'unavailable' && (
         <SearchFailure failure={result} onRetry={onRetry} />
       )}
-      {Array.isArray(result) && (
+      {center && Array.isArray(result) && (
         <MosqueList
           center={center}
           centerLabel={formatOrigin(origin)}
