@@ -7,7 +7,7 @@ export const locationSettingsSchema = z.object({
   placeName: z.string().catch(''),
   /** IANA time zone of the location; null if no bundled city is near. */
   placeZone: z.string().nullable().catch(null),
-  /** ISO country code of the nearest bundled city; null for remote locations. */
+  /** ISO country code; null on the high seas. */
   placeCountry: z.string().nullable().catch(null),
   /** Metres above sea level of the nearest bundled city; null until it has been looked up. */
   placeElevationM: z.number().min(-500).max(9000).nullable().catch(null),

@@ -38,12 +38,7 @@ export function MosqueFinder({
   }
   const isDenied = origin.error === 'denied';
   if (isDenied || (!center && origin.source !== 'current')) {
-    return (
-      <LocationPrompt
-        isDenied={isDenied}
-        onEnterLocation={openPicker}
-      />
-    );
+    return <LocationPrompt isDenied={isDenied} onEnterLocation={openPicker} />;
   }
   return (
     <>

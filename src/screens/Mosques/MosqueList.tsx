@@ -7,6 +7,7 @@ import {formatDistance} from '../../components/location/formatDistance';
 import {SectionTitle} from '../../components/SectionTitle';
 import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useIsFirstFrame} from '../../hooks/useIsFirstFrame';
 import type {Coordinates} from '../../types/location';
 import {
   MAX_MOSQUE_COUNT,
@@ -21,6 +22,9 @@ interface Props {
   mosques: Mosque[];
 }
 
+/** The rows that fit below the map. The map and the other rows mount after the first frame. */
+const INITIAL_ROW_COUNT = 4;
+
 export function MosqueList({
   center,
   centerLabel,
@@ -30,6 +34,8 @@ export function MosqueList({
   const {dark} = useTheme();
   const {device, mosques: mosqueService} = useServices();
   const isMapAvailable = device.useIsMapAvailable();
+  const isFirstFrame = useIsFirstFrame();
+  const rows = isFirstFrame ? mosques.slice(0, INITIAL_ROW_COUNT) : mosques;
   const distance = formatDistance(SEARCH_RADIUS_M);
   const count = mosques.length;
   if (count === 0) {
@@ -45,13 +51,15 @@ export function MosqueList({
     <>
       {isMapAvailable && (
         <Card testID="mosque-map" tone="soft" flush style={styles.map}>
-          <device.MosqueMap
-            origin={center}
-            originLabel={centerLabel}
-            mosques={mosques}
-            isDark={dark}
-            onSelect={mosqueService.openDirections}
-          />
+          {!isFirstFrame && (
+            <device.MosqueMap
+              origin={center}
+              originLabel={centerLabel}
+              mosques={mosques}
+              isDark={dark}
+              onSelect={mosqueService.openDirections}
+            />
+          )}
         </Card>
       )}
       <SectionTitle>
@@ -60,7 +68,7 @@ export function MosqueList({
           : t('mosques.count', {count, distance})}
       </SectionTitle>
       <Card flush>
-        {mosques.map((mosque, index) => (
+        {rows.map((mosque, index) => (
           <MosqueRow
             key={mosque.placeId}
             mosque={mosque}

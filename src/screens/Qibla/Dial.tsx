@@ -1,20 +1,17 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  type SharedValue,
-} from 'react-native-reanimated';
 import Svg, {Path} from 'react-native-svg';
 import {useTheme} from '../../contexts/ThemeContext';
 import type {QualifiedGuidance} from '../../domain/qibla/guidance';
 import {themedStyles} from '../../hooks/themedStyles';
+import {useIsFirstFrame} from '../../hooks/useIsFirstFrame';
 import {radius, shadow, space} from '../../theme';
-import {DialFace} from './DialFace';
-import {Needle} from './Needle';
+import type {Store} from '../../types/store';
+import {DialLayers} from './DialLayers';
 
 interface Props {
-  heading: SharedValue<number>;
+  heading: Store<number | null>;
   bearing: number;
   status: QualifiedGuidance;
 }
@@ -33,12 +30,7 @@ export function Dial({heading, bearing, status}: Props): ReactElement {
     Math.min(MAX_SIZE, width - 2 * space.l, height * MAX_WINDOW_HEIGHT_RATIO),
   );
   const isFacing = status === 'facing';
-  const faceRotation = useAnimatedStyle(() => ({
-    transform: [{rotate: `${-heading.get()}deg`}],
-  }));
-  const needleRotation = useAnimatedStyle(() => ({
-    transform: [{rotate: `${bearing - heading.get()}deg`}],
-  }));
+  const isFirstFrame = useIsFirstFrame();
   return (
     <View
       accessible
@@ -59,23 +51,12 @@ export function Dial({heading, bearing, status}: Props): ReactElement {
           {width: size, height: size},
         ]}
       >
-        <Animated.View
-          testID="qibla-dial"
-          style={[
-            StyleSheet.absoluteFill,
-            status === 'waiting' && styles.waiting,
-            faceRotation,
-          ]}
-        >
-          <DialFace />
-        </Animated.View>
-        {status !== 'waiting' && (
-          <Animated.View
-            testID="qibla-needle"
-            style={[StyleSheet.absoluteFill, needleRotation]}
-          >
-            <Needle />
-          </Animated.View>
+        {!isFirstFrame && (
+          <DialLayers
+            heading={heading}
+            bearing={bearing}
+            isWaiting={status === 'waiting'}
+          />
         )}
       </View>
     </View>
@@ -95,6 +76,5 @@ const useStyles = themedStyles(({colors}) =>
       boxShadow: shadow.card,
     },
     facing: {borderColor: colors.artwork, backgroundColor: colors.tint},
-    waiting: {opacity: 0.3},
   }),
 );

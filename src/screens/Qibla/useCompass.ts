@@ -1,34 +1,27 @@
 import {useCallback, useState} from 'react';
-import {
-  Easing,
-  useSharedValue,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
 import {useServices} from '../../contexts/ServicesContext';
 import {getShortestRotation} from '../../domain/qibla/angles';
 import {getGuidance, type Guidance} from '../../domain/qibla/guidance';
+import {createStore} from '../../services/store';
+import type {Store} from '../../types/store';
 import {useVisibleEffect} from './useVisibleEffect';
 
 interface CompassState {
-  /** Degrees from true north, not wrapped at 360, so that animations take the shortest rotation. */
-  heading: SharedValue<number>;
+  /** Degrees from true north, not wrapped at 360, so that animations take the shortest rotation. Null before the first reading. */
+  heading: Store<number | null>;
   guidance: Guidance | 'unavailable';
   needsCalibration: boolean;
 }
 
-const HEADING_ANIMATION = {duration: 180, easing: Easing.out(Easing.quad)};
-
-/** Readings update `heading` on the UI thread; only a change of the other fields re-renders. */
+/** Readings update the `heading` store; only a change of the other fields re-renders. */
 export function useCompass(bearing: number, declination: number): CompassState {
   const {compass} = useServices().device;
-  const heading = useSharedValue(0);
+  const [heading] = useState(() => createStore<number | null>(null));
   const [guidance, setGuidance] = useState<CompassState['guidance']>('waiting');
   const [needsCalibration, setNeedsCalibration] = useState(false);
   useVisibleEffect(
     useCallback(() => {
       let lastGuidance: Guidance | undefined;
-      let unwrappedHeading = 0;
       // The previous guidance was for another bearing, or an earlier heading.
       setGuidance('waiting');
       return compass.watchHeading(reading => {
@@ -36,14 +29,9 @@ export function useCompass(bearing: number, declination: number): CompassState {
           setGuidance('unavailable');
           return;
         }
-        const isFirstReading = lastGuidance === undefined;
         const trueHeading = reading.magneticHeading + declination;
-        unwrappedHeading += getShortestRotation(unwrappedHeading, trueHeading);
-        heading.set(
-          isFirstReading
-            ? unwrappedHeading
-            : withTiming(unwrappedHeading, HEADING_ANIMATION),
-        );
+        const previous = heading.get() ?? 0;
+        heading.set(previous + getShortestRotation(previous, trueHeading));
         lastGuidance = getGuidance(trueHeading, bearing, lastGuidance);
         setGuidance(lastGuidance);
         setNeedsCalibration(reading.needsCalibration);
