@@ -4,6 +4,7 @@ import {
   removeVerseEnding,
   toIndoPakWordIndexes,
 } from '../../src/domain/quran/search/indoPakWords';
+import {toUthmaniWordIndexes} from '../../src/domain/quran/search/transliteratedWords';
 import {citationOf} from '../../src/domain/quran/structure';
 import {readTexts} from './support';
 
@@ -58,6 +59,32 @@ test('each Uthmani word maps to the IndoPak words with the same letters', () => 
         return (
           getLetters(word) ===
           getLetters([...indexes].map(index => indoPakWords[index]).join(''))
+        );
+      });
+      return isAligned ? [] : citationOf(verseIndex + 1);
+    },
+  );
+  expect(misalignedCitations).toEqual([]);
+});
+
+test('a transliterated word maps only to Uthmani words that have its letters', () => {
+  const letters = Object.entries({j: 'ج', q: 'ق', ḥ: 'ح', ʿ: 'ع', k: /[كخ]/});
+  const misalignedCitations = readTexts('transliteration').flatMap(
+    (text, verseIndex) => {
+      const uthmaniText = readTexts('uthmani')[verseIndex];
+      const uthmaniWords = uthmaniText.split(' ');
+      const isAligned = text.split(' ').every((word, wordIndex) => {
+        const indexes = toUthmaniWordIndexes(
+          new Set([wordIndex]),
+          text,
+          uthmaniText,
+        );
+        const arabic = [...indexes].map(index => uthmaniWords[index]).join(' ');
+        return (
+          arabic === '' ||
+          letters.every(
+            ([latin, letter]) => !word.includes(latin) || arabic.match(letter),
+          )
         );
       });
       return isAligned ? [] : citationOf(verseIndex + 1);

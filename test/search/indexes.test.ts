@@ -21,13 +21,12 @@ test('timers run while an index is being built', async () => {
   expect(onTick.mock.calls.length).toBeGreaterThan(1);
 });
 
-test("changing the translation discards that translation's index only", async () => {
+test('changing the translation discards the indexes', async () => {
   const {quranSearch, settings} = (await createPhone().start()).services;
   await quranSearch.loadIndex('translation');
   await quranSearch.loadIndex('transliteration');
   await settings.update({translation: 'kuliev'});
-  expect(quranSearch.indexes.get().translation).toBeUndefined();
-  expect(quranSearch.indexes.get().transliteration).toBeDefined();
+  expect(quranSearch.indexes.get()).toEqual({});
 });
 
 test('a build that a change of translation interrupts leaves no index', async () => {

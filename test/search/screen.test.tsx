@@ -131,3 +131,12 @@ test('a heading separates the words apart from the phrase', async () => {
     await screen.findByRole('heading', {name: 'With all the words'}),
   ).toBeOnTheScreen();
 });
+
+test('Arabic in Latin letters is highlighted in the Arabic and the transliteration', async () => {
+  const {enterQuery} = await launchAtSearch();
+  await enterQuery('hudhud');
+  const [arabic, transliteration] =
+    await screen.findAllByTestId('search-match');
+  expect(arabic).toHaveTextContent('ٱلۡهُدۡهُدَ');
+  expect(transliteration).toHaveTextContent('aral-hudhuda');
+});

@@ -55,7 +55,7 @@ test('a word does not match a longer word that begins alike', () => {
   expect(findCitations('musa')).not.toContain('2:282');
 });
 
-test.each(['computer', 'internet', 'pizza', 'salad', 'the lion king'])(
+test.each(['computer', 'internet', 'pizza', 'salad', 'zzzz', 'the lion king'])(
   '%j matches nothing',
   query => {
     expect(findCitations(query)).toEqual([]);

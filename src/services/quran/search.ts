@@ -14,7 +14,7 @@ import type {Editions} from './editions';
 import {runInSlices} from './searchSlices';
 
 export interface QuranSearch {
-  /** The indexes that are built. That of the translation is always the chosen one's. */
+  /** The indexes that are built. A change of translation discards them all, since other ones are then needed. */
   indexes: Store<Partial<SearchIndexes>>;
   /** Builds the index of `source` once. Resolves without it if the translation changes meanwhile. */
   loadIndex(source: SearchSource): Promise<void>;
@@ -72,17 +72,17 @@ export function openQuranSearch(
     }
   }
 
-  function discardIndex(source: SearchSource): void {
-    builds.get(source)?.controller.abort();
-    builds.delete(source);
-    indexes.set({...indexes.get(), [source]: undefined});
+  function discardIndexes(): void {
+    builds.forEach(({controller}) => controller.abort());
+    builds.clear();
+    indexes.set({});
   }
 
   onClose(
     settings.subscribe(() => {
       if (settings.get().translation !== translationId) {
         translationId = settings.get().translation;
-        discardIndex('translation');
+        discardIndexes();
       }
     }),
   );

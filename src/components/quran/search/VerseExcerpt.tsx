@@ -11,6 +11,7 @@ import {
 } from '../../../domain/quran/search/indoPakWords';
 import {RANK} from '../../../domain/quran/search/matches';
 import type {SearchSource} from '../../../domain/quran/search/searchIndexes';
+import {toUthmaniWordIndexes} from '../../../domain/quran/search/transliteratedWords';
 import type {MatchGroup} from '../../../domain/quran/search/verses';
 import {useEditionVerses} from '../../../hooks/useEditionVerses';
 import {useSetting} from '../../../hooks/useSetting';
@@ -21,7 +22,7 @@ import {EditionExcerpt, ScriptExcerpt} from './ExcerptText';
 const MAX_WORD_COUNTS: Record<SearchSource, {opening: number; match: number}> =
   {
     quran: {opening: 5, match: 14},
-    transliteration: {opening: 5, match: 14},
+    transliteration: {opening: 5, match: 10},
     translation: {opening: 12, match: 28},
   };
 
@@ -50,31 +51,43 @@ export function VerseExcerpt({verseId, group}: Props): ReactElement {
     showsTransliteration ? 'transliteration' : null,
     verseId,
   );
-  if (!arabic || !translation || !transliteration) {
+  // The transliteration's words are aligned with the Uthmani ones, whichever script is shown.
+  const uthmani = useEditionVerses(
+    group?.source === 'transliteration' ? 'uthmani' : null,
+    verseId,
+  );
+  if (!arabic || !translation || !transliteration || !uthmani) {
     return <View style={styles.placeholder} />;
   }
 
+  const highlights: Partial<Record<SearchSource, Set<number>>> = group
+    ? {[group.source]: group.findWordIndexes(verseId)}
+    : {};
+  if (highlights.transliteration) {
+    highlights.quran = toUthmaniWordIndexes(
+      highlights.transliteration,
+      transliteration[0].text,
+      uthmani[0].text,
+    );
+  }
+  if (highlights.quran && script === 'indopak') {
+    highlights.quran = toIndoPakWordIndexes(verseId, highlights.quran);
+  }
+  const arabicText =
+    script === 'indopak' ? removeVerseEnding(arabic[0].text) : arabic[0].text;
+
   function buildRuns(source: SearchSource, text: string): ExcerptRun[] {
     const {opening, match} = MAX_WORD_COUNTS[source];
-    const isIndoPak = source === 'quran' && script === 'indopak';
-    const words = isIndoPak ? removeVerseEnding(text) : text;
-    if (group?.source !== source) {
-      return buildExcerpt(words, new Set(), {maxWordCount: opening});
-    }
-    const wordIndexes = group.findWordIndexes(verseId);
-    return buildExcerpt(
-      words,
-      isIndoPak ? toIndoPakWordIndexes(verseId, wordIndexes) : wordIndexes,
-      {maxWordCount: match, showsEveryMatch: group.rank === RANK.apart},
-    );
+    const wordIndexes = highlights[source] ?? new Set();
+    return buildExcerpt(text, wordIndexes, {
+      maxWordCount: wordIndexes.size > 0 ? match : opening,
+      showsEveryMatch: group?.rank === RANK.apart,
+    });
   }
 
   return (
     <View style={styles.texts}>
-      <ScriptExcerpt
-        script={script}
-        runs={buildRuns('quran', arabic[0].text)}
-      />
+      <ScriptExcerpt script={script} runs={buildRuns('quran', arabicText)} />
       {showsTransliteration && (
         <EditionExcerpt
           editionId="transliteration"

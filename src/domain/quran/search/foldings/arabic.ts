@@ -4,6 +4,7 @@ import type {Folding} from './folding';
 /** Spellings of the hamza, which have to be unified before its seats are folded. */
 const HAMZA_SPELLINGS: Rules = [
   [/[\u064b-\u0652]/g, ''],
+  [/(^|\s)([وف]?)ءا/g, '$1$2آ'],
   [/[ؤئ]و/g, 'ءو'],
   [/ش[ئي]?ئ(?![ء-ي])/g, 'شيء'],
   [/شي(?:أ|ءا)(?![ء-ي])/g, 'شيئا'],

@@ -46,7 +46,10 @@ function buildConsonant({spelling, isDoubled}: Consonant): string {
   const sound = /^.[hy]$/.test(spelling)
     ? `(?:[${getSounds(spelling[0])}]${getSounds(spelling[1])}|[${getSounds(spelling)}])`
     : `[${getSounds(spelling)}]`;
-  return `${sound}(?:${BREAK}${sound})${isDoubled ? '+' : '*'}`;
+  // A typed "d dh" is a doubled dh, or a d and then a dh.
+  return isDoubled
+    ? `(?:${sound}|${spelling[0]}(?=${BREAK}[TDS]))(?:${BREAK}${sound})+`
+    : `${sound}(?:${BREAK}${sound})*`;
 }
 
 /** Requires the typed `vowels` in order, among any others, and consumes nothing. */

@@ -36,10 +36,10 @@ const MARK_UNSTABLE_SOUNDS: Rules = [
 
 const CONSONANT = /([cdgkpstz]h|d[jz]|sy|ts(?![hy])|[^aeiouvwyENL ])( ?\1)*/g;
 
-/** Returns undefined if `input` has a character that no romanisation uses. */
+/** Returns undefined if `input` has no vowel, or a character that no romanisation uses. */
 export function parseSoundQuery(input: string): SoundQuery | undefined {
   const folded = foldText(input.replace(/[şš]/gi, 'sh'));
-  if (!/^[a-z235679 ]+$/.test(folded)) {
+  if (!/^[a-z235679 ]+$/.test(folded) || !/[aeiouy]/.test(folded)) {
     return undefined;
   }
   // `split` puts the two groups of `CONSONANT` after each gap.

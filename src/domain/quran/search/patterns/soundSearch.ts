@@ -3,8 +3,8 @@ import {findCandidates, matchPattern, type PatternIndex} from './patternIndex';
 import {buildSoundPatterns} from './soundPattern';
 import {listRequiredSkeletons, type SoundQuery} from './soundQuery';
 
-/** Fewer consonants begin too many unrelated words. */
-const MIN_PREFIX_CONSONANT_COUNT = 4;
+/** Fewer consonants and spaces begin too many unrelated words. */
+const MIN_PREFIX_LENGTH = 4;
 /** This many consonants identify a phrase, wherever it ends and whatever its vowels are. */
 const DISTINCTIVE_CONSONANT_COUNT = 6;
 
@@ -36,7 +36,8 @@ export function searchSounds(
   const wordMatches = prefixMatches.flatMap(({verseIds}) =>
     matchPattern(index, verseIds, wholeWords),
   );
+  const spaceCount = query.gaps.filter(gap => gap.includes(' ')).length;
   const allowsPrefix =
-    allowsGuesses && consonantCount >= MIN_PREFIX_CONSONANT_COUNT;
+    allowsGuesses && consonantCount + spaceCount >= MIN_PREFIX_LENGTH;
   return wordMatches.length === 0 && allowsPrefix ? prefixMatches : wordMatches;
 }

@@ -43,7 +43,7 @@ export const SOUND_SYNTAX: PatternSyntax = {
 /** The sounds that a typed spelling can mean, in English, Indonesian, French, Turkish or chat. */
 const SOUNDS_BY_SPELLING: Record<string, string | undefined> = {
   ch: 'SX',
-  dh: 'Dd',
+  dh: 'D',
   dj: 'j',
   dz: 'D',
   gh: 'g',
