@@ -8,6 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useServices} from '../contexts/ServicesContext';
 import {useGuardedPress} from '../contexts/TapGuardContext';
 import {themedStyles} from '../hooks/themedStyles';
+import {useViewSize} from '../hooks/useViewSize';
 import {column, radius, space} from '../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
@@ -27,6 +28,7 @@ export function Sheet({title, onOpen, onClose, children}: Props): ReactElement {
   const {lifecycle} = useServices().device;
   const {top, bottom} = useSafeAreaInsets();
   const styles = useStyles();
+  const [containerSize, containerProps] = useViewSize();
   const onScrimPress = useGuardedPress(onClose);
   // A Portal's children mount at its host, outside the screen's error boundary.
   const errorBoundary = useContext(ErrorBoundaryContext);
@@ -42,7 +44,7 @@ export function Sheet({title, onOpen, onClose, children}: Props): ReactElement {
         style={styles.overlay}
       >
         {/* The sheet is positioned absolutely, so only a parent that shrinks lifts it above the keyboard. */}
-        <View style={styles.fill}>
+        <View {...containerProps} style={styles.fill}>
           <Pressable
             accessible={false}
             tabIndex={-1}
@@ -54,7 +56,8 @@ export function Sheet({title, onOpen, onClose, children}: Props): ReactElement {
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
-            topInset={top + space.l}
+            // With `topInset` a full-height sheet is at position 0, to which the library never moves it on a resize.
+            maxDynamicContentSize={containerSize.height - top - space.l}
             handleComponent={null}
             backgroundComponent={null}
             style={styles.sheet}

@@ -110,6 +110,33 @@ test.describe('at 360×640', () => {
     await expectAccessible(page);
   });
 
+  test('the bookmark filter keeps the focus while it scrolls into view', async ({
+    page,
+  }) => {
+    await openQuranTab(page);
+    await page.evaluate(async () => {
+      for (let verseId = 250; verseId < 270; verseId += 1) {
+        await window.preview.services.bookmarks.toggle(verseId);
+      }
+    });
+    await page.getByRole('tab', {name: 'Bookmarks'}).click();
+    await page
+      .getByTestId('bookmark-filter')
+      .pressSequentially('2:255', {delay: 150});
+    await expect(page.getByText('1 bookmark', {exact: true})).toBeVisible();
+  });
+
+  test('a sheet moves up when its space shrinks, as it does above a keyboard', async ({
+    page,
+  }) => {
+    await openQuranTab(page);
+    await moveKhatm(page, '2:25');
+    await page.getByLabel('Khatm plan').click();
+    await page.getByText('Remove this khatm').click({trial: true});
+    await page.setViewportSize({width: 360, height: 300});
+    await expect(page.getByText('End of Ramadan')).toBeInViewport({ratio: 1});
+  });
+
   test('tapping the Quran tab again returns to the top', async ({page}) => {
     await openQuranTab(page);
     await page.getByTestId('surah-3').hover();

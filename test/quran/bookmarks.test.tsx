@@ -25,8 +25,8 @@ async function tapVerse(citation: string) {
 
 async function relaunchBookmarkList(phone) {
   await phone.saved();
-  await launchQuranTab(phone);
-  await openBookmarkList();
+  const {services} = await launchQuranTab(phone);
+  await openBookmarkList(services);
 }
 
 async function launchBookmarkList(citations: string[]) {

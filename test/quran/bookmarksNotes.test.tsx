@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
 import {enterText, pressElement} from '../support/interactions';
 import {createPhone, IN_LONDON} from '../support/phone';
 import {openBookmarkList} from './support/bookmarkList';
@@ -9,6 +10,13 @@ const VERSE_ID = parseCitation('2:255');
 
 const enterNote = (text: string) =>
   enterText(screen.getByTestId('note-input'), text);
+
+const emitKeyboardEvent = (name: string) =>
+  act(async () =>
+    DeviceEventEmitter.emit(name, {
+      endCoordinates: {height: 300, screenY: 500},
+    }),
+  );
 
 async function openVerseSheet(phone = createPhone()) {
   const app = await launchReader('2:255', phone);
@@ -43,6 +51,20 @@ describe('in the verse’s sheet', () => {
       createPhone({settings: {...IN_LONDON, showTranslation: false}}),
     );
     expect(screen.getByText(/There is no god except He/)).toBeOnTheScreen();
+  });
+
+  test('the note moves above the translation while the keyboard is open', async () => {
+    await launchReader('112:1');
+    const [verse] = screen.getAllByTestId('arabic');
+    await act(async () => fireEvent(verse, 'longPress'));
+    await screen.findByTestId('note-input');
+    const getLastPart = () =>
+      screen.getAllByTestId(/^(translation|note-input)$/).at(-1).props.testID;
+    expect(getLastPart()).toBe('note-input');
+
+    await emitKeyboardEvent('keyboardDidShow');
+    expect(getLastPart()).toBe('translation');
+    await emitKeyboardEvent('keyboardDidHide');
   });
 
   test('a note survives a kill with the sheet still open', async () => {
@@ -109,8 +131,8 @@ describe('in the bookmark list', () => {
   let phone;
   beforeEach(async () => {
     phone = await createPhoneWithNotes({'2:255': '', '18:10': 'On Fridays'});
-    await launchQuranTab(phone);
-    await openBookmarkList();
+    const {services} = await launchQuranTab(phone);
+    await openBookmarkList(services);
   });
 
   test('a note can be added', async () => {

@@ -130,6 +130,9 @@ export function QuranScreen(): ReactElement {
             data={list === 'bookmarks' ? bookmarks : NUMBERS[list]}
             renderItem={renderItem}
             ListHeaderComponent={header}
+            // Only a drag may dismiss the keyboard, since focusing the bookmark filter scrolls the list.
+            keyboardDismissMode="none"
+            onScrollBeginDrag={() => Keyboard.dismiss()}
           />
         )}
       </QuranSearch>

@@ -13,6 +13,7 @@ import {useServices} from '../../contexts/ServicesContext';
 import {getTextEdition} from '../../domain/quran/editions/registry';
 import {useBookmarksStatus} from '../../hooks/useBookmarksStatus';
 import {useEditionVerses} from '../../hooks/useEditionVerses';
+import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
 import {useSetting} from '../../hooks/useSetting';
 import {space} from '../../theme';
 import type {VerseId} from '../../types/quran';
@@ -34,11 +35,13 @@ export function VerseSheet({verseId, onClose}: Props): ReactElement | null {
   const editionId = useSetting('translation');
   const translationSize = useSetting('translationSize');
   const verse = useEditionVerses(editionId, verseId)?.[0];
+  const isKeyboardVisible = useIsKeyboardVisible();
   if (!verse) {
     return null;
   }
+  // Above the keyboard there is room for the note only.
   const isTranslationLeading =
-    verse.text.length <= MAX_LEADING_TRANSLATION_LENGTH;
+    !isKeyboardVisible && verse.text.length <= MAX_LEADING_TRANSLATION_LENGTH;
   const verseText = (
     <View>
       <VerseOpening verseId={verseId} size={22} />

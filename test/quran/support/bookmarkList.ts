@@ -1,13 +1,17 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import type {Services} from '../../../src/services/services';
 import {pressElement} from '../../support/interactions';
 
-/** A row shows a no-break space until its verse has loaded. */
-const listLoadingRows = () =>
-  screen.queryAllByText('\u00a0', {normalizer: text => text});
-
-export async function openBookmarkList() {
-  await pressElement(screen.getByText('Bookmarks'));
-  await waitFor(() => expect(listLoadingRows().length).toBe(0), {
-    timeout: 10_000,
+/** Loads the rows' text first, so that no row renders again outside act(). */
+export async function openBookmarkList({
+  bookmarks,
+  editions,
+  settings,
+}: Services) {
+  await act(async () => {
+    for (const verseId of (await bookmarks.load()).keys()) {
+      await editions.load(settings.get().translation, verseId, verseId);
+    }
   });
+  await pressElement(screen.getByText('Bookmarks'));
 }
