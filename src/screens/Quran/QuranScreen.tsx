@@ -1,6 +1,6 @@
 import {useScrollToTop} from '@react-navigation/native';
 import type {FlashListRef} from '@shopify/flash-list';
-import {useCallback, useRef, useState, type ReactElement} from 'react';
+import {useCallback, useMemo, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {DivisionRow} from '../../components/quran/DivisionRow';
@@ -28,10 +28,28 @@ type List = (typeof LISTS)[number];
 
 const FIRST_FRAME_ROW_COUNT = 2;
 
-const NUMBERS = {
-  surah: SURAHS.map(({number}) => number),
-  juz: JUZ_STARTS.map((_, index) => index + 1),
+/** An item names its own list, so that one `renderItem` serves old and new data during a switch. */
+interface Item {
+  list: List;
+  /** The surah's or juz's number, or the bookmarked verse's id. */
+  id: number;
+}
+
+const createItems = (list: List, ids: number[]): Item[] =>
+  ids.map(id => ({list, id}));
+
+const STATIC_ITEMS = {
+  surah: createItems(
+    'surah',
+    SURAHS.map(({number}) => number),
+  ),
+  juz: createItems(
+    'juz',
+    JUZ_STARTS.map((_, index) => index + 1),
+  ),
 };
+
+const getItemType = ({list}: Item): List => list;
 
 export function QuranScreen(): ReactElement {
   const {t} = useTranslation();
@@ -40,7 +58,7 @@ export function QuranScreen(): ReactElement {
   const [noteVerseId, setNoteVerseId] = useState<VerseId>();
   const bookmarks = useListedBookmarks(list === 'bookmarks', filter);
   const searchRef = useRef<QuranSearchHandle>(null);
-  const listRef = useRef<FlashListRef<number>>(null);
+  const listRef = useRef<FlashListRef<Item>>(null);
   const switchOffset = useRef(0);
   const isFirstFrame = useIsFirstFrame();
   usePrepareReader();
@@ -55,21 +73,23 @@ export function QuranScreen(): ReactElement {
     }),
   );
 
-  const renderItem = useCallback(
-    ({item}: {item: number}) => {
-      switch (list) {
-        case 'surah':
-          return <SurahRow testID={`surah-${item}`} surah={SURAHS[item - 1]} />;
-        case 'juz':
-          return (
-            <DivisionRow testID={`juz-${item}`} kind="juz" number={item} />
-          );
-        case 'bookmarks':
-          return <BookmarkRow verseId={item} onEditNote={setNoteVerseId} />;
-      }
-    },
-    [list],
+  const items = useMemo(
+    () =>
+      list === 'bookmarks' ? createItems(list, bookmarks) : STATIC_ITEMS[list],
+    [list, bookmarks],
   );
+
+  const renderItem = useCallback(({item}: {item: Item}) => {
+    const {id} = item;
+    switch (item.list) {
+      case 'surah':
+        return <SurahRow testID={`surah-${id}`} surah={SURAHS[id - 1]} />;
+      case 'juz':
+        return <DivisionRow testID={`juz-${id}`} kind="juz" number={id} />;
+      case 'bookmarks':
+        return <BookmarkRow verseId={id} onEditNote={setNoteVerseId} />;
+    }
+  }, []);
 
   // Otherwise the cards above the filter and the keyboard below it leave no room for its results.
   const scrollToSwitch = (): void =>
@@ -127,7 +147,8 @@ export function QuranScreen(): ReactElement {
         ) : (
           <QuranList
             ref={listRef}
-            data={list === 'bookmarks' ? bookmarks : NUMBERS[list]}
+            data={items}
+            getItemType={getItemType}
             renderItem={renderItem}
             ListHeaderComponent={header}
             // Only a drag may dismiss the keyboard, since focusing the bookmark filter scrolls the list.
