@@ -46,6 +46,8 @@ test.each([
   ['السماوات', 'السموات'],
   ['إسماعيل', 'اسمعيل'],
   ['الرحمن', 'الرحمان'],
+  ['يسألونك', 'يسئلونك'],
+  ['بسم الله', 'باسم الله'],
   ['جبريل', 'جبرائيل'],
 ])('%s and %s match the same verses', (query, variant) => {
   const expectedCitations = findCitations(query);

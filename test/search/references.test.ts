@@ -100,6 +100,10 @@ test('a bare number ranks the verse of the open surah first', () => {
   ]);
 });
 
+test('"verse 25" is a verse of the open surah', () => {
+  expect(findDestinations('verse 25', 'itani', 2)).toEqual(['2:25']);
+});
+
 test('any reference resolves with any separator, in Latin or Arabic digits', () => {
   fc.assert(
     fc.property(

@@ -134,9 +134,9 @@ test('a heading separates the words apart from the phrase', async () => {
 
 test('Arabic in Latin letters is highlighted in the Arabic and the transliteration', async () => {
   const {enterQuery} = await launchAtSearch();
-  await enterQuery('hudhud');
+  await enterQuery('lirabbika wanhar');
   const [arabic, transliteration] =
     await screen.findAllByTestId('search-match');
-  expect(arabic).toHaveTextContent('ٱلۡهُدۡهُدَ');
-  expect(transliteration).toHaveTextContent('aral-hudhuda');
+  expect(arabic).toHaveTextContent('لِرَبِّكَ وَٱنۡحَرۡ');
+  expect(transliteration).toHaveTextContent('lirabbika wanḥar');
 });

@@ -1,10 +1,5 @@
-import {
-  surahNamesEn,
-  surahNamesFr,
-  surahNamesRu,
-  surahNamesTr,
-} from 'quran-meta/i18n';
 import {SURAHS} from '../../src/domain/quran/structure';
+import surahNames from './fixtures/surahNames.json';
 import {findDestinations} from './support';
 
 test.each([
@@ -76,16 +71,16 @@ test('every surah ranks first for its own number, names and meaning', () => {
 });
 
 test.each([
-  ['itani', surahNamesEn],
-  ['hamidullah', surahNamesFr],
-  ['kuliev', surahNamesRu],
-  ['ozek', surahNamesTr],
+  ['itani', surahNames.english],
+  ['hamidullah', surahNames.french],
+  ['kuliev', surahNames.russian],
+  ['ozek', surahNames.turkish],
 ] as const)(
   "with %s, every surah ranks first for quran-meta's name in that language",
   (translationId, names) => {
     const failedSurahs = SURAHS.filter(
       ({number}) =>
-        findDestinations(names[number][0], translationId)[0] !==
+        findDestinations(names.split('|')[number - 1], translationId)[0] !==
         `surah ${number}`,
     );
     expect(failedSurahs).toEqual([]);
@@ -93,9 +88,10 @@ test.each([
 );
 
 test("every surah is found by quran-meta's English meaning", () => {
+  const meanings = surahNames.englishMeanings.split('|');
   const failedSurahs = SURAHS.filter(
     ({number}) =>
-      !findDestinations(surahNamesEn[number][1]).includes(`surah ${number}`),
+      !findDestinations(meanings[number - 1]).includes(`surah ${number}`),
   );
   expect(failedSurahs).toEqual([]);
 });

@@ -16,6 +16,7 @@ describe('English query', () => {
     ['no doubt a guide', ['2:2']],
     ['Abraham Ishmael', ['2:133', '2:140', '2:125']],
     ['slumber throne', ['2:255']],
+    ['spider 🙏', ['29:41']],
     ['spide', ['29:41']],
     ['praise be to Allah', ['1:2']],
   ])('%j lists %j first', (query, expectedCitations) => {

@@ -18,6 +18,7 @@ test.each([
   ['bismillah al rahman al rahim', '1:1'],
   ['Bismillah hir rahman nir raheem', '1:1'],
   ['innalillahi wainnailaihi rojiun', '2:156'],
+  ['allah hu samad', '112:2'],
   ['inshallah', '2:70'],
   ['insyaallah', '2:70'],
   ['hasbunallah wa nimal wakeel', '3:173'],

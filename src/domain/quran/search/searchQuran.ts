@@ -21,11 +21,14 @@ export interface SearchOptions extends SearchScope {
   openSurah?: number;
 }
 
+/** Honorific ligatures and emoji. */
+const DECORATIONS = /[ﷺﷻ\u2600-\u27bf\ud800-\udfff]|\ufe0f/g;
+
 function normalizeInput(input: string): string {
-  // NFKC would join the digits of "5½", and spell out the honorifics.
+  // NFKC would join the digits of "5½".
   return toLatinDigits(input)
     .replace(/[¼½¾]/g, ' $& ')
-    .replace(/[ﷺﷻ]/g, ' ')
+    .replace(DECORATIONS, ' ')
     .normalize('NFKC')
     .replace(/\s+/g, ' ')
     .trim();

@@ -1,17 +1,18 @@
 /** Recitation joins a word that opens with a wasla to the one before, unless it pauses between them. */
 const OPENS_WITH_WASLA = /^ٱ/;
 const OPENS_WITH_HAMZA = /^[ءأإ]/;
-/** A wasla is read as a short vowel, and "inna" never has one. */
-const OPENS_WITH_VOWEL = /^(?!inn)[aiu]/;
+/** A verb's wasla is read as i or u before two consonants. */
+const OPENS_LIKE_VERB = /^(?!inn|ill|idh\b)[iu][^aiuāīū]{2}/;
 const OPENS_WITH_ARTICLE = /^a(?:[^aiu]{1,2}-|ll(?:āh|a[dt]))/;
 /** The Uthmani text attaches it to the next word. */
 const VOCATIVE = /^(?:wa)?yā$/i;
 
 /** Whether `word` resumes, after a pause, the joined words that come before `nextUthmaniWord`. */
 function resumesJoinedWords(word: string, nextUthmaniWord = ''): boolean {
-  return OPENS_WITH_HAMZA.test(nextUthmaniWord)
-    ? OPENS_WITH_ARTICLE.test(word)
-    : OPENS_WITH_VOWEL.test(word);
+  return (
+    OPENS_WITH_ARTICLE.test(word) ||
+    (OPENS_LIKE_VERB.test(word) && !OPENS_WITH_HAMZA.test(nextUthmaniWord))
+  );
 }
 
 /**

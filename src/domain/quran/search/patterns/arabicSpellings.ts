@@ -35,6 +35,7 @@ const MUSHAF_ALEFS: Rules = [
 const OPTIONAL_LETTERS: Rules = [
   [/ء/g, ''],
   [/وا(?= |$)/g, 'و'],
+  [/باسم/, 'بسم'],
   [/ الله/g, ' لله'],
 ];
 

@@ -19,6 +19,7 @@ export interface Consonant {
 const MARK_UNSTABLE_SOUNDS: Rules = [
   // In chat, these digits are the hamza and the ayn.
   [/[23]/g, ''],
+  [/llah h(?=[aiu]\w? |[aiu]$)/g, 'llah'],
   [/ee/g, 'i'],
   [/oo|ou(?!\w?$)/g, 'u'],
   // An o can stand for a only after an emphatic consonant or in a diphthong.

@@ -7,6 +7,8 @@ import {listRequiredSkeletons, type SoundQuery} from './soundQuery';
 const MIN_PREFIX_LENGTH = 4;
 /** This many consonants identify a phrase, wherever it ends and whatever its vowels are. */
 const DISTINCTIVE_CONSONANT_COUNT = 6;
+/** Consonants that more verses could hold are too common to go by without their vowels. */
+const MAX_VOWELLESS_CANDIDATE_COUNT = 2000;
 
 /**
  * Finds `query` in the transliteration. Failing that, and if `allowsGuesses`, finds a short query as
@@ -25,7 +27,9 @@ export function searchSounds(
   const consonantCount = query.consonants.length;
   const prefixMatches = matchPattern(index, candidates, prefix);
   if (consonantCount >= DISTINCTIVE_CONSONANT_COUNT) {
-    return prefixMatches.length === 0 && allowsGuesses
+    return prefixMatches.length === 0 &&
+      allowsGuesses &&
+      candidates.length <= MAX_VOWELLESS_CANDIDATE_COUNT
       ? matchPattern(
           index,
           candidates,

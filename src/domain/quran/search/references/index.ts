@@ -55,7 +55,7 @@ export function resolveReference(
     return NAMED_PASSAGES.find(([name]) => name.test(folded))?.[1]();
   }
   const tokens = tokenize(text);
-  const [token] = tokens;
+  const [token, nextToken] = tokens;
   if (tokens.length === 1 && token.kind === 'number') {
     return mergeReadings([
       ...(openSurah ? [resolveSurah(openSurah, token.value)] : []),
@@ -63,6 +63,13 @@ export function resolveReference(
       resolvePart('page', token.value),
       resolvePart('juz', token.value),
     ]);
+  }
+  if (
+    tokens.length === 2 &&
+    token.kind === 'verse' &&
+    nextToken.kind === 'number'
+  ) {
+    return openSurah ? resolveSurah(openSurah, nextToken.value) : undefined;
   }
   return (
     resolvePartReference(tokens) ??

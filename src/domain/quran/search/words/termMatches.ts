@@ -16,11 +16,17 @@ export interface TermOptions {
   followsWord: boolean;
 }
 
-function listBuckets({buckets}: Vocabulary, prefix: string): Bucket[] {
+function listBuckets(
+  {buckets, bucketKeysByInitial}: Vocabulary,
+  word: string,
+  matchesPrefixes: boolean,
+): Bucket[] {
   const keys =
-    prefix.length < BUCKET_KEY_LENGTH
-      ? Array.from(buckets.keys()).filter(key => key.startsWith(prefix))
-      : [prefix.slice(0, BUCKET_KEY_LENGTH)];
+    matchesPrefixes && word.length < BUCKET_KEY_LENGTH
+      ? (bucketKeysByInitial.get(word[0]) ?? []).filter(key =>
+          key.startsWith(word),
+        )
+      : [word.slice(0, BUCKET_KEY_LENGTH)];
   return keys.flatMap(key => buckets.get(key) ?? []);
 }
 
@@ -72,7 +78,11 @@ export function matchTerms(
   const ownTermId = vocabulary.termIds.get(word);
   const aliasRank =
     followsWord && vocabulary.folding.hasProclitics ? RANK.similar : RANK.exact;
-  for (const {spellings, termIds} of listBuckets(vocabulary, word)) {
+  for (const {spellings, termIds} of listBuckets(
+    vocabulary,
+    word,
+    matchesPrefixes,
+  )) {
     for (let index = 0; index < spellings.length; index += 1) {
       if (spellings[index] === word) {
         const termId = termIds[index];

@@ -7,6 +7,7 @@ export interface Vocabulary {
   termIds: Map<string, number>;
   /** Each term and alias, under its first `BUCKET_KEY_LENGTH` letters. */
   buckets: Map<string, Bucket>;
+  bucketKeysByInitial: Map<string, string[]>;
   /** Omits a term's own spelling, which `termIds` holds. */
   termIdsBySimilarKey: Map<string, number[]>;
   /** Every term between newlines, if `folding` matches inside words. */
@@ -18,12 +19,12 @@ export interface Bucket {
   termIds: number[];
 }
 
-export const BUCKET_KEY_LENGTH = 2;
+export const BUCKET_KEY_LENGTH = 3;
 
 const TERMS_PER_STEP = 32;
 
 function addSpelling(
-  {buckets}: Vocabulary,
+  {buckets, bucketKeysByInitial}: Vocabulary,
   spelling: string,
   termId: number,
 ): void {
@@ -34,6 +35,10 @@ function addSpelling(
     bucket.termIds.push(termId);
   } else {
     buckets.set(key, {spellings: [spelling], termIds: [termId]});
+    bucketKeysByInitial.set(
+      key[0],
+      (bucketKeysByInitial.get(key[0]) ?? []).concat(key),
+    );
   }
 }
 
@@ -58,6 +63,7 @@ export function* buildVocabulary(
     folding,
     termIds,
     buckets: new Map(),
+    bucketKeysByInitial: new Map(),
     termIdsBySimilarKey: new Map(),
     joinedTerms: folding.minInfixLength
       ? `\n${Array.from(termIds.keys()).join('\n')}\n`

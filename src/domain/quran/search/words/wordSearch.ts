@@ -121,7 +121,9 @@ export function searchWords(index: WordIndex, query: string): RankedMatches[] {
     matches.push({
       rank: RANK.apart,
       verseIds: sortVerseIds(
-        findVersesWithAllWords(index, apartWords, verseRanks.ranks),
+        findVersesWithAllWords(index, apartWords).filter(
+          verseId => verseRanks.ranks[verseId] === 0,
+        ),
       ),
       findWordIndexes: verseId =>
         findNearestWordIndexes(index, apartWords, verseId),

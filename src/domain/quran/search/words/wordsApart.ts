@@ -3,10 +3,34 @@ import {findRarestWord} from './phrases';
 import type {TermMatches} from './termMatches';
 import type {WordIndex} from './wordIndex';
 
-function filterByWord(
+/** Reading this many postings takes about as long as scanning one verse. */
+const POSTINGS_PER_VERSE_SCAN = 12;
+
+/** The verses that hold `word` and whose element of `marks` is `mark`, which is then incremented. */
+function advanceMarks(
+  {verseIdAt, postings, postingStarts}: WordIndex,
+  word: TermMatches,
+  marks: Uint8Array,
+  mark: number,
+): VerseId[] {
+  const verseIds: VerseId[] = [];
+  for (const termId of word.termIds) {
+    const end = postingStarts[termId + 1];
+    for (let posting = postingStarts[termId]; posting < end; posting += 1) {
+      const verseId = verseIdAt[postings[posting]];
+      if (marks[verseId] === mark) {
+        marks[verseId] = mark + 1;
+        verseIds.push(verseId);
+      }
+    }
+  }
+  return verseIds;
+}
+
+function scanForWord(
   {termIdAt, verseEnds}: WordIndex,
-  verseIds: VerseId[],
   {ranks}: TermMatches,
+  verseIds: VerseId[],
 ): VerseId[] {
   return verseIds.filter(verseId => {
     const end = verseEnds[verseId];
@@ -18,32 +42,23 @@ function filterByWord(
   });
 }
 
-/** The verses, in no order, that hold each of `words` and have no rank in `phraseRanks`. */
+/** The verses, in no order, that hold each of `words`. */
 export function findVersesWithAllWords(
   index: WordIndex,
   words: TermMatches[],
-  phraseRanks: Uint8Array,
 ): VerseId[] {
-  const {verseIdAt, postings, postingStarts} = index;
-  const [rarestWord, ...otherWords] = [...words].sort(
-    (a, b) => a.occurrenceCount - b.occurrenceCount,
-  );
-  const isVisited = phraseRanks.slice();
-  const candidates: VerseId[] = [];
-  for (const termId of rarestWord.termIds) {
-    const end = postingStarts[termId + 1];
-    for (let posting = postingStarts[termId]; posting < end; posting += 1) {
-      const verseId = verseIdAt[postings[posting]];
-      if (!isVisited[verseId]) {
-        isVisited[verseId] = 1;
-        candidates.push(verseId);
-      }
-    }
-  }
-  return otherWords.reduce(
-    (verseIds, word) => filterByWord(index, verseIds, word),
-    candidates,
-  );
+  const marks = new Uint8Array(index.verseEnds.length);
+  // From the rarest word on, so that once scanning is faster it stays faster.
+  return [...words]
+    .sort((a, b) => a.occurrenceCount - b.occurrenceCount)
+    .reduce<VerseId[]>(
+      (verseIds, word, wordIndex) =>
+        wordIndex === 0 ||
+        word.occurrenceCount < verseIds.length * POSTINGS_PER_VERSE_SCAN
+          ? advanceMarks(index, word, marks, wordIndex)
+          : scanForWord(index, word, verseIds),
+      [],
+    );
 }
 
 /** One index in `verseId` for each of `words`: that of its occurrence nearest the rarest word. */
