@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import {IDLE_OVERSCAN, planBatch, type Batch} from './mountPolicy';
+import {getOverscanLimits, planBatch, type Batch} from './mountPolicy';
 import {RowLayout, type RowPoint} from './RowLayout';
 
 /** Which rows to mount, and the space that stands for measured rows beyond them. */
@@ -179,8 +179,9 @@ export class RowWindow {
     const {frame, layout, viewportHeight, velocity, isOpening} = this;
     const top = this.getViewportTop();
     const bottom = top + viewportHeight;
-    const first = Math.max(frame.first, this.findRow(top - IDLE_OVERSCAN));
-    const last = Math.min(frame.last, this.findRow(bottom + IDLE_OVERSCAN));
+    const limits = getOverscanLimits(velocity);
+    const first = Math.max(frame.first, this.findRow(top - limits.above));
+    const last = Math.min(frame.last, this.findRow(bottom + limits.below));
 
     // The viewport has outrun the mounted rows. The scroll view anchors to the nearest one, which must outlast each step.
     if (this.findRow(top) < frame.first) {

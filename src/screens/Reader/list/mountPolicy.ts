@@ -2,12 +2,15 @@
  * Points kept mounted beyond each edge of a still viewport. Android stops a fling at the end of
  * the content, and its fastest one, 8,000 points a second, travels about 7,200.
  */
-export const IDLE_OVERSCAN = 7400;
+const IDLE_OVERSCAN = 7400;
 
 /** While the list moves, nothing is mounted until the overscan ahead falls below both of these. */
-const MIN_OVERSCAN = 2400;
+const MIN_OVERSCAN = 1600;
 /** A fling travels about this many frames' worth of its current speed. */
 const FLING_FRAME_COUNT = 50;
+
+/** Every mounted row adds to the cost of a commit, so a long scroll keeps only this much behind it. */
+const TRAILING_OVERSCAN = 1200;
 
 /** A batch mounted during a scroll covers this many frames of it, which outlasts its own rendering. */
 const BATCH_FRAME_COUNT = 5;
@@ -30,6 +33,17 @@ export interface Batch {
   direction: 1 | -1;
   /** Estimated height of the rows to mount. */
   height: number;
+}
+
+/** Returns how far beyond each edge of the viewport rows stay mounted when a batch is added. */
+export function getOverscanLimits(velocity: number): {
+  above: number;
+  below: number;
+} {
+  return {
+    above: velocity > 0 ? TRAILING_OVERSCAN : IDLE_OVERSCAN,
+    below: velocity < 0 ? TRAILING_OVERSCAN : IDLE_OVERSCAN,
+  };
 }
 
 /** Decides which rows to mount next. Mounting lengthens a frame, so it waits for a pause when it can. */
