@@ -1,4 +1,5 @@
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import type {SearchSource} from '../../src/domain/quran/search/searchIndexes';
 import type {Settings} from '../../src/types/settings';
 import {parseCitation} from '../quran/support/citations';
 import {createPhone, IN_LONDON} from '../support/phone';
@@ -7,13 +8,17 @@ async function launchAtSearch(settings: Partial<Settings> = {}) {
   const copy = jest.fn();
   const phone = createPhone({settings: {...IN_LONDON, ...settings}});
   const {services, navigate} = await phone.launch(() => ({copy}));
-  const loadIndex = jest.spyOn(services.quranSearch, 'loadIndex');
+  const {loadIndex} = services.quranSearch;
+  const requestedSources: SearchSource[] = [];
+  services.quranSearch.loadIndex = async source => {
+    requestedSources.push(source);
+  };
   await navigate('Tabs', {screen: 'Quran'});
 
-  /** A finished build can start another, which the loop then reaches. */
-  async function waitForIndexes() {
-    for (const {value} of loadIndex.mock.results) {
-      await act(() => value);
+  /** A finished build can lead to another request, which the loop then reaches. */
+  async function buildRequestedIndexes() {
+    for (const source of requestedSources) {
+      await act(() => loadIndex(source));
     }
   }
 
@@ -21,10 +26,10 @@ async function launchAtSearch(settings: Partial<Settings> = {}) {
     await act(async () =>
       fireEvent.changeText(screen.getByTestId('quran-search'), query),
     );
-    await waitForIndexes();
+    await buildRequestedIndexes();
   }
 
-  return {services, copy, enterQuery, waitForIndexes};
+  return {services, copy, enterQuery, buildRequestedIndexes};
 }
 
 const findHighlight = (testId: string) =>
@@ -40,10 +45,10 @@ test('a word shows its count and highlight', async () => {
 });
 
 test('progress is shown in place of "Nothing found" while an index is built', async () => {
-  const {waitForIndexes} = await launchAtSearch();
+  const {buildRequestedIndexes} = await launchAtSearch();
   fireEvent.changeText(screen.getByTestId('quran-search'), 'slumber');
   expect(screen.getByText('Searching…')).toBeOnTheScreen();
-  await waitForIndexes();
+  await buildRequestedIndexes();
   expect(screen.queryByText('Searching…')).toBeNull();
 });
 
@@ -105,10 +110,10 @@ test('a match is highlighted in the IndoPak script', async () => {
 });
 
 test('changing the translation searches the new one', async () => {
-  const {services, enterQuery, waitForIndexes} = await launchAtSearch();
+  const {services, enterQuery, buildRequestedIndexes} = await launchAtSearch();
   await enterQuery('дремота');
   await act(async () => services.settings.update({translation: 'kuliev'}));
-  await waitForIndexes();
+  await buildRequestedIndexes();
   expect(await findHighlight('result-verse-2-255')).toHaveTextContent(
     'дремота',
   );

@@ -2,8 +2,9 @@ import {
   FlashList,
   type FlashListProps,
   type FlashListRef,
+  type ListRenderItem,
 } from '@shopify/flash-list';
-import type {ReactElement, Ref} from 'react';
+import {useCallback, type ReactElement, type Ref} from 'react';
 import {StyleSheet} from 'react-native';
 import {space} from '../../theme';
 import {PauseWhileHidden} from '../PauseWhileHidden';
@@ -13,13 +14,19 @@ const HOLD_NOTHING = {disabled: true};
 
 interface Props<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
+  renderItem: ListRenderItem<Item>;
 }
 
-/**
- * A list of ways into the text, under a search box. FlashList stores its props while rendering, so
- * `data` must not change in a deferred render, which React can discard.
- */
-export function QuranList<Item>(props: Props<Item>): ReactElement {
+/** A list of ways into the text, under a search box. */
+export function QuranList<Item>({
+  renderItem,
+  ...props
+}: Props<Item>): ReactElement {
+  // FlashList keeps the row indexes of a deferred render that React discards, and `data` may lack them.
+  const renderExistingItem = useCallback<ListRenderItem<Item>>(
+    info => (info.item === undefined ? null : renderItem(info)),
+    [renderItem],
+  );
   return (
     <PauseWhileHidden>
       <FlashList
@@ -27,6 +34,7 @@ export function QuranList<Item>(props: Props<Item>): ReactElement {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={HOLD_NOTHING}
         contentContainerStyle={styles.content}
+        renderItem={renderExistingItem}
         {...props}
       />
     </PauseWhileHidden>
