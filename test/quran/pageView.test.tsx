@@ -7,7 +7,7 @@ import {
 } from '@testing-library/react-native';
 import itani from '../../assets/data/editions/itani.json';
 import uthmani from '../../assets/data/editions/uthmani.json';
-import {citationOf} from '../../src/domain/quran/structure';
+import {citationOf, getPageRange} from '../../src/domain/quran/structure';
 import {BASMALA} from '../../src/domain/quran/verseText';
 import {lightColors} from '../../src/theme/colors';
 import {parseCitation} from './support/citations';
@@ -127,6 +127,16 @@ describe('the opened verse', () => {
 });
 
 describe('turning', () => {
+  test('loads the text of pages that are not yet mounted', async () => {
+    const {services, turnToPage} = await launchPageView('78:1');
+    await turnToPage(583);
+    await waitFor(() =>
+      expect(
+        services.editions.get('uthmani', getPageRange(589).last),
+      ).toBeDefined(),
+    );
+  });
+
   test.each([
     [43, '2:257'],
     [41, '2:249'],

@@ -6,10 +6,16 @@ import {useEditionVerses} from '../../../hooks/useEditionVerses';
 import {MushafPage, type PageProps} from './MushafPage';
 import {usePageContext} from './PageContext';
 
-/** Holds a page's space in the pager while its text loads. Pages out of view render at low priority. */
-export const PageSlot = memo(function MemoPageSlot(
-  props: PageProps,
-): ReactElement {
+interface Props extends PageProps {
+  /** If false, the page renders at low priority. */
+  isUrgent: boolean;
+}
+
+/** Holds a page's space in the pager while its text loads. */
+export const PageSlot = memo(function MemoPageSlot({
+  isUrgent,
+  ...props
+}: Props): ReactElement {
   const {width, height} = usePageContext().metrics;
   const {first, last} = getPageRange(props.page);
   const verseTexts = useEditionVerses('uthmani', first, last)?.map(
@@ -18,7 +24,7 @@ export const PageSlot = memo(function MemoPageSlot(
   const isPrerendered = useDeferredValue(verseTexts !== undefined, false);
   return (
     <View aria-hidden={!props.isCurrent} style={{width, height}}>
-      {verseTexts && (props.isCurrent || isPrerendered) && (
+      {verseTexts && (isUrgent || isPrerendered) && (
         <MushafPage {...props} verseTexts={verseTexts} />
       )}
       {!verseTexts && props.isCurrent && <Loading />}

@@ -1,9 +1,16 @@
-import {useCallback, useRef, useState, type ReactElement} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {
   ScrollView,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
+import {useServices} from '../../../contexts/ServicesContext';
 import {
   getPageRange,
   PAGE_COUNT,
@@ -15,7 +22,9 @@ import {PageSlot} from './PageSlot';
 import {useInitialOffset} from './useInitialOffset';
 
 /** Pages mounted on each side of the current one. */
-export const OVERSCAN_PAGE_COUNT = 2;
+const OVERSCAN_PAGE_COUNT = 2;
+/** Pages on each side whose text is loaded, so that a turn never waits for storage. */
+const PREFETCH_PAGE_COUNT = 6;
 /** The fraction of a page's width that completes a turn, so that a peek at the next page is not one. */
 const TURN_THRESHOLD = 0.9;
 
@@ -38,6 +47,9 @@ export function Pager({
     actions,
     metrics: {width},
   } = usePageContext();
+  const {editions, device} = useServices();
+  // The opened page renders ahead of its neighbours. Once swiping starts, low-priority renders would starve.
+  const [hasScrolled, setHasScrolled] = useState(false);
   const [currentPage, setCurrentPage] = useState(pageOf(initialVerseId));
   // Several scroll events can arrive before the next render.
   const reportedPage = useRef(currentPage);
@@ -45,6 +57,18 @@ export function Pager({
     x: (PAGE_COUNT - currentPage) * width,
     y: 0,
   });
+
+  useEffect(() => {
+    if (hasScrolled) {
+      const {first} = getPageRange(
+        clampPage(currentPage - PREFETCH_PAGE_COUNT),
+      );
+      const {last} = getPageRange(clampPage(currentPage + PREFETCH_PAGE_COUNT));
+      editions
+        .load('uthmani', first, last)
+        .catch(error => device.logError('prefetch pages', error));
+    }
+  }, [currentPage, device, editions, hasScrolled]);
 
   const turnToPage = useCallback(
     (page: number) =>
@@ -59,15 +83,15 @@ export function Pager({
     nativeEvent,
   }: NativeSyntheticEvent<NativeScrollEvent>): void => {
     // A rotation can move the offset before the pager remounts at the new width.
-    const isResizing =
-      Math.abs(nativeEvent.layoutMeasurement.width - width) > 1;
-    const exactPage = clampPage(
-      PAGE_COUNT - nativeEvent.contentOffset.x / width,
-    );
-    if (
-      isResizing ||
-      Math.abs(exactPage - reportedPage.current) < TURN_THRESHOLD
-    ) {
+    if (Math.abs(nativeEvent.layoutMeasurement.width - width) > 1) {
+      return;
+    }
+    const offset = nativeEvent.contentOffset.x;
+    if (Math.abs(offset - contentOffset.x) > 1) {
+      setHasScrolled(true);
+    }
+    const exactPage = clampPage(PAGE_COUNT - offset / width);
+    if (Math.abs(exactPage - reportedPage.current) < TURN_THRESHOLD) {
       return;
     }
     const page = Math.round(exactPage);
@@ -104,6 +128,7 @@ export function Pager({
           key={page}
           page={page}
           isCurrent={page === currentPage}
+          isUrgent={page === currentPage || hasScrolled}
           openedVerseId={page === currentPage ? openedVerseId : null}
           turnToPage={turnToPage}
         />
