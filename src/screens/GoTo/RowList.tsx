@@ -1,4 +1,10 @@
-import {useState, type ReactElement} from 'react';
+import {
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useMeasuredSize} from '../../hooks/useMeasuredSize';
 
@@ -28,8 +34,17 @@ function MeasuredList({
       ),
     ),
   );
+  const list = useRef<FlatList<number>>(null);
+  // FlatList itself scrolls only after it has painted a blank frame.
+  useLayoutEffect(() => {
+    list.current?.scrollToOffset({
+      offset: initialIndex * rowHeight,
+      animated: false,
+    });
+  }, [initialIndex, rowHeight]);
   return (
     <FlatList
+      ref={list}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{paddingBottom: height % rowHeight}}
@@ -41,7 +56,7 @@ function MeasuredList({
       })}
       initialScrollIndex={initialIndex}
       initialNumToRender={wholeRowCount + 1}
-      windowSize={7}
+      windowSize={5}
       renderItem={({index}) => renderRow(index)}
     />
   );
@@ -49,7 +64,9 @@ function MeasuredList({
 
 /** A list of rows of one height, which first mounts only the screenful around `currentIndex`. */
 export function RowList(props: Props): ReactElement {
-  const {height, viewProps} = useMeasuredSize();
+  const {height: measuredHeight, viewProps} = useMeasuredSize();
+  // The rows render while the screen slides in, rather than delay it.
+  const height = useDeferredValue(measuredHeight);
   return (
     <View {...viewProps} testID="go-to-list" style={styles.viewport}>
       {height > 0 && <MeasuredList {...props} height={height} />}
