@@ -6,6 +6,7 @@ import {citationOf} from '../../domain/quran/structure';
 import type {VerseBounds} from '../../domain/quran/verseBounds';
 import {useStore} from '../../hooks/useStore';
 import {i18n} from '../../locales';
+import {space} from '../../theme';
 import type {Store} from '../../types/store';
 import {useReader} from './ReaderContext';
 import type {VerseContent} from './verseContent';
@@ -57,5 +58,6 @@ export function AccessiblePassage({
 }
 
 const styles = StyleSheet.create({
-  strip: {position: 'absolute', left: 0, right: 0},
+  // As wide as the text, which covers it, so that no touch reaches it.
+  strip: {position: 'absolute', left: space.m, right: space.m},
 });

@@ -27,7 +27,6 @@ export function createList({
     startOffset,
     viewportHeight: VIEWPORT_HEIGHT,
     estimateRowHeight: () => estimatedHeight,
-    onFrame: () => {},
     onViewportChange({top}) {
       reportedY = getRowTop(top.row) + top.offset;
     },

@@ -28,7 +28,6 @@ export interface RowWindowOptions {
   viewportHeight: number;
   /** Decides how many rows to mount at once, never where a row goes. */
   estimateRowHeight(row: number): number;
-  onFrame(frame: Frame): void;
   onViewportChange(viewport: Viewport): void;
 }
 
@@ -50,6 +49,8 @@ const MAX_EXTENT_COUNT = 6;
  */
 export class RowWindow {
   frame: Frame;
+  /** Receives each new frame, and must pass it to `commitFrame` once it is mounted. */
+  onFrame?: (frame: Frame) => void;
   private readonly options: RowWindowOptions;
   private readonly layout: RowLayout;
   /** Newest first. A scroll event can describe content that has since grown. */
@@ -134,7 +135,7 @@ export class RowWindow {
     if (!isEqual(frame, this.frame)) {
       this.frame = frame;
       this.isCommitted = false;
-      this.options.onFrame(frame);
+      this.onFrame?.(frame);
     }
   }
 
