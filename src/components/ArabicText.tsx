@@ -14,7 +14,7 @@ interface Props extends TextProps {
 }
 
 /** Room for vowels and pause marks stacked above and below a line. */
-export const ARABIC_LINE_SPACING = 2.1;
+const LINE_SPACING = 2.1;
 
 export function ArabicText({
   size,
@@ -35,7 +35,7 @@ export function ArabicText({
         scaleFont({
           fontFamily: fonts[font],
           size,
-          lineSpacing: ARABIC_LINE_SPACING,
+          lineSpacing: LINE_SPACING,
           maxSize: MAX_FONT_SIZE.arabic,
         }),
         {color: colors[color], textAlign: align},
