@@ -2,8 +2,11 @@
 import {userSchema} from '../../src/model/userSchema';
 import {FORMAT_VERSION} from '../../src/services/storage/formatVersion';
 import {createPhone} from '../support/phone';
+import {restoreText} from './backupFiles';
 import {installFixture, killAtEveryWrite, USER_DB, withDatabase} from './disk';
 import format1Data from './fixtures/v1/expected.json';
+import format2Backup from './fixtures/v2/backup.json';
+import format2Data from './fixtures/v2/expected.json';
 import {readUserDataAfterRestart} from './userData';
 
 function createPhoneWithFixture(name: string) {
@@ -45,4 +48,18 @@ describe('a format 1 store', () => {
 
     expect(await readUserDataAfterRestart(phone)).toMatchObject(format1Data);
   });
+});
+
+test('a format 2 store opens with all its records', async () => {
+  const phone = createPhoneWithFixture('v2');
+  expect(await readUserDataAfterRestart(phone)).toMatchObject(format2Data);
+});
+
+test('a format 2 backup restores all its records', async () => {
+  const phone = createPhone({settings: null});
+  await restoreText(
+    (await phone.start()).services,
+    JSON.stringify(format2Backup),
+  );
+  expect(await readUserDataAfterRestart(phone)).toMatchObject(format2Data);
 });
