@@ -21,12 +21,9 @@ const COMPILED = [
   'unicode-',
 ];
 
-module.exports = {
+const project = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/test'],
-  testMatch: ['**/*.test.ts?(x)'],
-  testTimeout: 60000,
-  workerIdleMemoryLimit: '1GB',
   resolver: '<rootDir>/test/support/resolver.js',
   moduleNameMapper: {
     // Metro reads this package from its source too.
@@ -42,4 +39,18 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+};
+
+module.exports = {
+  testTimeout: 60000,
+  workerIdleMemoryLimit: '1GB',
+  projects: [
+    {...project, displayName: 'ios', testMatch: ['**/*.test.ts?(x)']},
+    {
+      ...project,
+      displayName: 'android',
+      testMatch: ['**/*.platforms.test.ts?(x)'],
+      haste: {...preset.haste, defaultPlatform: 'android'},
+    },
+  ],
 };

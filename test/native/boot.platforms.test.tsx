@@ -101,6 +101,8 @@ test('a compass event confirms the Qibla', async () => {
 });
 
 test('Retry after a refused mosque search shows the map', async () => {
+  // The refusal is written to the device's log.
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
   fetchStandIn.mockResolvedValueOnce(new Response('', {status: 429}));
   await pressTestId('open-mosques');
   await screen.findByText('Mosque search is unavailable right now');

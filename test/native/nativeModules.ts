@@ -97,6 +97,10 @@ export function installNativeModules() {
       ...EVENT_EMITTER,
       setString: text => (state.clipboardText = text),
     },
+    RNCDatePicker: {},
+    RNCMaterialDatePicker: {},
+    RNCMaterialTimePicker: {},
+    RNCTimePicker: {},
     RNCNetInfo: {
       ...EVENT_EMITTER,
       configure() {},

@@ -14,6 +14,12 @@ const {warn} = console;
 console.warn = (...parts) =>
   String(parts[0]).includes('scrollable node handle') || warn(...parts);
 
+// Testing Library sets this flag to true inside act() and to false inside waitFor(). React only needs it truthy.
+const OUTSIDE_ACT = 'outside act';
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = OUTSIDE_ACT;
+});
+
 // Navigation and animations update state from timers. Like a press, each is an event that belongs inside act().
 const {setTimeout: startTimer} = globalThis;
 globalThis.setTimeout = (callback, delayMs, ...args) =>
@@ -21,7 +27,7 @@ globalThis.setTimeout = (callback, delayMs, ...args) =>
     const runCallback = () => {
       callback(...args);
     };
-    return globalThis.IS_REACT_ACT_ENVIRONMENT
+    return globalThis.IS_REACT_ACT_ENVIRONMENT === OUTSIDE_ACT
       ? act(runCallback)
       : runCallback();
   }, delayMs);
