@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, {type NetInfoState} from '@react-native-community/netinfo';
 import {useContext} from 'react';
 import {Platform} from 'react-native';
 import {getBundleId, getVersion} from 'react-native-device-info';
@@ -10,6 +10,19 @@ import {MosqueMap} from './MosqueMap';
 /** The public server has a daily request limit: see docs/releasing.md. */
 const OVERPASS_URL = 'https://overpass-api.de/api/interpreter';
 
+let pendingRefresh: Promise<NetInfoState> | undefined;
+
+/**
+ * `refresh` bypasses the cached state, which iOS does not update in the background.
+ * Concurrent checks share one call, because a call made just as another finishes never resolves.
+ */
+async function isOffline(): Promise<boolean> {
+  pendingRefresh ??= NetInfo.refresh().finally(() => {
+    pendingRefresh = undefined;
+  });
+  return (await pendingRefresh).isConnected === false;
+}
+
 export function createMosquesDevice(): MosquesDevice {
   // By default, NetInfo polls a Google server to test reachability.
   NetInfo.configure({reachabilityShouldRun: () => false});
@@ -18,8 +31,7 @@ export function createMosquesDevice(): MosquesDevice {
       url: OVERPASS_URL,
       userAgent: `Fanous/${getVersion()} (${getBundleId()})`,
     }),
-    // `refresh` bypasses the cached state, which iOS does not update in the background.
-    isOffline: async () => (await NetInfo.refresh()).isConnected === false,
+    isOffline,
     directionsUrlFormat: Platform.OS === 'ios' ? 'appleMaps' : 'geoUri',
     useIsMapAvailable: () => useContext(MapsKeyContext),
     MosqueMap,
