@@ -28,7 +28,12 @@ function readLicence(directory: string): LibraryLicence {
   const texts = readdirSync(directory)
     .filter(fileName => LICENCE_FILE_NAME.test(fileName))
     .map(readText);
-  return {name, licence: license, text: unwrapText(texts.join('\n\n'))};
+  // Old packages declare an object with a `type`.
+  return {
+    name,
+    licence: license.type ?? license,
+    text: unwrapText(texts.join('\n\n')),
+  };
 }
 
 /** The licences of the direct dependencies and of every package in `sourcePaths`, by name. */

@@ -67,7 +67,7 @@ export const settings = {
       },
       cities: {
         title: 'Cities',
-        text: 'A selection from GeoNames, under Creative Commons Attribution 4.0. Country names are from the Unicode CLDR, under the Unicode licence.',
+        text: 'A selection from GeoNames, under Creative Commons Attribution 4.0. Country names are from the Unicode CLDR, under the Unicode licence. Borders are from country-coder, ©\u00a0its contributors, under the ISC licence.',
       },
       mosques: {
         title: 'Mosques',
