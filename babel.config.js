@@ -7,4 +7,6 @@ module.exports = {
     // Must stay last.
     'react-native-worklets/plugin',
   ],
+  // Imports each Paper component directly, so that a launch does not evaluate the whole library.
+  env: {production: {plugins: ['react-native-paper/babel']}},
 };
