@@ -2,13 +2,19 @@ import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useContext, useEffect, type ReactElement, type ReactNode} from 'react';
 import {ErrorBoundaryContext} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, Pressable, StyleSheet, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useServices} from '../contexts/ServicesContext';
 import {useGuardedPress} from '../contexts/TapGuardContext';
 import {themedStyles} from '../hooks/themedStyles';
-import {useViewSize} from '../hooks/useViewSize';
+import {useMeasuredSize} from '../hooks/useMeasuredSize';
 import {column, radius, space} from '../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
@@ -28,7 +34,9 @@ export function Sheet({title, onOpen, onClose, children}: Props): ReactElement {
   const {lifecycle} = useServices().device;
   const {top, bottom} = useSafeAreaInsets();
   const styles = useStyles();
-  const [containerSize, containerProps] = useViewSize();
+  const {height: windowHeight} = useWindowDimensions();
+  const {height: measuredHeight, viewProps} = useMeasuredSize();
+  const containerHeight = measuredHeight || windowHeight;
   const onScrimPress = useGuardedPress(onClose);
   // A Portal's children mount at its host, outside the screen's error boundary.
   const errorBoundary = useContext(ErrorBoundaryContext);
@@ -44,7 +52,7 @@ export function Sheet({title, onOpen, onClose, children}: Props): ReactElement {
         style={styles.overlay}
       >
         {/* The sheet is positioned absolutely, so only a parent that shrinks lifts it above the keyboard. */}
-        <View {...containerProps} style={styles.fill}>
+        <View {...viewProps} style={styles.fill}>
           <Pressable
             accessible={false}
             tabIndex={-1}
@@ -57,7 +65,7 @@ export function Sheet({title, onOpen, onClose, children}: Props): ReactElement {
             accessibilityRole={null}
             accessibilityLabel={null}
             // With `topInset` a full-height sheet is at position 0, to which the library never moves it on a resize.
-            maxDynamicContentSize={containerSize.height - top - space.l}
+            maxDynamicContentSize={containerHeight - top - space.l}
             handleComponent={null}
             backgroundComponent={null}
             style={styles.sheet}

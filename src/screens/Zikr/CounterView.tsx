@@ -7,7 +7,7 @@ import {NOTICE_BAR_HEIGHT} from '../../components/NoticeBar';
 import {useServices} from '../../contexts/ServicesContext';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useStore} from '../../hooks/useStore';
-import {useViewSize} from '../../hooks/useViewSize';
+import {useMeasuredSize} from '../../hooks/useMeasuredSize';
 import {space} from '../../theme';
 import {CounterControls, type CounterControlsProps} from './CounterControls';
 import {TapArea} from './TapArea';
@@ -19,12 +19,12 @@ const LONG_PHRASE_LENGTH = 32;
 export function CounterView(props: CounterControlsProps): ReactElement {
   const {t} = useTranslation();
   const {largeText} = useTheme();
-  const [{width, height}, measureProps] = useViewSize();
+  const {width, height, viewProps} = useMeasuredSize();
   const {id, ar, translit, en, source} = props.counter.zikr;
   const hasNotice = useStore(useServices().notices) !== null;
   const isLandscape = width > height;
   return (
-    <View {...measureProps} style={styles.fill}>
+    <View {...viewProps} style={styles.fill}>
       <View style={[styles.body, isLandscape && styles.row]}>
         <View style={[styles.phrasePanel, isLandscape && styles.fill]}>
           <ScrollView
@@ -34,7 +34,7 @@ export function CounterView(props: CounterControlsProps): ReactElement {
             contentContainerStyle={styles.phrase}
           >
             <ArabicText
-              size={largeText || ar.length > LONG_PHRASE_LENGTH ? 22 : 34}
+              size={largeText || ar.length > LONG_PHRASE_LENGTH ? 20 : 34}
               align="center"
             >
               {ar}

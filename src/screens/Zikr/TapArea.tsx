@@ -9,7 +9,7 @@ import {
 import {AppText} from '../../components/AppText';
 import {themedStyles} from '../../hooks/themedStyles';
 import {useStore} from '../../hooks/useStore';
-import {useViewSize} from '../../hooks/useViewSize';
+import {useMeasuredSize} from '../../hooks/useMeasuredSize';
 import type {ZikrCounter} from '../../services/duas/zikrCounters';
 import {radius, shadow, space} from '../../theme';
 import {CountRing} from './CountRing';
@@ -21,7 +21,7 @@ const MAX_RING_SIZE = 280;
 export function TapArea({counter}: {counter: ZikrCounter}): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const [{width, height}, measureProps] = useViewSize();
+  const {width, height, viewProps} = useMeasuredSize();
   const {count, target} = useStore(counter);
   const isTargetReached = count >= target;
   const ringSize = Math.max(
@@ -57,7 +57,7 @@ export function TapArea({counter}: {counter: ZikrCounter}): ReactElement {
       onTouchEnd={handleTouchEnd}
       onPress={handlePress}
     >
-      <View {...measureProps} style={styles.ringContainer}>
+      <View {...viewProps} style={styles.ringContainer}>
         <CountRing
           count={count}
           target={target}
