@@ -15,6 +15,8 @@ interface Props extends TextProps {
 
 /** Room for vowels and pause marks stacked above and below a line. */
 const LINE_SPACING = 2.1;
+/** The IndoPak font's ascent and descent add up to 2.2 em. */
+const INDOPAK_LINE_SPACING = 2.25;
 
 export function ArabicText({
   size,
@@ -35,7 +37,7 @@ export function ArabicText({
         scaleFont({
           fontFamily: fonts[font],
           size,
-          lineSpacing: LINE_SPACING,
+          lineSpacing: font === 'indopak' ? INDOPAK_LINE_SPACING : LINE_SPACING,
           maxSize: MAX_FONT_SIZE.arabic,
         }),
         {color: colors[color], textAlign: align},

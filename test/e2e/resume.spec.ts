@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {findMisalignedVerses} from '../../dev/bench/reader/alignment';
 import {READER_VIEWS} from '../../dev/bench/reader/views';
+import {parseCitation} from '../quran/support/citations';
 import {expect, restart, test} from './support/preview';
 import {
   expectVerseAtTop,
@@ -164,6 +165,16 @@ for (const [viewName, settings] of Object.entries(READER_VIEWS)) {
       expect(await findMisalignedVerses(page, [1, 8, 6236, ...sample])).toEqual(
         [],
       );
+    });
+
+    test('IndoPak verses are at the top from the first frame', async ({
+      page,
+    }) => {
+      await openQuranTab(page, {...settings, script: 'indopak'});
+      const verseIds = ['1:2', '1:7', '3:93', '7:206', '114:6'].map(
+        parseCitation,
+      );
+      expect(await findMisalignedVerses(page, verseIds)).toEqual([]);
     });
 
     test('scrolling up into the previous surah never shifts the content', async ({
