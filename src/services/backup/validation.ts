@@ -48,7 +48,9 @@ function validateRows(
   const {table, getKey, parseRow, migrateRow} = definition;
   const items = new Map<unknown, unknown>();
   rows.forEach((fileRow, index) => {
-    const row = {...sanitizedRaw(fileRow, userSchema.tables[table])};
+    // A missing id would otherwise be random, and a second restore would add the row again.
+    const rowWithId = {id: `restored-${index}`, ...fileRow};
+    const row = {...sanitizedRaw(rowWithId, userSchema.tables[table])};
     const item = parseRow(migrateRow?.(row) ?? row);
     if (item === undefined) {
       const detail = `Row ${index} of "${table}" is invalid`;
