@@ -2,7 +2,13 @@ import type {ReactElement} from 'react';
 import {StyleSheet, type TextProps} from 'react-native';
 import {useServices} from '../contexts/ServicesContext';
 import {useTheme} from '../contexts/ThemeContext';
-import {fonts, MAX_FONT_SIZE, space, type ColorName} from '../theme';
+import {
+  editionFaces,
+  fonts,
+  MAX_FONT_SIZE,
+  space,
+  type ColorName,
+} from '../theme';
 
 interface Props extends TextProps {
   /** Points, at the default system text size. */
@@ -15,8 +21,6 @@ interface Props extends TextProps {
 
 /** Room for vowels and pause marks stacked above and below a line. */
 const LINE_SPACING = 2.1;
-/** The IndoPak font's ascent and descent add up to 2.2 em. */
-const INDOPAK_LINE_SPACING = 2.25;
 
 export function ArabicText({
   size,
@@ -37,7 +41,10 @@ export function ArabicText({
         scaleFont({
           fontFamily: fonts[font],
           size,
-          lineSpacing: font === 'indopak' ? INDOPAK_LINE_SPACING : LINE_SPACING,
+          lineSpacing:
+            font === 'indopak'
+              ? editionFaces.indopak.lineSpacing
+              : LINE_SPACING,
           maxSize: MAX_FONT_SIZE.arabic,
         }),
         {color: colors[color], textAlign: align},

@@ -10,6 +10,7 @@ import {TodayScreen} from '../screens/Today/TodayScreen';
 import type {TabRoutes} from '../types/routes';
 import {renderScreenLayout} from './screenLayout';
 import {TabBar} from './TabBar';
+import {usePreloadDuas} from './usePreloadDuas';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -18,6 +19,7 @@ const tabBar = (props: BottomTabBarProps): ReactElement => (
 );
 
 export function Tabs(): ReactElement {
+  usePreloadDuas();
   return (
     <Tab.Navigator
       tabBar={tabBar}

@@ -32,7 +32,8 @@ export interface FaceMetrics {
 /** Sora lacks Cyrillic, Hausa's hooked letters and the transliteration's dots, so no edition uses it. */
 export const editionFaces: Record<EditionFace, FaceMetrics> = {
   uthmani: {fontFamily: fonts.quran, sizeFactor: 1, lineSpacing: 2.1},
-  indopak: {fontFamily: fonts.indopak, sizeFactor: 1, lineSpacing: 2.1},
+  // The font's ascent and descent add up to 2.2 em.
+  indopak: {fontFamily: fonts.indopak, sizeFactor: 1, lineSpacing: 2.25},
   naskh: {fontFamily: fonts.arabic, sizeFactor: 1.2, lineSpacing: 1.9},
   nastaliq: {
     fontFamily: fonts.nastaliq,

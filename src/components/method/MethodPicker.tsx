@@ -2,12 +2,15 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {methodOfCountry} from '../../domain/times/methods';
+import {useIsFirstFrame} from '../../hooks/useIsFirstFrame';
 import {space} from '../../theme';
 import {METHOD_IDS, type MethodId, type TimesConfig} from '../../types/prayer';
 import {DEFAULT_METHOD} from '../../types/settings';
 import {AppText} from '../AppText';
 import {Button} from '../Button';
 import {MethodOption} from './MethodOption';
+
+const FIRST_FRAME_METHOD_COUNT = 6;
 
 interface Props {
   config: TimesConfig;
@@ -35,6 +38,9 @@ export function MethodPicker({
     countryMethod ?? DEFAULT_METHOD,
     ...(isCollapsed ? [config.method] : METHOD_IDS),
   ]);
+  const mountedCount = useIsFirstFrame()
+    ? FIRST_FRAME_METHOD_COUNT
+    : methods.size;
   return (
     <View style={styles.list}>
       <AppText variant="small" color="muted">
@@ -45,7 +51,7 @@ export function MethodPicker({
         aria-label={t('times.method.title')}
         style={styles.list}
       >
-        {[...methods].map(method => (
+        {[...methods].slice(0, mountedCount).map(method => (
           <MethodOption
             key={method}
             method={method}

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {dateAt} from '../../domain/calendar/zones';
 import {useClock} from '../../hooks/useClock';
+import {i18n} from '../../locales';
 import type {ColorName} from '../../theme';
 import type {CivilDate} from '../../types/prayer';
 import {AppText} from '../AppText';
@@ -22,7 +22,7 @@ export function TimeQualifiers({
   isEstimated,
   color,
 }: Props): ReactElement | null {
-  const {t} = useTranslation();
+  const {t} = i18n;
   const today = useClock('today');
   const actualDate = dateAt(instant, useClock('zone'));
   const labels = [

@@ -2,13 +2,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {BelowFold} from '../../components/BelowFold';
 import {LanternEmblem} from '../../components/brand/LanternEmblem';
 import {Card} from '../../components/Card';
 import {MenuRow} from '../../components/MenuRow';
 import {Screen} from '../../components/Screen';
 import {SectionTitle} from '../../components/SectionTitle';
 import {useServices} from '../../contexts/ServicesContext';
-import {useIsFirstFrame} from '../../hooks/useIsFirstFrame';
 import {space} from '../../theme';
 import type {ScreenProps} from '../../types/routes';
 import {CreditEntry} from './CreditEntry';
@@ -24,7 +24,6 @@ const PRIVACY_PARAGRAPHS = [
 export function AboutScreen({navigation}: ScreenProps<'About'>): ReactElement {
   const {t} = useTranslation();
   const {device} = useServices();
-  const credits = useIsFirstFrame() ? [] : listCredits();
   return (
     <Screen title={t('settings.about.title')}>
       <View style={styles.appInfo}>
@@ -59,9 +58,11 @@ export function AboutScreen({navigation}: ScreenProps<'About'>): ReactElement {
           onPress={() => navigation.navigate('Licences')}
         />
       </Card>
-      {credits.map(credit => (
-        <CreditEntry key={credit.title} {...credit} />
-      ))}
+      <BelowFold>
+        {listCredits().map(credit => (
+          <CreditEntry key={credit.title} {...credit} />
+        ))}
+      </BelowFold>
     </Screen>
   );
 }

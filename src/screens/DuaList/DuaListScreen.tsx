@@ -1,7 +1,6 @@
-import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
 import {Loading} from '../../components/Loading';
 import {Screen} from '../../components/Screen';
@@ -43,12 +42,11 @@ export function DuaListScreen({route}: ScreenProps<'DuaList'>): ReactElement {
     </Screen>
   ) : (
     <Screen title={title} scroll={false}>
-      <FlashList
+      <FlatList
+        initialNumToRender={2}
         data={listedDuas}
         keyExtractor={dua => dua.id}
         contentContainerStyle={styles.list}
-        // When enabled, Undo would reinsert the first favourite above the viewport.
-        maintainVisibleContentPosition={{disabled: true}}
         renderItem={({item, index}) => (
           <View style={styles.item}>
             {item.heading !== listedDuas[index - 1]?.heading && (

@@ -8,10 +8,29 @@ import {Screen} from '../../components/Screen';
 import {SectionTitle} from '../../components/SectionTitle';
 import {useServices} from '../../contexts/ServicesContext';
 import {useCached} from '../../hooks/useCached';
+import {useIsFirstFrame} from '../../hooks/useIsFirstFrame';
+import type {ZikrCounter} from '../../services/duas/zikrCounters';
 import {space} from '../../theme';
 import {DUA_CATEGORIES} from '../../types/duas';
 import {CategoryCard} from './CategoryCard';
 import {ZikrRow} from './ZikrRow';
+
+const FIRST_FRAME_ROW_COUNT = 2;
+
+function ZikrList({counters}: {counters: ZikrCounter[]}): ReactElement {
+  const rowCount = useIsFirstFrame() ? FIRST_FRAME_ROW_COUNT : counters.length;
+  return (
+    <Card flush>
+      {counters.slice(0, rowCount).map((counter, index) => (
+        <ZikrRow
+          key={counter.zikr.id}
+          counter={counter}
+          hasDivider={index > 0}
+        />
+      ))}
+    </Card>
+  );
+}
 
 export function DuasScreen(): ReactElement {
   const {t} = useTranslation();
@@ -42,15 +61,7 @@ export function DuasScreen(): ReactElement {
         />
       </Card>
       <SectionTitle>{t('duas.zikr.title')}</SectionTitle>
-      <Card flush>
-        {counters?.map((counter, index) => (
-          <ZikrRow
-            key={counter.zikr.id}
-            counter={counter}
-            hasDivider={index > 0}
-          />
-        ))}
-      </Card>
+      {counters && <ZikrList counters={counters} />}
     </Screen>
   );
 }

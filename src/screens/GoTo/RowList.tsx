@@ -1,10 +1,4 @@
-import {
-  useDeferredValue,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import {useLayoutEffect, useRef, useState, type ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useMeasuredSize} from '../../hooks/useMeasuredSize';
 
@@ -64,9 +58,7 @@ function MeasuredList({
 
 /** A list of rows of one height, which first mounts only the screenful around `currentIndex`. */
 export function RowList(props: Props): ReactElement {
-  const {height: measuredHeight, viewProps} = useMeasuredSize();
-  // The rows render while the screen slides in, rather than delay it.
-  const height = useDeferredValue(measuredHeight);
+  const {height, viewProps} = useMeasuredSize();
   return (
     <View {...viewProps} testID="go-to-list" style={styles.viewport}>
       {height > 0 && <MeasuredList {...props} height={height} />}

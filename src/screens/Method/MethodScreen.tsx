@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {BelowFold} from '../../components/BelowFold';
 import {MethodPicker} from '../../components/method/MethodPicker';
 import {Screen} from '../../components/Screen';
 import {useServices} from '../../contexts/ServicesContext';
@@ -22,7 +23,7 @@ export function MethodScreen(): ReactElement {
           onSelect={methodSelection.selectMethod}
         />
       )}
-      {config && <MosqueMatch config={config} />}
+      <BelowFold>{config && <MosqueMatch config={config} />}</BelowFold>
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ export function NamesScreen(): ReactElement {
         <FlatList
           // FlatList cannot change `numColumns` while mounted.
           key={columnCount}
-          initialNumToRender={7}
+          initialNumToRender={5}
           data={names}
           numColumns={columnCount}
           contentContainerStyle={styles.grid}

@@ -1,6 +1,7 @@
 import {useCallback, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {BelowFold} from '../../components/BelowFold';
 import {Card} from '../../components/Card';
 import {MenuRow} from '../../components/MenuRow';
 import {AdjustmentNotes} from '../../components/times/AdjustmentNotes';
@@ -14,11 +15,12 @@ import {
 import {countFasts} from '../../domain/times/fastLog';
 import {isBoundaryEstimated} from '../../domain/times/fastStatus';
 import {useClock} from '../../hooks/useClock';
+import {useIsFirstFrame} from '../../hooks/useIsFirstFrame';
 import {useTimetable} from '../../hooks/useTimetable';
 import {column, space} from '../../theme';
 import type {CivilDate, Ramadan} from '../../types/prayer';
 import {CalendarFooter} from './CalendarFooter';
-import {CalendarRow} from './CalendarRow';
+import {CalendarRow, EmptyCalendarRow} from './CalendarRow';
 import {ColumnHeaders} from './ColumnHeaders';
 import {CountdownSummary, ProgressSummary} from './Summary';
 import {useScrollToRow} from './useScrollToRow';
@@ -33,6 +35,8 @@ interface Props {
 const COLUMN_HEADERS_INDEX = 1;
 /** The width that four columns need at a font scale of 1, in points. */
 const MIN_TABLE_WIDTH = 300;
+/** The first frame fills this many rows on each side of today's. */
+const FIRST_FRAME_ROW_RADIUS = 4;
 
 export function Calendar({
   ramadan,
@@ -54,6 +58,16 @@ export function Calendar({
     config,
   );
   const dayTimes = days.map(({date}) => getDayTimes(date));
+  const isFirstFrame = useIsFirstFrame();
+  const centerIndex = Math.max(
+    0,
+    days.findIndex(({date}) => date === today),
+  );
+  // A stacked row has no fixed height for an empty one to match.
+  const isRowDeferred = (index: number): boolean =>
+    isFirstFrame &&
+    !isStacked &&
+    Math.abs(index - centerIndex) > FIRST_FRAME_ROW_RADIUS;
 
   const setFasted = useCallback(
     ({date, dayNumber, isUnconfirmed}: CalendarDay, isFasted: boolean) => {
@@ -102,27 +116,33 @@ export function Calendar({
         <AdjustmentNotes days={dayTimes} config={config} />
       </View>
       {!isStacked && <ColumnHeaders />}
-      {days.map((day, index) => (
-        <CalendarRow
-          key={day.date}
-          {...day}
-          times={dayTimes[index]}
-          today={today}
-          isFasted={fastedDates?.includes(day.date)}
-          isStacked={isStacked}
-          onChange={setFasted}
-          onLayout={day.date === today ? onRowLayout : undefined}
+      {days.map((day, index) =>
+        isRowDeferred(index) ? (
+          <EmptyCalendarRow key={day.date} />
+        ) : (
+          <CalendarRow
+            key={day.date}
+            {...day}
+            times={dayTimes[index]}
+            today={today}
+            isFasted={fastedDates?.includes(day.date)}
+            isStacked={isStacked}
+            onChange={setFasted}
+            onLayout={day.date === today ? onRowLayout : undefined}
+          />
+        ),
+      )}
+      <BelowFold>
+        <CalendarFooter
+          ramadan={ramadan}
+          lengthStatus={lengthStatus}
+          hasEstimates={dayTimes.some(
+            times =>
+              isBoundaryEstimated(times, 'suhoor') ||
+              isBoundaryEstimated(times, 'iftar'),
+          )}
         />
-      ))}
-      <CalendarFooter
-        ramadan={ramadan}
-        lengthStatus={lengthStatus}
-        hasEstimates={dayTimes.some(
-          times =>
-            isBoundaryEstimated(times, 'suhoor') ||
-            isBoundaryEstimated(times, 'iftar'),
-        )}
-      />
+      </BelowFold>
     </ScrollView>
   );
 }

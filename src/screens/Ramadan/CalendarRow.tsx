@@ -1,5 +1,4 @@
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type LayoutChangeEvent} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
@@ -10,7 +9,8 @@ import type {CalendarDay} from '../../domain/times/calendarDays';
 import {isBoundaryEstimated} from '../../domain/times/fastStatus';
 import {themedStyles} from '../../hooks/themedStyles';
 import {useFormatTime} from '../../hooks/useClock';
-import {radius, space} from '../../theme';
+import {i18n} from '../../locales';
+import {radius, space, TOUCH_TARGET} from '../../theme';
 import type {CivilDate, DayTimes, FastBoundary} from '../../types/prayer';
 import {tableStyles} from './ColumnHeaders';
 
@@ -21,7 +21,7 @@ interface TimeCellProps {
 }
 
 function TimeCell({times, boundary, isStacked}: TimeCellProps): ReactElement {
-  const {t} = useTranslation();
+  const {t} = i18n;
   const styles = useStyles();
   const formatTime = useFormatTime();
   const time = formatTime(times[boundary]);
@@ -75,7 +75,7 @@ export const CalendarRow = memo(function CalendarRowView({
   onChange,
   onLayout,
 }: Props): ReactElement {
-  const {t} = useTranslation();
+  const {t} = i18n;
   const styles = useStyles();
   const isToday = date === today;
   const isOutside = dayNumber === null;
@@ -141,6 +141,12 @@ export const CalendarRow = memo(function CalendarRowView({
   );
 });
 
+/** Has the height of a row at the default text size. */
+export function EmptyCalendarRow(): ReactElement {
+  const styles = useStyles();
+  return <View style={[tableStyles.row, styles.row, styles.emptyRow]} />;
+}
+
 const useStyles = themedStyles(({colors}) =>
   StyleSheet.create({
     row: {
@@ -148,6 +154,7 @@ const useStyles = themedStyles(({colors}) =>
       borderRadius: radius.m,
       backgroundColor: colors.surface,
     },
+    emptyRow: {boxSizing: 'content-box', height: TOUCH_TARGET},
     todayRow: {borderColor: colors.artwork, backgroundColor: colors.tint},
     cells: {flex: 1, paddingVertical: space.xs},
     inlineCells: {flexDirection: 'row', alignItems: 'center'},

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {BelowFold} from '../../components/BelowFold';
 import {Card} from '../../components/Card';
 import {MethodOfferBanner} from '../../components/location/MethodOfferBanner';
 import {MenuRow} from '../../components/MenuRow';
@@ -61,25 +62,27 @@ export function SettingsScreen({
       {config && <SuhoorMarginSetting config={config} />}
       <HijriAdjustmentSetting />
 
-      <SectionTitle>{t('settings.sections.display')}</SectionTitle>
-      <DisplaySettings />
+      <BelowFold>
+        <SectionTitle>{t('settings.sections.display')}</SectionTitle>
+        <DisplaySettings />
 
-      <SectionTitle>{t('backup.section')}</SectionTitle>
-      <Card flush>
-        <BackupRows />
-        <DeleteDataRow />
-      </Card>
+        <SectionTitle>{t('backup.section')}</SectionTitle>
+        <Card flush>
+          <BackupRows />
+          <DeleteDataRow />
+        </Card>
 
-      <SectionTitle>{t('common.appName')}</SectionTitle>
-      <Card flush>
-        <MenuRow
-          testID="settings-about"
-          icon="information"
-          title={t('settings.about.title')}
-          detail={t('settings.about.summary')}
-          onPress={() => navigation.navigate('About')}
-        />
-      </Card>
+        <SectionTitle>{t('common.appName')}</SectionTitle>
+        <Card flush>
+          <MenuRow
+            testID="settings-about"
+            icon="information"
+            title={t('settings.about.title')}
+            detail={t('settings.about.summary')}
+            onPress={() => navigation.navigate('About')}
+          />
+        </Card>
+      </BelowFold>
     </Screen>
   );
 }
