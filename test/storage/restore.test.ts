@@ -103,6 +103,15 @@ describe('merging', () => {
     );
   });
 
+  test('keeps a note whose words also occur inside the other', async () => {
+    const bookmarks = await restoreOverBookmark({
+      verseId: 262,
+      createdAt: 5,
+      note: 'pray',
+    });
+    expect(bookmarks.get(262).note).toMatch(/^pray\n\n.*prayer/s);
+  });
+
   test('keeps the earlier date of one verse', async () => {
     const {createdAt} = backup.storedData.bookmarks[262];
     const bookmarks = await restoreOverBookmark({

@@ -4,12 +4,23 @@ import type {VerseId} from '../../types/quran';
 import type {VerseBookmark} from '../../types/reading';
 import type {CollectionDefinition} from '../storage/collection';
 
+const PARAGRAPH_BREAK = '\n\n';
+
+/** Compares whole paragraphs, since "important" is not what "not important" says. */
+function containsNote(note: string, other: string): boolean {
+  const delimitText = (text: string): string =>
+    PARAGRAPH_BREAK + text + PARAGRAPH_BREAK;
+  return other === '' || delimitText(note).includes(delimitText(other));
+}
+
 /** Keeps both notes unless one contains the other, even if the result is longer than a note can be typed. */
 function mergeNotes(current: string, restored: string): string {
-  if (current.includes(restored)) {
+  if (containsNote(current, restored)) {
     return current;
   }
-  return restored.includes(current) ? restored : `${current}\n\n${restored}`;
+  return containsNote(restored, current)
+    ? restored
+    : current + PARAGRAPH_BREAK + restored;
 }
 
 export const bookmarkCollection: CollectionDefinition<VerseId, VerseBookmark> =
