@@ -22,7 +22,11 @@ const ERRATA: Partial<Record<EditionId, Erratum[]>> = {
     ['22:76', ' $$A', ''],
     ['24:12', 'own own', 'own'],
     ['27:45', '(then became', '(then) became'],
-    ['30:47', 'folk. Then', 'folk. They brought them clear proofs (of Allah’s Sovereignty). Then'],
+    [
+      '30:47',
+      'folk. Then',
+      'folk. They brought them clear proofs (of Allah’s Sovereignty). Then',
+    ],
     ['33:55', 'wives) to converse', 'wives) (to converse'],
     ['36:12', '(them, and', '(them), and'],
     ['47:36', 'wordly', 'worldly'],

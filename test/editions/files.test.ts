@@ -107,7 +107,10 @@ describe("al-Muyassar's ranges", () => {
   test('hide no verse whose letters differ from the displayed ones', () => {
     const extractLetters = ({text}) => text.replace(/\P{L}/gu, '');
     const differing = verses.filter(
-      verse => verse.range && extractLetters(verse) !== extractLetters(verses[verse.range.firstVerseId - 1]),
+      verse =>
+        verse.range &&
+        extractLetters(verse) !==
+          extractLetters(verses[verse.range.firstVerseId - 1]),
     );
     expect(differing).toEqual([]);
   });

@@ -5,13 +5,11 @@ import {launchPageView} from './support/pageView';
 
 const layOutLists = () =>
   act(async () =>
-    screen
-      .getAllByTestId('go-to-list')
-      .forEach(list =>
-        fireEvent(list, 'layout', {
-          nativeEvent: {layout: {width: 390, height: 600}},
-        }),
-      ),
+    screen.getAllByTestId('go-to-list').forEach(list =>
+      fireEvent(list, 'layout', {
+        nativeEvent: {layout: {width: 390, height: 600}},
+      }),
+    ),
   );
 
 async function openGoTo(citation: string, tabName: string) {

@@ -1,7 +1,6 @@
 import {screen, within} from '@testing-library/react-native';
 import {PREPEND_DELAY_MS} from '../../src/screens/Reader/list/AnchoredList';
 import {enterText, pressElement, waitForTimeout} from '../support/interactions';
-import {parseCitation} from './support/citations';
 import {
   getVerseRow,
   launchQuranTab,

@@ -1,4 +1,3 @@
-import {addDays} from '../../src/domain/calendar/dates';
 import {isInRange, RAMADAN, simulateRamadan} from './simulateRamadan';
 
 const SIMULATION_TIMEOUT_MS = 600_000;
