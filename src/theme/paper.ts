@@ -1,19 +1,15 @@
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+import {configureFonts, DefaultTheme, type MD3Theme} from 'react-native-paper';
 import {darkColors, lightColors} from './colors';
 import type {Theme} from './theme';
 
+/** Both themes start from `DefaultTheme`: Paper's Babel plugin cannot map `MD3DarkTheme`, and would import the whole library. */
 export function paperTheme({dark, colors, type}: Theme): MD3Theme {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
   const inverse = dark ? lightColors : darkColors;
   // Each weight is a family of its own, so asking for a weight as well would embolden it twice.
   const plain = {fontWeight: 'normal', letterSpacing: 0} as const;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark,
     fonts: configureFonts({
       config: {
         default: {...type.body, ...plain},
@@ -25,7 +21,7 @@ export function paperTheme({dark, colors, type}: Theme): MD3Theme {
       },
     }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.tint,

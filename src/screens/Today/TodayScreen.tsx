@@ -3,6 +3,7 @@ import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {BelowFold} from '../../components/BelowFold';
 import {SectionTitle} from '../../components/SectionTitle';
 import {useTheme} from '../../contexts/ThemeContext';
 import {useRebuildOnZoneChange} from '../../hooks/useRebuildOnZoneChange';
@@ -40,9 +41,11 @@ export function TodayScreen(): ReactElement {
         <TodayHeader />
         <View style={styles.content}>
           {config && <Timetable config={config} />}
-          <KhatmRow />
-          <SectionTitle>{t('times.today.more')}</SectionTitle>
-          <Shortcuts />
+          <BelowFold>
+            <KhatmRow />
+            <SectionTitle>{t('times.today.more')}</SectionTitle>
+            <Shortcuts />
+          </BelowFold>
         </View>
       </ScrollView>
     </View>
