@@ -4,7 +4,7 @@ import type {VerseId} from '../../types/quran';
 import type {VerseBookmark} from '../../types/reading';
 import type {Core} from '../core';
 import {reportFailure} from '../failures';
-import type {PersistedCollection} from '../storage/collection';
+import {mergeItem, type PersistedCollection} from '../storage/collection';
 import {bookmarkCollection} from './bookmarkCollection';
 
 export interface Bookmarks extends PersistedCollection<VerseId, VerseBookmark> {
@@ -52,9 +52,13 @@ export function openBookmarks({storage, notices, device}: Core): Bookmarks {
 
   function removeBookmark(bookmark: VerseBookmark): Promise<boolean> {
     const citation = citationOf(bookmark.verseId);
-    notices.showRemoval(i18n.t('quran.bookmarks.removed', {citation}), () =>
-      collection.putItem(bookmark),
-    );
+    notices.showRemoval(i18n.t('quran.bookmarks.removed', {citation}), () => {
+      // Writing a note since the removal has added the bookmark again.
+      const current = collection.get()?.get(bookmark.verseId);
+      return collection.putItem(
+        mergeItem(bookmarkCollection, current, bookmark),
+      );
+    });
     return collection.removeItem(bookmark.verseId);
   }
 
