@@ -4,6 +4,8 @@ export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
+/** Bounds stored timestamps, so that their dates have four-digit years. */
+export const MAX_TIMESTAMP = Date.UTC(9999, 0);
 
 export function utcMidnight(date: CivilDate): number {
   return Date.parse(date);

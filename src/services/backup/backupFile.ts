@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {MAX_TIMESTAMP} from '../../domain/calendar/dates';
 import type {BackupFile} from '../../types/backup';
 import type {PickedFile} from '../../types/filesDevice';
 import {FORMAT_VERSION} from '../storage/formatVersion';
@@ -9,7 +10,6 @@ export const MAX_BACKUP_MEGABYTES = 32;
 const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 
 const FILE_KIND = 'fanous-backup';
-const MAX_CREATED_AT = Date.UTC(9999, 0);
 
 const objectSchema = z.record(z.string(), z.unknown());
 
@@ -23,7 +23,7 @@ const rowSchema = z.looseObject({
 
 const fanousSchema = z.object({
   version: z.int().min(1),
-  createdAt: z.number().min(0).max(MAX_CREATED_AT),
+  createdAt: z.number().min(0).max(MAX_TIMESTAMP),
   records: z.record(z.string(), objectSchema),
   tables: z.record(z.string(), z.array(rowSchema)),
 });

@@ -1,13 +1,11 @@
 import {z} from 'zod';
-import {isCivilDate} from '../../domain/calendar/dates';
+import {isCivilDate, MAX_TIMESTAMP} from '../../domain/calendar/dates';
 import {convertPlaces} from '../../domain/quran/reading/convertPlaces';
 import {mergeProgress} from '../../domain/quran/reading/mergeProgress';
 import {FIRST_VERSE, LAST_VERSE} from '../../domain/quran/structure';
 import type {Clock} from '../../types/device';
 import type {ReadingProgress} from '../../types/reading';
 import type {RecordDefinition, RecordFields} from '../storage/records';
-
-const MAX_TIMESTAMP = Date.UTC(9999, 0);
 
 const verseId = z.int().min(FIRST_VERSE).max(LAST_VERSE);
 const civilDate = z.string().refine(isCivilDate);
