@@ -1,12 +1,11 @@
 import {SCREEN_CATALOG} from '../../dev/bench/screenCatalog';
-import {expect, expectAccessible, open, test} from './support/preview';
+import {expect, expectAccessible, LONDON, open, test} from './support/preview';
 
 /** A day in Ramadan, so that Today includes the fast card. */
-const NOW = new Date('2027-02-15T12:00:00Z');
+const START_TIME = '2027-02-15T10:00:00Z';
 
 async function visitEveryScreen(page, checkScreen = async () => {}) {
-  await page.clock.setSystemTime(NOW);
-  await open(page);
+  await open(page, {place: LONDON}, START_TIME);
   await test.step('Today', checkScreen);
   for (const [name, {route, params, loadedText}] of Object.entries(
     SCREEN_CATALOG,

@@ -3,13 +3,12 @@ import {clickButton} from './support/alarms';
 import {expect, expectAccessible, open, restart, test} from './support/preview';
 
 async function openManualEntry(page: Page) {
-  await open(page, {location: 'denied'});
+  await open(page, {location: 'denied'}, '2027-02-10T10:00:00Z');
   await clickButton(page, 'Get started');
   await clickButton(page, 'Use my location');
 }
 
 test('1. Location refused', async ({page}) => {
-  await page.clock.setSystemTime(new Date('2027-02-10T12:00:00Z'));
   await openManualEntry(page);
   await page.getByTestId('city-search').pressSequentially('london');
   await clickButton(page, 'London England, United Kingdom');

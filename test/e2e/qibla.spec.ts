@@ -5,11 +5,7 @@ const NEW_YORK = '40.7128,-74.006';
 
 async function openQibla(page: Page, switches = {}) {
   await open(page, {place: LONDON, ...switches});
-  await page.evaluate(() => {
-    // The magnetic declination depends on the date.
-    window.preview.device.clock.set(Date.parse('2027-01-07T12:00:00Z'));
-    window.preview.navigation.navigate('Qibla');
-  });
+  await page.evaluate(() => window.preview.navigation.navigate('Qibla'));
 }
 
 async function openMosques(page: Page, switches = {}) {

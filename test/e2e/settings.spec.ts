@@ -1,16 +1,22 @@
 import type {Page} from '@playwright/test';
 import {clickButton} from './support/alarms';
-import {expect, expectAccessible, open, restart, test} from './support/preview';
+import {
+  expect,
+  expectAccessible,
+  LONDON,
+  open,
+  restart,
+  test,
+} from './support/preview';
 
 const getPendingTitles = (page: Page) =>
   page.evaluate(async () =>
     (await window.preview.pending()).map(({title}) => title),
   );
 
-test.beforeEach(async ({page}) => {
-  await page.clock.setSystemTime(new Date('2027-02-10T12:00:00Z'));
-  await open(page);
-});
+test.beforeEach(({page}) =>
+  open(page, {place: LONDON}, '2027-02-10T10:00:00Z'),
+);
 
 test('12. Delete all data', async ({page}) => {
   await page.evaluate(() => window.preview.openVerse(2, 255));

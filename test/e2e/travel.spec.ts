@@ -5,8 +5,7 @@ test.use({viewport: {width: 360, height: 640}, timezoneId: 'Asia/Karachi'});
 test('after travel, the Ramadan tab keeps the update offer in view', async ({
   page,
 }) => {
-  await page.clock.setSystemTime('2027-03-01T10:00:00Z');
-  await open(page, {place: '31.5204,74.3587'});
+  await open(page, {place: '31.5204,74.3587'}, '2027-03-01T10:00:00Z');
   await page.evaluate(() =>
     window.preview.navigation.navigate('Tabs', {screen: 'Ramadan'}),
   );

@@ -1,10 +1,10 @@
 import type {Page} from '@playwright/test';
-import {LONDON, open} from './preview';
+import {loadPreview, LONDON} from './preview';
 
 /** Opens the preview in London at 21:00 on 2 Ramadan 1448. The next Fajr is at 05:31. */
 export async function openOnRamadanEvening(page: Page, switches = {}) {
   await page.clock.setSystemTime('2027-02-09T21:00:00Z');
-  await open(page, {place: LONDON, ...switches});
+  await loadPreview(page, {place: LONDON, ...switches});
 }
 
 export const clickButton = (page: Page, name: string) =>

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {test as base, expect, type Page} from '@playwright/test';
+import {startPageClock} from '../../../dev/server/pageClock';
 
 export {expect};
 
@@ -29,13 +30,23 @@ export const test = base.extend({
 const ready = (page: Page) =>
   page.waitForFunction(() => Boolean(window.preview), null, {timeout: 90_000});
 
-/** Opens the preview with the given URL switches; by default, onboarded in London. */
-export async function open(
+/** Loads the preview with the given URL switches. The caller must have set the page's clock. */
+export async function loadPreview(
   page: Page,
-  switches: Record<string, string> = {place: LONDON},
+  switches: Record<string, string>,
 ) {
   await page.goto(`/?${new URLSearchParams(switches)}`);
   await ready(page);
+}
+
+/** Opens the preview at a fixed time with the given URL switches; by default, onboarded in London. */
+export async function open(
+  page: Page,
+  switches: Record<string, string> = {place: LONDON},
+  startTime?: string,
+) {
+  await startPageClock(page, startTime);
+  await loadPreview(page, switches);
 }
 
 export async function restart(page: Page) {

@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {LONDON, open} from './preview';
+import {loadPreview, LONDON} from './preview';
 
 /** Opens the preview with `Date` fixed at `timestamp`; timers keep running. */
 export async function openAtTime(
@@ -8,5 +8,5 @@ export async function openAtTime(
   coordinates = LONDON,
 ) {
   await page.clock.setFixedTime(timestamp);
-  await open(page, {place: coordinates});
+  await loadPreview(page, {place: coordinates});
 }
