@@ -196,7 +196,6 @@ export function startAlarmScheduler(
     subscriptions.forEach(unsubscribe => unsubscribe());
     return queue;
   });
-  rebuild();
 
   return {status, rebuild, waitUntilIdle: () => queue, handleDelivery};
 }
