@@ -9,7 +9,7 @@ export async function readUserData(services: Services) {
   await Promise.all([
     bookmarks.load(),
     reminders.load(),
-    fastLog.loadEntries(),
+    fastLog.load(),
     favouriteDuas.load(),
     zikrCounters.load(),
   ]);

@@ -14,7 +14,7 @@ async function startFastLog() {
 
 async function readAfterRestart(phone) {
   const {fastLog} = (await phone.start()).services;
-  await fastLog.loadEntries();
+  await fastLog.load();
   return fastLog.get();
 }
 

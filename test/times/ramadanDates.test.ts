@@ -81,10 +81,10 @@ test('a format 1 fast keeps the date that it was shown under', async () => {
   });
   installFormat1Database(phone);
   const {services} = await phone.start();
-  await services.fastLog.loadEntries();
+  await services.fastLog.load();
   await services.settings.update({hijriAdjust: 1});
   const {fastLog} = (await phone.start()).services;
-  await fastLog.loadEntries();
+  await fastLog.load();
   expect(fastLog.get()).toEqual(['2026-02-21']);
 });
 

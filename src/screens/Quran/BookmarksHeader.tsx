@@ -8,7 +8,7 @@ import {Loading} from '../../components/Loading';
 import {SearchBox} from '../../components/SearchBox';
 import {Tappable} from '../../components/Tappable';
 import {useServices} from '../../contexts/ServicesContext';
-import {useBookmarksStatus} from '../../hooks/useBookmarksStatus';
+import {useLoadStatus} from '../../hooks/useLoadStatus';
 import {useSetting} from '../../hooks/useSetting';
 import {useStorePart} from '../../hooks/useStore';
 import {space} from '../../theme';
@@ -58,11 +58,9 @@ export function BookmarksHeader({
   onFilterFocus,
 }: Props): ReactElement {
   const {t} = useTranslation();
-  const {status, retry} = useBookmarksStatus();
-  const isEmpty = useStorePart(
-    useServices().bookmarks,
-    items => items?.size === 0,
-  );
+  const {bookmarks} = useServices();
+  const {status, retry} = useLoadStatus(bookmarks);
+  const isEmpty = useStorePart(bookmarks, items => items?.size === 0);
   if (status === 'loading') {
     return <Loading />;
   }

@@ -6,6 +6,7 @@ import {IconButton} from '../../components/IconButton';
 import {CalendarLocation} from '../../components/location/CalendarLocation';
 import {Screen} from '../../components/Screen';
 import {ZoneNote} from '../../components/times/ZoneNote';
+import {useServices} from '../../contexts/ServicesContext';
 import {
   getNearestRamadan,
   getUnfinishedRamadan,
@@ -13,13 +14,16 @@ import {
 } from '../../domain/calendar/ramadan';
 import {useClock} from '../../hooks/useClock';
 import {useHijriCalendar} from '../../hooks/useHijriCalendar';
+import {useLoadStatus} from '../../hooks/useLoadStatus';
+import {useStore} from '../../hooks/useStore';
 import {space} from '../../theme';
 import {Calendar} from './Calendar';
-import {useFastLog} from './useFastLog';
 
 export function RamadanScreen(): ReactElement {
   const {t} = useTranslation();
-  const {fastedDates, hasFailed, loadEntries} = useFastLog();
+  const {fastLog} = useServices();
+  const fastedDates = useStore(fastLog);
+  const {status, retry} = useLoadStatus(fastLog);
   const today = useClock('today');
   const calendar = useHijriCalendar();
 
@@ -60,13 +64,13 @@ export function RamadanScreen(): ReactElement {
       <View style={styles.zoneNote}>
         <ZoneNote capped />
       </View>
-      {hasFailed && (
+      {status === 'unavailable' && (
         <View style={styles.banner}>
           <Banner
             tone="warning"
             icon="alert-circle-outline"
             text={t('times.calendar.logUnreadable')}
-            actions={[{label: t('common.retry'), onPress: loadEntries}]}
+            actions={[{label: t('common.retry'), onPress: retry}]}
           />
         </View>
       )}

@@ -11,9 +11,9 @@ import {verseTitle} from '../../components/quran/labels';
 import {Sheet} from '../../components/Sheet';
 import {useServices} from '../../contexts/ServicesContext';
 import {getTextEdition} from '../../domain/quran/editions/registry';
-import {useBookmarksStatus} from '../../hooks/useBookmarksStatus';
 import {useEditionVerses} from '../../hooks/useEditionVerses';
 import {useIsKeyboardVisible} from '../../hooks/useIsKeyboardVisible';
+import {useLoadStatus} from '../../hooks/useLoadStatus';
 import {useSetting} from '../../hooks/useSetting';
 import {space} from '../../theme';
 import type {VerseId} from '../../types/quran';
@@ -30,8 +30,8 @@ interface Props {
 /** Shows the chosen translation whether or not the reader does. */
 export function VerseSheet({verseId, onClose}: Props): ReactElement | null {
   const {t} = useTranslation();
-  const {khatm} = useServices();
-  const {status, retry} = useBookmarksStatus();
+  const {bookmarks, khatm} = useServices();
+  const {status, retry} = useLoadStatus(bookmarks);
   const editionId = useSetting('translation');
   const translationSize = useSetting('translationSize');
   const verse = useEditionVerses(editionId, verseId)?.[0];

@@ -9,11 +9,11 @@ import type {Core} from '../core';
 import type {CollectionDefinition, Row} from '../storage/collection';
 import {deriveStore} from '../store';
 
-/** The dates logged as fasted, in order; undefined until `loadEntries` resolves. */
+/** The dates logged as fasted, in order; undefined until `load` resolves. */
 export interface FastLogService extends Store<
   readonly CivilDate[] | undefined
 > {
-  loadEntries(): Promise<unknown>;
+  load(): Promise<unknown>;
   /** Updates the store before the database, and resolves to whether the write succeeded. */
   setFasted(date: CivilDate, isFasted: boolean): Promise<boolean>;
 }
@@ -70,7 +70,7 @@ export function openFastLog(
           .map(({date}) => date)
           .sort(),
     ),
-    loadEntries: collection.load,
+    load: collection.load,
     async setFasted(date, isFasted) {
       await collection.load();
       const {year, first} = getNearestRamadan(date, calendar.get());
