@@ -1,11 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {enterText} from '../support/interactions';
-import {
-  flushDeferredRenders,
-  launchApp,
-  pressTestId,
-  pressText,
-} from '../times/support';
+import {enterText, pressTestId, pressText} from '../support/interactions';
+import {flushDeferredRenders, launchApp} from '../times/support';
 import {TARAWEEH} from './fixtures';
 
 /** Opens the list with one reminder for each element of `changes`. */

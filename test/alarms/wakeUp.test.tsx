@@ -1,11 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {createPhone} from '../support/phone';
+import {pressLabel, pressTestId, pressText} from '../support/interactions';
 import {
   installFormat1Database,
   launchApp,
-  pressLabel,
-  pressTestId,
-  pressText,
   transferBackup,
 } from '../times/support';
 import {restartScheduler, startScheduler} from './startScheduler';

@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
-import {openScreen, pressText} from '../qibla/screenHelpers';
+import {pressText} from '../support/interactions';
+import {openScreen} from '../qibla/screenHelpers';
 
 const CAIRO = {lat: 30.0444, lng: 31.2357};
 

@@ -1,10 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import {createLocationSwitches, LONDON, PARIS} from '../location/fixtures';
+import {pressText} from '../support/interactions';
 import {
   GPS_SOURCE,
   HOUR_MS,
   openScreen,
-  pressText,
   selectCity,
 } from '../qibla/screenHelpers';
 

@@ -2,7 +2,7 @@
 import {readdirSync} from 'node:fs';
 import {act, render, screen, waitFor} from '@testing-library/react-native';
 import {AppRegistry, DeviceEventEmitter} from 'react-native';
-import {pressElement} from '../support/interactions';
+import {pressButton, pressTestId} from '../support/interactions';
 import {installNativeModules} from './nativeModules';
 
 const START_TIME = Date.parse('2027-01-07T10:00:00Z');
@@ -20,11 +20,6 @@ const fetchStandIn = jest.spyOn(globalThis, 'fetch');
 
 // With an empty Jest cache, the first test transforms every library that the app imports.
 jest.setTimeout(240_000);
-
-const pressButton = (name: string | RegExp) =>
-  pressElement(screen.findByRole('button', {name}));
-const pressTestId = (testID: string) =>
-  pressElement(screen.findByTestId(testID));
 
 async function deleteAllData() {
   await pressButton('Delete all my data');

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {createLocationSwitches, JAKARTA, LONDON} from '../location/fixtures';
-import {GPS_SOURCE, HOUR_MS, openScreen, pressText} from './screenHelpers';
+import {pressText} from '../support/interactions';
+import {GPS_SOURCE, HOUR_MS, openScreen} from './screenHelpers';
 
 const CONFIRMATION = 'You are facing the Qibla';
 /** Each `heading` is the magnetic heading of that city's Qibla. */

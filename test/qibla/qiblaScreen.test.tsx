@@ -1,11 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {
-  GPS_SOURCE,
-  HOUR_MS,
-  openScreen,
-  pressText,
-  selectCity,
-} from './screenHelpers';
+import {pressText} from '../support/interactions';
+import {GPS_SOURCE, HOUR_MS, openScreen, selectCity} from './screenHelpers';
 
 test('without a compass, shows the magnetic bearing', async () => {
   await openScreen('Qibla', {switches: {compass: 'none'}});

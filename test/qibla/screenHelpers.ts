@@ -30,8 +30,6 @@ export async function openScreen(
   };
 }
 
-export const pressText = (text: string) => pressElement(screen.getByText(text));
-
 /** Selects the first result for `query` on the Location screen. */
 export async function selectCity(query: string) {
   await enterText(screen.getByTestId('city-search'), query);

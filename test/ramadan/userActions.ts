@@ -1,14 +1,15 @@
 import {act, screen, within} from '@testing-library/react-native';
 import {endOfDivision, PAGE_STARTS} from '../../src/domain/quran/structure';
 import {pressBack} from '../quran/support/navigation';
-import {enterText, pressElement} from '../support/interactions';
+import {
+  enterText,
+  pressElement,
+  pressTestId,
+  pressText,
+} from '../support/interactions';
 
 const PAGE_READING_TIME_MS = 30_000;
 
-const pressText = (text: string | RegExp) =>
-  pressElement(screen.findByText(text));
-const pressTestId = (testId: string) =>
-  pressElement(screen.findByTestId(testId));
 const getText = (element): string => element.children.join('');
 
 export async function completeOnboarding() {

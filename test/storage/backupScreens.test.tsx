@@ -1,10 +1,8 @@
 import {screen} from '@testing-library/react-native';
-import {pressElement} from '../support/interactions';
+import {pressText} from '../support/interactions';
 import {createPhone} from '../support/phone';
 import {createBackupText} from './backupFiles';
 import {createPhoneWithUserData} from './userData';
-
-const pressText = (text: string) => pressElement(screen.findByText(text));
 
 async function openSettings(phone) {
   const app = await phone.launch();

@@ -30,7 +30,7 @@ async function countAlarmsAfterRefill(phone) {
   return phone.notifications.pending.get().length;
 }
 
-const pressButton = (name: string) =>
+const pressLastButton = (name: string) =>
   pressElement(
     screen.findAllByRole('button', {name}).then(buttons => buttons.at(-1)),
   );
@@ -122,8 +122,8 @@ describe.each([
 
   test('is made whole by restoring a backup', async () => {
     await phone.launch();
-    await pressButton('Restore a backup');
-    await pressButton('Restore');
+    await pressLastButton('Restore a backup');
+    await pressLastButton('Restore');
     await screen.findByText('Backup restored');
     expect(await readUserDataAfterRestart(phone)).toEqual(storedData);
   });
@@ -136,17 +136,17 @@ describe('starting afresh from a truncated database', () => {
       truncateDatabase(target, USER_DB, 0.5),
     ));
     await phone.launch();
-    await pressButton('Start afresh');
+    await pressLastButton('Start afresh');
   });
 
   test('changes nothing until it is confirmed', async () => {
-    await pressButton('Cancel');
+    await pressLastButton('Cancel');
     await phone.launch();
     expect(screen.getByText('Your saved data is damaged')).toBeOnTheScreen();
   });
 
   test('leads to Today, at the next launch too', async () => {
-    await pressButton('Start afresh');
+    await pressLastButton('Start afresh');
     await screen.findByTestId('time-fajr');
     await phone.launch();
     expect(screen.getByTestId('time-fajr')).toBeOnTheScreen();
@@ -158,7 +158,7 @@ test('a loss is not reported again after continuing without a backup', async () 
     truncateDatabase(target, USER_DB, 0),
   );
   await phone.launch();
-  await pressButton('Continue without a backup');
+  await pressLastButton('Continue without a backup');
   await screen.findByTestId('time-fajr');
   await phone.launch();
   expect(screen.getByTestId('time-fajr')).toBeOnTheScreen();

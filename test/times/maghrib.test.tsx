@@ -16,7 +16,8 @@ import {
   formatDayTime,
   LONDON,
 } from './fixtures';
-import {launchApp, pressLabel, pressTestId, transferBackup} from './support';
+import {pressLabel, pressTestId} from '../support/interactions';
+import {launchApp, transferBackup} from './support';
 
 const IN_ISTANBUL = {
   settings: {

@@ -1,6 +1,7 @@
 import {act, screen, within} from '@testing-library/react-native';
 import {IN_LONDON} from '../support/phone';
-import {launchApp, openRamadanTab, pressLabel, pressText} from './support';
+import {pressLabel, pressText} from '../support/interactions';
+import {launchApp, openRamadanTab} from './support';
 
 const WAKE_UP_TITLE = 'Wake up for Suhoor';
 const EVENING_OF_29TH = '2027-03-09T20:00+05:00';

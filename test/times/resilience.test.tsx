@@ -1,12 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {createPhone, IN_LONDON} from '../support/phone';
-import {
-  executeSql,
-  launchApp,
-  openRamadanTab,
-  pressTestId,
-  pressText,
-} from './support';
+import {pressTestId, pressText} from '../support/interactions';
+import {executeSql, launchApp, openRamadanTab} from './support';
 
 afterEach(() => jest.restoreAllMocks());
 

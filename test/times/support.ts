@@ -1,19 +1,12 @@
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {act, screen} from '@testing-library/react-native';
+import {act} from '@testing-library/react-native';
 import Database from 'better-sqlite3';
-import {pressElement, waitForTimeout} from '../support/interactions';
+import {pressTestId, waitForTimeout} from '../support/interactions';
 import {createPhone} from '../support/phone';
 
 type Phone = ReturnType<typeof createPhone>;
 type PhoneOptions = Parameters<typeof createPhone>[0];
-
-export const pressText = (text: string | RegExp) =>
-  pressElement(screen.findByText(text));
-export const pressTestId = (testId: string) =>
-  pressElement(screen.findByTestId(testId));
-export const pressLabel = (label: string) =>
-  pressElement(screen.findByLabelText(label));
 
 /** The tab navigator and FlatList each render again from a timer of up to 50 ms. */
 export const flushDeferredRenders = () => waitForTimeout(60);
