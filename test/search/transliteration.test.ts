@@ -43,6 +43,19 @@ test.each([
   expect(findCitations(query)).toContain(expectedCitation);
 });
 
+test.each([
+  ['lailatul qadr', '97:1'],
+  ['rabbul alamin', '1:2'],
+  ['ahlul kitab', '3:64'],
+  ['yawmud din', '1:4'],
+  ['rasulullah', '33:21'],
+])(
+  '%j finds %s, where it has another case ending',
+  (query, expectedCitation) => {
+    expect(findCitations(query)).toContain(expectedCitation);
+  },
+);
+
 test.each(['jalandhry', 'kuliev', 'muyassar'] as const)(
   'Latin letters find the Arabic with %s chosen',
   translationId => {

@@ -6,7 +6,7 @@ export interface SoundQuery {
   consonants: Consonant[];
   /**
    * One more than `consonants`. A gap holds vowels, spaces and the sounds that recitation can drop:
-   * E for an untyped ة, N for a final n, and L for the l of an article.
+   * E for an untyped ة, N for a final n, and L for the l of an article. V is a case ending.
    */
   gaps: string[];
 }
@@ -33,9 +33,11 @@ const MARK_UNSTABLE_SOUNDS: Rules = [
   [/((?:^| )[aeiu]|[aiu](?=l ))l(?= ?[tdrzsn])/g, '$1L'],
   // "as-shams" for "ash-shams".
   [/([sdt]) ?(\1[hyz])/g, '$2$2'],
+  // A phrase is cited with the ending u, as in "rabbul alamin", whatever its case in the verse.
+  [/(\w[^aeiou ])u(?=[lL] |llah|([tdrzsn][hyz]?) \2)/g, '$1V'],
 ];
 
-const CONSONANT = /([cdgkpstz]h|d[jz]|sy|ts(?![hy])|[^aeiouvwyENL ])( ?\1)*/g;
+const CONSONANT = /([cdgkpstz]h|d[jz]|sy|ts(?![hy])|[^aeiouvwyENLV ])( ?\1)*/g;
 
 /** Returns undefined if `input` has no vowel, or a character that no romanisation uses. */
 export function parseSoundQuery(input: string): SoundQuery | undefined {

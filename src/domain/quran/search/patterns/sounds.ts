@@ -74,6 +74,8 @@ const SOUNDS_BY_SPELLING: Record<string, string | undefined> = {
   T: 'ht',
   // The final n of a particle.
   F: 'n',
+  // A case ending.
+  V: 'aiu',
 };
 
 export const getSounds = (spelling: string): string =>
