@@ -49,6 +49,8 @@ test.each([
   ['ahlul kitab', '3:64'],
   ['yawmud din', '1:4'],
   ['rasulullah', '33:21'],
+  ['yaumuddin', '1:4'],
+  ['zulqarnain', '18:83'],
 ])(
   '%j finds %s, where it has another case ending',
   (query, expectedCitation) => {

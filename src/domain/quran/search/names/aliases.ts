@@ -13,6 +13,7 @@ export const SURAH_ALIASES: Record<number, string[]> = {
   38: ['Suad', 'Shad', 'صاد'],
   40: ["Al-Mu'min", 'المؤمن'],
   41: ['Ha Mim Sajdah', 'Ha Mim As-Sajdah', 'حم السجدة'],
+  47: ['Mohammad', 'Mohammed'],
   48: ['Al-Fateh', 'Al-Fatah', 'Fetih'],
   50: ['قاف'],
   52: ['Ath-Thur'],

@@ -7,7 +7,7 @@ const ENGLISH_VARIANTS: Rules = [
   [/ee|y/g, 'i'],
   [/oo|ou|w/g, 'u'],
   [/([^l])\1+/g, '$1'],
-  [/([aeA])h$/, '$1'],
+  [/([aeoA])h$/, '$1'],
 ];
 
 /** Consonants that Indonesian, Turkish, French and South Asian spellings write differently. */
@@ -24,15 +24,21 @@ export const simplifySpelling = (name: string): string =>
 
 /** Before a vowel, "th" is ث in English and ط in Indonesian. */
 const AMBIGUOUS_TH = /th(?=[aeiout])/g;
+/** French does not sound the e of "At-Tine", and Turkish sounds that of "Beyyine". */
+const AMBIGUOUS_FINAL_E = /[aiu][nt]e$/;
 
 /** How a romanised `name` can sound: "yaseen" and "ya sin" agree, as do "baqarah" and "bakara". */
 export function listSounds(name: string): string[] {
   const spellings = name.includes('th')
     ? ['s', 't'].map(letter => name.replace(AMBIGUOUS_TH, letter))
     : [name];
-  return spellings.map(spelling =>
-    simplifySpelling(applyRules(spelling, FOREIGN_VARIANTS)),
-  );
+  return spellings
+    .flatMap(spelling =>
+      AMBIGUOUS_FINAL_E.test(spelling)
+        ? [spelling, spelling.slice(0, -1)]
+        : spelling,
+    )
+    .map(spelling => simplifySpelling(applyRules(spelling, FOREIGN_VARIANTS)));
 }
 
 export const getConsonants = (sound: string): string =>

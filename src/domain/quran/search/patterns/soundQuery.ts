@@ -35,6 +35,9 @@ const MARK_UNSTABLE_SOUNDS: Rules = [
   [/([sdt]) ?(\1[hyz])/g, '$2$2'],
   // A phrase is cited with the ending u, as in "rabbul alamin", whatever its case in the verse.
   [/(\w[^aeiou ])u(?=[lL] |llah|([tdrzsn][hyz]?) \2)/g, '$1V'],
+  // The same without spaces, and in "dhu", whose only vowel is its ending.
+  [/(\w{3}[^aeiou ])u(?=l[^aeioul ]|([tdrzsn])\2)/g, '$1V'],
+  [/((?:^| )(?:d[hz]|z))u(?=[lL])/g, '$1V'],
 ];
 
 const CONSONANT = /([cdgkpstz]h|d[jz]|sy|ts(?![hy])|[^aeiouvwyENLV ])( ?\1)*/g;
