@@ -20,7 +20,7 @@ import {useTimetable} from '../../hooks/useTimetable';
 import {column, space} from '../../theme';
 import type {CivilDate, Ramadan} from '../../types/prayer';
 import {CalendarFooter} from './CalendarFooter';
-import {CalendarRow, EmptyCalendarRow} from './CalendarRow';
+import {CalendarRow, RowSpacer} from './CalendarRow';
 import {ColumnHeaders} from './ColumnHeaders';
 import {CountdownSummary, ProgressSummary} from './Summary';
 import {useScrollToRow} from './useScrollToRow';
@@ -57,17 +57,17 @@ export function Calendar({
     fastedDates ?? [],
     config,
   );
-  const dayTimes = days.map(({date}) => getDayTimes(date));
-  const isFirstFrame = useIsFirstFrame();
+  // A stacked row has no fixed height for a spacer to match.
+  const rowRadius =
+    useIsFirstFrame() && !isStacked ? FIRST_FRAME_ROW_RADIUS : days.length;
   const centerIndex = Math.max(
     0,
     days.findIndex(({date}) => date === today),
   );
-  // A stacked row has no fixed height for an empty one to match.
-  const isRowDeferred = (index: number): boolean =>
-    isFirstFrame &&
-    !isStacked &&
-    Math.abs(index - centerIndex) > FIRST_FRAME_ROW_RADIUS;
+  const startIndex = Math.max(0, centerIndex - rowRadius);
+  const endIndex = Math.min(days.length, centerIndex + rowRadius + 1);
+  const mountedDays = days.slice(startIndex, endIndex);
+  const dayTimes = mountedDays.map(({date}) => getDayTimes(date));
 
   const setFasted = useCallback(
     ({date, dayNumber, isUnconfirmed}: CalendarDay, isFasted: boolean) => {
@@ -116,22 +116,20 @@ export function Calendar({
         <AdjustmentNotes days={dayTimes} config={config} />
       </View>
       {!isStacked && <ColumnHeaders />}
-      {days.map((day, index) =>
-        isRowDeferred(index) ? (
-          <EmptyCalendarRow key={day.date} />
-        ) : (
-          <CalendarRow
-            key={day.date}
-            {...day}
-            times={dayTimes[index]}
-            today={today}
-            isFasted={fastedDates?.includes(day.date)}
-            isStacked={isStacked}
-            onChange={setFasted}
-            onLayout={day.date === today ? onRowLayout : undefined}
-          />
-        ),
-      )}
+      <RowSpacer rowCount={startIndex} />
+      {mountedDays.map((day, index) => (
+        <CalendarRow
+          key={day.date}
+          {...day}
+          times={dayTimes[index]}
+          today={today}
+          isFasted={fastedDates?.includes(day.date)}
+          isStacked={isStacked}
+          onChange={setFasted}
+          onLayout={day.date === today ? onRowLayout : undefined}
+        />
+      ))}
+      <RowSpacer rowCount={days.length - endIndex} />
       <BelowFold>
         <CalendarFooter
           ramadan={ramadan}

@@ -12,7 +12,9 @@ import {useFormatTime} from '../../hooks/useClock';
 import {i18n} from '../../locales';
 import {radius, space, TOUCH_TARGET} from '../../theme';
 import type {CivilDate, DayTimes, FastBoundary} from '../../types/prayer';
-import {tableStyles} from './ColumnHeaders';
+import {ROW_BORDER_WIDTH, tableStyles} from './ColumnHeaders';
+
+const ROW_GAP = space.xs;
 
 interface TimeCellProps {
   times: DayTimes;
@@ -27,22 +29,20 @@ function TimeCell({times, boundary, isStacked}: TimeCellProps): ReactElement {
   const time = formatTime(times[boundary]);
   const label = t(`times.calendar.columns.${boundary}`);
   return (
-    <View style={!isStacked && tableStyles[boundary]}>
-      <View style={isStacked && styles.labelledTime}>
-        {isStacked && (
-          <AppText aria-hidden variant="small" color="heading">
-            {label}
-          </AppText>
-        )}
-        <AppText
-          testID={`calendar-${boundary}`}
-          aria-label={t('times.calendar.boundaryTime', {label, time})}
-          variant="smallStrong"
-          color="heading"
-        >
-          {time}
+    <View style={isStacked ? styles.labelledTime : tableStyles[boundary]}>
+      {isStacked && (
+        <AppText aria-hidden variant="small" color="heading">
+          {label}
         </AppText>
-      </View>
+      )}
+      <AppText
+        testID={`calendar-${boundary}`}
+        aria-label={t('times.calendar.boundaryTime', {label, time})}
+        variant="smallStrong"
+        color="heading"
+      >
+        {time}
+      </AppText>
       <TimeQualifiers
         instant={times[boundary]}
         date={times.date}
@@ -141,24 +141,28 @@ export const CalendarRow = memo(function CalendarRowView({
   );
 });
 
-/** Has the height of a row at the default text size. */
-export function EmptyCalendarRow(): ReactElement {
-  const styles = useStyles();
-  return <View style={[tableStyles.row, styles.row, styles.emptyRow]} />;
+/** Has the height of `rowCount` rows at the default text size. */
+export function RowSpacer({rowCount}: {rowCount: number}): ReactElement {
+  const rowHeight = TOUCH_TARGET + 2 * ROW_BORDER_WIDTH + ROW_GAP;
+  return <View style={{height: rowCount * rowHeight}} />;
 }
 
 const useStyles = themedStyles(({colors}) =>
   StyleSheet.create({
     row: {
-      marginBottom: space.xs,
+      marginBottom: ROW_GAP,
       borderRadius: radius.m,
       backgroundColor: colors.surface,
     },
-    emptyRow: {boxSizing: 'content-box', height: TOUCH_TARGET},
     todayRow: {borderColor: colors.artwork, backgroundColor: colors.tint},
     cells: {flex: 1, paddingVertical: space.xs},
     inlineCells: {flexDirection: 'row', alignItems: 'center'},
-    labelledTime: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s},
+    labelledTime: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'baseline',
+      columnGap: space.s,
+    },
     checkbox: {alignItems: 'center', justifyContent: 'center'},
   }),
 );

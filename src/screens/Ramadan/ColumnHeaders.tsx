@@ -29,13 +29,15 @@ export function ColumnHeaders(): ReactElement {
   );
 }
 
+export const ROW_BORDER_WIDTH = 2;
+
 /** The geometry that aligns the rows with their headers. */
 export const tableStyles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: space.s,
-    borderWidth: 2,
+    borderWidth: ROW_BORDER_WIDTH,
     borderColor: 'transparent',
   },
   day: {flex: 6},
