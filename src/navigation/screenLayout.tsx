@@ -7,6 +7,7 @@ import {Button} from '../components/Button';
 import {NoticeBar} from '../components/NoticeBar';
 import {useServices} from '../contexts/ServicesContext';
 import {useIsTab} from '../hooks/useIsTab';
+import {useSetting} from '../hooks/useSetting';
 import {i18n} from '../locales';
 import {FaultScreen} from '../screens/Fault/FaultScreen';
 
@@ -36,18 +37,20 @@ function ScreenFault({error, resetErrorBoundary}: FallbackProps): ReactElement {
  * The notice takes its height from the screen, so that it covers no button.
  * Over the reader it floats, since a change of height would resize the printed page.
  */
-function ScreenNotice({
-  isFloating,
-}: {
-  isFloating: boolean;
-}): ReactElement | null {
+function ScreenNotice({isReader}: {isReader: boolean}): ReactElement | null {
   const {bottom} = useSafeAreaInsets();
   const inset = useIsTab() ? 0 : bottom;
+  const isPageView = useSetting('readerView') === 'pages';
   if (!useIsFocused()) {
     return null;
   }
   // Each screen already ends with padding for the inset, which the bar moves into.
-  return <NoticeBar style={[{bottom: inset}, isFloating && styles.floating]} />;
+  return (
+    <NoticeBar
+      isOverPrintedPage={isReader && isPageView}
+      style={[{bottom: inset}, isReader && styles.floating]}
+    />
+  );
 }
 
 /** Adds the notice, and keeps a fault within its own screen so that the rest of the app stays usable. */
@@ -62,7 +65,7 @@ export function renderScreenLayout({
     <>
       <ErrorBoundary FallbackComponent={ScreenFault}>{children}</ErrorBoundary>
       {route.name !== 'Tabs' && (
-        <ScreenNotice isFloating={route.name === 'Reader'} />
+        <ScreenNotice isReader={route.name === 'Reader'} />
       )}
     </>
   );

@@ -43,6 +43,21 @@ for (const viewport of SWEEP_VIEWPORTS) {
       expect(await findLineFaults(page, pageNumber)).toEqual([]);
     }
   });
+
+  test(`a bookmark's notice leaves the last line uncovered at ${viewport.width}×${viewport.height}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await openMushafPage(page, 51);
+    const lastLine = page
+      .getByTestId('mushaf-page-51')
+      .getByTestId('mushaf-line')
+      .last();
+    await lastLine.tap();
+    const notice = (await page.getByTestId('notice').boundingBox())!;
+    const {y, height} = (await lastLine.boundingBox())!;
+    expect(y + height).toBeLessThanOrEqual(notice.y);
+  });
 }
 
 test('the line check reports text that is too large for its line', async ({
