@@ -9,7 +9,6 @@ import {
 import {TapGuard} from './src/components/TapGuard';
 import {ServicesContext, useServices} from './src/contexts/ServicesContext';
 import {ThemeProvider} from './src/contexts/ThemeContext';
-import {useAlarmRebuild} from './src/hooks/useAlarmRebuild';
 import {useNoticeTimeout} from './src/hooks/useNoticeTimeout';
 import {useSetting} from './src/hooks/useSetting';
 import {useStore} from './src/hooks/useStore';
@@ -40,7 +39,6 @@ function OpenApp({device, onReady}: Props): ReactElement {
   const databaseFault = useStore(useServices().storage.userDb.fault);
   const appearance = useSetting('appearance');
   useNoticeTimeout();
-  useAlarmRebuild();
   useEffect(() => {
     device.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
   }, [device, appearance]);

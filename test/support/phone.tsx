@@ -146,8 +146,8 @@ export function createPhone({
     }
   }
 
-  /** `change` swaps parts of the device. */
-  async function startRuntime(
+  /** Starts the services with no screen, as a background task does. `change` swaps parts of the device. */
+  async function start(
     change: (device: Device) => Partial<Device> = () => ({}),
   ) {
     await kill();
@@ -162,16 +162,9 @@ export function createPhone({
     return {device, runtime, services: (await runtime.start())!};
   }
 
-  /** Starts the services with no screen and rebuilds the schedule, as a background task does. */
-  async function start(change?: Parameters<typeof startRuntime>[0]) {
-    const started = await startRuntime(change);
-    started.services?.alarmScheduler.rebuild();
-    return started;
-  }
-
   /** Starts the whole app. Query it through Testing Library's `screen`. */
   async function launch(change?: Parameters<typeof start>[0]) {
-    const started = await startRuntime(change);
+    const started = await start(change);
     let navigation;
     const view = render(
       <App device={started.device} onReady={ready => (navigation = ready)} />,

@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BelowFold} from '../../components/BelowFold';
 import {SectionTitle} from '../../components/SectionTitle';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useRebuildOnZoneChange} from '../../hooks/useRebuildOnZoneChange';
 import {useTimesConfig} from '../../hooks/useTimesConfig';
 import {column, space} from '../../theme';
 import {getHeaderPalette} from './HeaderArtwork';
@@ -32,6 +33,7 @@ export function TodayScreen(): ReactElement {
   const {left, right} = useSafeAreaInsets();
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
+  useRebuildOnZoneChange();
   return (
     <View style={[styles.screen, {paddingLeft: left, paddingRight: right}]}>
       <StatusBarBackground />

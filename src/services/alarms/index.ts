@@ -25,8 +25,6 @@ export function openAlarmsServices(
     schema: alarmSettingsSchema,
   });
   const reminders = openReminderStore(core);
-  // Today's first frame shows the wake-up reminder. The collection logs a failure.
-  Promise.allSettled([reminders.load()]);
   const permissions = createPermissionsStore(notifications);
   const alarmScheduler = startAlarmScheduler(core, {
     timesSettings: core.timesSettings,

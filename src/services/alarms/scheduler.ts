@@ -196,6 +196,7 @@ export function startAlarmScheduler(
     subscriptions.forEach(unsubscribe => unsubscribe());
     return queue;
   });
+  rebuild();
 
   return {status, rebuild, waitUntilIdle: () => queue, handleDelivery};
 }
