@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {DeviceEventEmitter} from 'react-native';
 import {enterText, pressElement} from '../support/interactions';
 import {createPhone, IN_LONDON} from '../support/phone';
@@ -55,7 +55,9 @@ describe('in the verse’s sheet', () => {
 
   test('the note moves above the translation while the keyboard is open', async () => {
     await launchReader('112:1');
-    const [verse] = screen.getAllByTestId('arabic');
+    const verse = within(screen.getByTestId('verse-112-1')).getByTestId(
+      'arabic',
+    );
     await act(async () => fireEvent(verse, 'longPress'));
     await screen.findByTestId('note-input');
     const getLastPart = () =>

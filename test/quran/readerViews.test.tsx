@@ -73,11 +73,22 @@ describe.each(SCROLLING_VIEWS)('the %s view', readerView => {
   });
 
   describe('with a screen reader', () => {
-    const getAccessibleVerses = () =>
-      within(screen.getByTestId('reader-list')).getAllByRole('button');
+    const getCitation = verse =>
+      (
+        verse.props.accessibilityLabel ??
+        within(verse).getByText(/^\d+:\d+$/).props.children
+      ).split(' ')[0];
+
+    /** Earlier verses mount after a timeout, so the opened verse is not always the first. */
+    function getAccessibleVersesFrom(citation: string) {
+      const verses = within(screen.getByTestId('reader-list')).getAllByRole(
+        'button',
+      );
+      return verses.slice(verses.map(getCitation).indexOf(citation));
+    }
 
     async function runAction(actionName: string) {
-      const [verse] = getAccessibleVerses();
+      const [verse] = getAccessibleVersesFrom('112:1');
       expect(verse.props.accessibilityActions).toContainEqual(
         expect.objectContaining({name: actionName}),
       );
@@ -88,16 +99,8 @@ describe.each(SCROLLING_VIEWS)('the %s view', readerView => {
 
     test('has one element for each verse, in order', async () => {
       await launchReaderWith('112:1', {readerView, showTranslation: false});
-      const labels = getAccessibleVerses().map(
-        verse =>
-          verse.props.accessibilityLabel ??
-          within(verse).getByText(/^\d+:\d+$/).props.children,
-      );
-      expect(labels.slice(0, 3).map(label => label.split(' ')[0])).toEqual([
-        '112:1',
-        '112:2',
-        '112:3',
-      ]);
+      const citations = getAccessibleVersesFrom('112:1').map(getCitation);
+      expect(citations.slice(0, 3)).toEqual(['112:1', '112:2', '112:3']);
     });
 
     test('bookmarks a verse', async () => {
