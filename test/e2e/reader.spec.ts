@@ -2,6 +2,7 @@ import {READER_VIEWS} from '../../dev/bench/reader/views';
 import {expect, expectAccessible, restart, test} from './support/preview';
 import {
   expectVerseAtTop,
+  holdUntilSheetOpens,
   LARGEST_TEXT,
   locateArabic,
   locateVerse,
@@ -136,7 +137,7 @@ for (const [viewName, settings] of Object.entries(READER_VIEWS)) {
     }) => {
       await context.grantPermissions(['clipboard-read', 'clipboard-write']);
       await openVerse(page, '2:255');
-      await locateArabic(page, '2:255').click({delay: 1500});
+      await holdUntilSheetOpens(locateArabic(page, '2:255'));
       await page.getByRole('button', {name: 'Copy', exact: true}).click();
       await expect(page.getByText('Copied 2:255')).toBeVisible();
 

@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 import {installReaderProbe} from '../../../dev/bench/reader/probe';
 import {getVerseTestId} from '../../quran/support/citations';
 import {expect, open} from './preview';
@@ -57,6 +57,15 @@ export async function scrollToVerse(page: Page, citation: string) {
     }
   }, citation);
   await page.waitForTimeout(SCROLL_IDLE_MS);
+}
+
+/** A fixed delay can end before a busy page has run its long-press timer. */
+export async function holdUntilSheetOpens(target: Locator) {
+  const page = target.page();
+  await target.hover();
+  await page.mouse.down();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.mouse.up();
 }
 
 export const pressBack = (page: Page) =>
