@@ -45,7 +45,7 @@ function createVerseLocator(
 }
 
 /** The Arabic as continuous text. Its rows are passages, so the position comes from their lines. */
-export function FlowingList(): ReactElement {
+export function FlowingList({onReflow}: {onReflow(): void}): ReactElement {
   const {editions} = useServices();
   const reader = useReader();
   const startPassage = passageOf(reader.startVerseId);
@@ -94,6 +94,7 @@ export function FlowingList(): ReactElement {
           Row={PassageRow}
           footer={<EndOfQuran />}
           onViewportChange={reporter.report}
+          onReflow={onReflow}
         />
       )}
     </ReportBoundsContext>

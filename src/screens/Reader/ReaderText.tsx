@@ -21,13 +21,20 @@ interface Props {
 
 const VERSES_PER_SCREEN = 8;
 
+interface LaidOutProps extends Props {
+  layout: TextLayout;
+  isFlowing: boolean;
+  onReflow(): void;
+}
+
 /** Opens at the reading position and reads `layout` once. */
 function LaidOutText({
   position,
   actions,
   layout,
   isFlowing,
-}: Props & {layout: TextLayout; isFlowing: boolean}): ReactElement {
+  onReflow,
+}: LaidOutProps): ReactElement {
   const [reader] = useState((): Reader => ({
     ...actions,
     ...layout,
@@ -43,9 +50,10 @@ function LaidOutText({
   if (!useVerseContents(reader, first, last)) {
     return <Loading />;
   }
+  const List = isFlowing ? FlowingList : VerseList;
   return (
     <ReaderContext value={reader}>
-      {isFlowing ? <FlowingList /> : <VerseList />}
+      <List onReflow={onReflow} />
     </ReaderContext>
   );
 }
@@ -55,14 +63,16 @@ function ScrollingText(props: Props & {isFlowing: boolean}): ReactElement {
   const {position, isFlowing} = props;
   const {prepareReader} = useServices();
   const layout = useTextLayout();
+  const [reflowCount, setReflowCount] = useState(0);
   useEffect(
     () => position.subscribe(() => prepareReader(position.get())),
     [position, prepareReader],
   );
   return (
     <LaidOutText
-      key={JSON.stringify([isFlowing, layout])}
+      key={JSON.stringify([isFlowing, layout, reflowCount])}
       layout={layout}
+      onReflow={() => setReflowCount(reflowCount + 1)}
       {...props}
     />
   );

@@ -34,7 +34,7 @@ function createVerseLocator(
   };
 }
 
-export function VerseList(): ReactElement {
+export function VerseList({onReflow}: {onReflow(): void}): ReactElement {
   const {editions} = useServices();
   const reader = useReader();
   const [footerHeights] = useState(() => new Map<VerseId, number>());
@@ -53,6 +53,7 @@ export function VerseList(): ReactElement {
         Row={VerseRow}
         footer={<EndOfQuran />}
         onViewportChange={reporter.report}
+        onReflow={onReflow}
       />
     </FooterHeightsContext>
   );

@@ -2,6 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 import {layOutCell, layOutPassage} from './cellLayout';
 import {createScrollView} from './scrollView';
 
+const VIEWPORT_WIDTH = 390;
 const VIEWPORT_HEIGHT = 700;
 const MAX_SCROLL_STEPS = 500;
 
@@ -28,13 +29,17 @@ export async function layOutReader() {
   /** The verses of the mounted rows, each with its row's key and its offset in that row. */
   let verses: {citation: string; rowKey: string; offset: number}[] = [];
   const scrollView = createScrollView(VIEWPORT_HEIGHT);
+  const viewport = {width: VIEWPORT_WIDTH, height: VIEWPORT_HEIGHT};
   const emitEvent = (handler, nativeEvent) =>
     act(async () => handler({nativeEvent}));
   const emitScrollEvent = () =>
     emitEvent(list.props.onScroll, {
       contentOffset: {y: scrollView.scrollY},
       contentSize: {height: scrollView.contentHeight},
+      layoutMeasurement: viewport,
     });
+  const emitLayoutEvent = () =>
+    emitEvent(list.props.onLayout, {layout: viewport});
 
   /** Runs one layout pass and returns the serialized layout. */
   async function runLayoutPass() {
@@ -99,9 +104,11 @@ export async function layOutReader() {
     return hiddenHeight ? `${citation}+${hiddenHeight}` : citation;
   }
 
-  await emitEvent(list.props.onLayout, {layout: {height: VIEWPORT_HEIGHT}});
+  await emitLayoutEvent();
   await layOutUntilStable();
   return {
+    viewport,
+    emitLayoutEvent,
     layOutUntilStable,
     scrollBy,
     scrollToVerse,

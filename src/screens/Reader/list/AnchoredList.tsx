@@ -3,9 +3,13 @@ import {Dimensions} from 'react-native';
 import {useServices} from '../../../contexts/ServicesContext';
 import {MountedRows, type RowsProps} from './MountedRows';
 import {RowWindow, type RowWindowOptions} from './RowWindow';
+import {useReflowCheck} from './useReflowCheck';
 import {useScrollIdle} from './useScrollIdle';
 
-type Props = RowsProps & Omit<RowWindowOptions, 'viewportHeight'>;
+interface Props extends RowsProps, Omit<RowWindowOptions, 'viewportHeight'> {
+  /** Called when a change of the list's width has changed the size of its rows. */
+  onReflow(): void;
+}
 
 /** Index 0 is the space above the rows. */
 const ANCHOR_CONFIG = {minIndexForVisible: 1};
@@ -19,6 +23,7 @@ export function AnchoredList({
   footer,
   rowCount,
   estimateRowHeight,
+  onReflow,
   ...options
 }: Props): ReactElement {
   const {SteadyScrollView} = useServices().device;
@@ -38,6 +43,7 @@ export function AnchoredList({
           row === footerRow ? viewportHeight : estimateRowHeight(row),
       }),
   );
+  const hasReflowed = useReflowCheck();
   const trackScroll = useScrollIdle(() => rowWindow.finishScrolling());
   useEffect(() => {
     const timer = setTimeout(() => rowWindow.finishOpening(), PREPEND_DELAY_MS);
@@ -54,13 +60,20 @@ export function AnchoredList({
       scrollEventThrottle={1}
       contentContainerStyle={{paddingBottom: spaceBelow}}
       onLayout={({nativeEvent: {layout}}) => {
-        if (layout.height > 0) {
+        if (layout.height === 0) {
+          return;
+        }
+        if (hasReflowed(layout.width)) {
+          onReflow();
+        } else {
           setViewportHeight(layout.height);
           rowWindow.setViewportHeight(layout.height);
         }
       }}
-      onScroll={({nativeEvent: {contentOffset, contentSize}}) => {
-        if (contentSize.height > 0) {
+      onScroll={({nativeEvent}) => {
+        const {contentOffset, contentSize, layoutMeasurement} = nativeEvent;
+        // A rotation moves the offset before any layout event, while the measured heights are still the old ones.
+        if (contentSize.height > 0 && !hasReflowed(layoutMeasurement.width)) {
           rowWindow.setScrollOffset(contentOffset.y, contentSize.height);
         }
         trackScroll();
