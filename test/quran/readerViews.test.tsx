@@ -60,22 +60,28 @@ describe.each(SCROLLING_VIEWS)('the %s view', readerView => {
   test('keeps its position when a rotation scrolls the reflowed rows', async () => {
     const {reader, services} = await launchReaderWith('2:254', {readerView});
     reader.viewport.width = 844;
-    await reader.scrollBy(600);
+    await reader.scrollWithoutLayout(600);
     await pressBack();
     expect(
       citationOf(services.readingHistory.get().lastPosition!.verseId),
     ).toBe('2:254');
   });
 
-  test("reopens at its position when the list's width changes", async () => {
-    const {reader} = await launchReaderWith('2:254', {readerView});
-    await reader.scrollToVerse('2:255');
-    const list = screen.getByTestId('reader-list');
-    reader.viewport.width = 844;
-    await reader.emitLayoutEvent();
-    expect(list).not.toBeOnTheScreen();
-    expect((await layOutReader()).getTopVerse()).toBe('2:255');
-  });
+  test.each([
+    ['the list', 'emitLayoutEvent'],
+    ['a row', 'runLayoutPass'],
+  ])(
+    'reopens at its position when %s reports a new width',
+    async (_, emitMethod) => {
+      const {reader} = await launchReaderWith('2:254', {readerView});
+      await reader.scrollToVerse('2:255');
+      const list = screen.getByTestId('reader-list');
+      reader.viewport.width = 844;
+      await reader[emitMethod]();
+      expect(list).not.toBeOnTheScreen();
+      expect((await layOutReader()).getTopVerse()).toBe('2:255');
+    },
+  );
 
   test("bookmarks nothing on a tap on a surah's title", async () => {
     const {phone, services} = await launchReaderWith('36:1', {readerView});

@@ -1,4 +1,4 @@
-import {memo, useEffect, useState, type ReactElement} from 'react';
+import {memo, useEffect, useReducer, useState, type ReactElement} from 'react';
 import {Loading} from '../../components/Loading';
 import {useServices} from '../../contexts/ServicesContext';
 import {passageOf, versesOfPassage} from '../../domain/quran/passages';
@@ -63,7 +63,10 @@ function ScrollingText(props: Props & {isFlowing: boolean}): ReactElement {
   const {position, isFlowing} = props;
   const {prepareReader} = useServices();
   const layout = useTextLayout();
-  const [reflowCount, setReflowCount] = useState(0);
+  const [reflowCount, countReflow] = useReducer(
+    (count: number) => count + 1,
+    0,
+  );
   useEffect(
     () => position.subscribe(() => prepareReader(position.get())),
     [position, prepareReader],
@@ -72,7 +75,7 @@ function ScrollingText(props: Props & {isFlowing: boolean}): ReactElement {
     <LaidOutText
       key={JSON.stringify([isFlowing, layout, reflowCount])}
       layout={layout}
-      onReflow={() => setReflowCount(reflowCount + 1)}
+      onReflow={countReflow}
       {...props}
     />
   );

@@ -51,7 +51,7 @@ function layOutVerseRow(cell) {
 }
 
 /** Gives a cell of the reader's list a height. `emitEvents` sends the layout events that a phone would. */
-export function layOutCell(cell) {
+export function layOutCell(cell, width: number) {
   const [passageText] = findHosts(cell, /^passage-text$/);
   const content = passageText
     ? layOutPassage(passageText)
@@ -61,7 +61,9 @@ export function layOutCell(cell) {
     key: content.verses[0]?.citation ?? 'end',
     emitEvents() {
       content.emitEvents();
-      cell.props.onLayout({nativeEvent: {layout: {height: content.height}}});
+      cell.props.onLayout({
+        nativeEvent: {layout: {width, height: content.height}},
+      });
     },
   };
 }

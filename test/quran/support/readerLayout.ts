@@ -47,7 +47,7 @@ export async function layOutReader() {
     const content = {
       above: spacer.props.style.marginTop,
       below: list.props.contentContainerStyle.paddingBottom,
-      rows: cells.map(layOutCell),
+      rows: cells.map(cell => layOutCell(cell, viewport.width)),
     };
     const scrollAdjustment = scrollView.mountContent(content);
     verses = content.rows.flatMap(row =>
@@ -69,9 +69,13 @@ export async function layOutReader() {
     } while (layout !== previousLayout);
   }
 
-  async function scrollBy(distance: number) {
+  async function scrollWithoutLayout(distance: number) {
     scrollView.scrollBy(distance);
     await emitScrollEvent();
+  }
+
+  async function scrollBy(distance: number) {
+    await scrollWithoutLayout(distance);
     await layOutUntilStable();
   }
 
@@ -109,7 +113,9 @@ export async function layOutReader() {
   return {
     viewport,
     emitLayoutEvent,
+    runLayoutPass,
     layOutUntilStable,
+    scrollWithoutLayout,
     scrollBy,
     scrollToVerse,
     getTopVerse,

@@ -6,10 +6,7 @@ import {RowWindow, type RowWindowOptions} from './RowWindow';
 import {useReflowCheck} from './useReflowCheck';
 import {useScrollIdle} from './useScrollIdle';
 
-interface Props extends RowsProps, Omit<RowWindowOptions, 'viewportHeight'> {
-  /** Called when a change of the list's width has changed the size of its rows. */
-  onReflow(): void;
-}
+type Props = RowsProps & Omit<RowWindowOptions, 'viewportHeight'>;
 
 /** Index 0 is the space above the rows. */
 const ANCHOR_CONFIG = {minIndexForVisible: 1};
@@ -85,6 +82,7 @@ export function AnchoredList({
       <MountedRows
         Row={Row}
         footer={footer}
+        onReflow={onReflow}
         rowWindow={rowWindow}
         footerRow={footerRow}
         viewportHeight={viewportHeight}

@@ -1,39 +1,41 @@
 import {
   memo,
   startTransition,
+  useCallback,
   useEffect,
   useState,
   type ComponentType,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {View} from 'react-native';
+import {View, type LayoutRectangle} from 'react-native';
 import type {RowWindow} from './RowWindow';
+import {useReflowCheck} from './useReflowCheck';
 
 export interface RowsProps {
   /** May render nothing until its data is loaded. */
   Row: ComponentType<{row: number}>;
   /** Follows the last row, in enough room for that row to reach the top. */
   footer: ReactNode;
+  /** Called when a change of width has changed the size of the rows. Must be stable. */
+  onReflow(): void;
 }
 
 /** How much of the last row stays in view at the very end. */
 const LAST_ROW_VISIBLE_HEIGHT = 40;
 
 interface CellProps {
-  rowWindow: RowWindow;
   row: number;
+  onLayout(row: number, layout: LayoutRectangle): void;
   minHeight?: number;
   children: ReactNode;
 }
 
-function Cell({rowWindow, row, minHeight, children}: CellProps): ReactElement {
+function Cell({row, onLayout, minHeight, children}: CellProps): ReactElement {
   return (
     <View
       style={minHeight !== undefined && {minHeight}}
-      onLayout={({nativeEvent: {layout}}) =>
-        layout.height > 0 && rowWindow.setRowHeight(row, layout.height)
-      }
+      onLayout={({nativeEvent}) => onLayout(row, nativeEvent.layout)}
     >
       {children}
     </View>
@@ -41,12 +43,12 @@ function Cell({rowWindow, row, minHeight, children}: CellProps): ReactElement {
 }
 
 const RowCell = memo(function MemoRowCell({
-  rowWindow,
   row,
+  onLayout,
   Row,
-}: Pick<CellProps, 'rowWindow' | 'row'> & Pick<RowsProps, 'Row'>) {
+}: Pick<CellProps, 'row' | 'onLayout'> & Pick<RowsProps, 'Row'>) {
   return (
-    <Cell rowWindow={rowWindow} row={row}>
+    <Cell row={row} onLayout={onLayout}>
       <Row row={row} />
     </Cell>
   );
@@ -64,6 +66,7 @@ interface Props extends RowsProps {
 export function MountedRows({
   Row,
   footer,
+  onReflow,
   rowWindow,
   footerRow,
   viewportHeight,
@@ -80,6 +83,22 @@ export function MountedRows({
   }, [rowWindow, onSpaceBelowChange]);
   useEffect(() => rowWindow.commitFrame(frame), [rowWindow, frame]);
 
+  const hasReflowed = useReflowCheck();
+  const handleRowLayout = useCallback(
+    (row: number, {width, height}: LayoutRectangle) => {
+      if (height === 0) {
+        return;
+      }
+      // A pending scroll offset must not be resolved against heights from another width.
+      if (hasReflowed(width)) {
+        onReflow();
+      } else {
+        rowWindow.setRowHeight(row, height);
+      }
+    },
+    [hasReflowed, onReflow, rowWindow],
+  );
+
   const cells = Array.from(
     {length: frame.last - frame.first + 1},
     (_, index) => {
@@ -87,14 +106,14 @@ export function MountedRows({
       return row === footerRow ? (
         <Cell
           key={row}
-          rowWindow={rowWindow}
           row={row}
+          onLayout={handleRowLayout}
           minHeight={viewportHeight - LAST_ROW_VISIBLE_HEIGHT}
         >
           {footer}
         </Cell>
       ) : (
-        <RowCell key={row} rowWindow={rowWindow} row={row} Row={Row} />
+        <RowCell key={row} row={row} Row={Row} onLayout={handleRowLayout} />
       );
     },
   );
